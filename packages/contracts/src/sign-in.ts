@@ -1,0 +1,197 @@
+import * as z from 'zod';
+
+/*
+ * Sign-in by e-mail code in Cognito's protocol, which the built-in provider speaks too.
+ * The caller supplies the transport, so that the app and the tests take the very same steps.
+ */
+
+export const SIGN_IN_CONTENT_TYPE = 'application/x-amz-json-1.1';
+export const SIGN_IN_TARGET_PREFIX = 'AWSCognitoIdentityProviderService.';
+
+/** Cognito's lengths. They tell the two kinds of code apart when both may have been sent. */
+export const CODE_DIGITS = { signUp: 6, signIn: 8 } as const;
+
+export type SignInTransport = (request: {
+  headers: Record<string, string>;
+  body: string;
+}) => Promise<{ ok: boolean; json(): Promise<unknown> }>;
+
+/** A refusal by the provider. `type` is Cognito's name for it, such as `CodeMismatchException`. */
+export class ProviderRefusal extends Error {
+  readonly type: string;
+
+  constructor(type: string, message = type) {
+    super(message);
+    this.type = type;
+  }
+}
+
+export interface Tokens {
+  idToken: string;
+  refreshToken: string;
+  expiresInSeconds: number;
+}
+
+/** A code that is on its way. */
+export interface Challenge {
+  email: string;
+  kind: 'signUp' | 'signIn';
+  session?: string;
+}
+
+export type SignInStep = { tokens: Tokens } | { challenge: Challenge };
+
+const authenticationResult = z.object({
+  IdToken: z.string(),
+  RefreshToken: z.string().nullish(),
+  ExpiresIn: z.number(),
+});
+const reply = z.object({
+  Session: z.string().nullish(),
+  ChallengeName: z.string().nullish(),
+  AvailableChallenges: z.array(z.string()).nullish(),
+  AuthenticationResult: authenticationResult.nullish(),
+});
+type Reply = z.infer<typeof reply>;
+const refusal = z.object({ __type: z.string(), message: z.string().optional() });
+
+const refusedAs = (error: unknown, ...types: string[]) =>
+  error instanceof ProviderRefusal && types.includes(error.type.replace(/Exception$/, ''));
+
+/** The text key that tells a person why signing in failed. */
+export function describeSignInFailure(error: unknown) {
+  if (refusedAs(error, 'CodeMismatch', 'ExpiredCode', 'NotAuthorized'))
+    return 'accounts.errors.wrongCode';
+  if (refusedAs(error, 'LimitExceeded', 'TooManyRequests', 'TooManyFailedAttempts'))
+    return 'accounts.errors.tooManyCodes';
+  if (refusedAs(error, 'CodeDeliveryFailure')) return 'accounts.errors.undeliverable';
+  return 'accounts.errors.signInUnavailable';
+}
+
+/** Whether a failed refresh means that the session is over, and not that the provider is away. */
+export const endsSession = (error: unknown) =>
+  refusedAs(error, 'NotAuthorized', 'RefreshTokenReuse', 'UserNotFound', 'ResourceNotFound');
+
+function tokensOf(answer: Reply, currentRefreshToken?: string): Tokens {
+  const result = authenticationResult.parse(answer.AuthenticationResult);
+  return {
+    idToken: result.IdToken,
+    // A pool without rotation sends no new refresh token.
+    refreshToken: z.string().parse(result.RefreshToken ?? currentRefreshToken),
+    expiresInSeconds: result.ExpiresIn,
+  };
+}
+
+export function createSignInClient(clientId: string, send: SignInTransport) {
+  async function call(operation: string, input: object) {
+    const response = await send({
+      headers: {
+        'Content-Type': SIGN_IN_CONTENT_TYPE,
+        'X-Amz-Target': SIGN_IN_TARGET_PREFIX + operation,
+      },
+      body: JSON.stringify({ ClientId: clientId, ...input }),
+    });
+    if (response.ok) return response;
+    const { __type, message } = refusal.parse(await response.json());
+    throw new ProviderRefusal(__type.replace(/^.*#/, ''), message);
+  }
+
+  const ask = async (operation: string, input: object) =>
+    reply.parse(await (await call(operation, input)).json());
+
+  async function resendSignUpCode(email: string): Promise<Challenge> {
+    await call('ResendConfirmationCode', { Username: email });
+    return { email, kind: 'signUp' };
+  }
+
+  async function sendSignInCode(email: string): Promise<Challenge> {
+    try {
+      let answer = await ask('InitiateAuth', {
+        AuthFlow: 'USER_AUTH',
+        AuthParameters: { USERNAME: email, PREFERRED_CHALLENGE: 'EMAIL_OTP' },
+      });
+      if (
+        answer.ChallengeName === 'SELECT_CHALLENGE' &&
+        answer.AvailableChallenges?.includes('EMAIL_OTP')
+      ) {
+        answer = await ask('RespondToAuthChallenge', {
+          ChallengeName: 'SELECT_CHALLENGE',
+          Session: answer.Session,
+          ChallengeResponses: { USERNAME: email, ANSWER: 'EMAIL_OTP' },
+        });
+      }
+      if (answer.ChallengeName === 'EMAIL_OTP' && answer.Session)
+        return { email, kind: 'signIn', session: answer.Session };
+    } catch (error) {
+      if (!refusedAs(error, 'UserNotConfirmed')) throw error;
+    }
+    // A known address that is offered no code belongs to a sign-up that was never finished.
+    return resendSignUpCode(email);
+  }
+
+  /** Sign-up comes first: a pool that hides who its users are answers sign-in with a decoy. */
+  async function start(email: string): Promise<Challenge> {
+    try {
+      const { Session } = await ask('SignUp', {
+        Username: email,
+        UserAttributes: [{ Name: 'email', Value: email }],
+      });
+      return { email, kind: 'signUp', session: Session ?? undefined };
+    } catch (error) {
+      if (!refusedAs(error, 'UsernameExists')) throw error;
+      return sendSignInCode(email);
+    }
+  }
+
+  async function resend({ email, kind }: Challenge): Promise<Challenge> {
+    if (kind === 'signUp') return resendSignUpCode(email);
+    const challenge = await sendSignInCode(email);
+    // The first challenge may have been a decoy for an unfinished sign-up, with no mail behind
+    // it. For anybody else this call is refused or sends nothing.
+    if (challenge.kind === 'signIn') await resendSignUpCode(email).catch(() => undefined);
+    return challenge;
+  }
+
+  async function confirmSignUp({ email, kind, session }: Challenge, code: string) {
+    const confirmed = await ask('ConfirmSignUp', {
+      Username: email,
+      ConfirmationCode: code,
+      Session: kind === 'signUp' ? session : undefined,
+    });
+    if (!confirmed.Session) return { challenge: await sendSignInCode(email) };
+    const answer = await ask('InitiateAuth', {
+      AuthFlow: 'USER_AUTH',
+      Session: confirmed.Session,
+      AuthParameters: { USERNAME: email },
+    });
+    return answer.AuthenticationResult
+      ? { tokens: tokensOf(answer) }
+      : { challenge: await sendSignInCode(email) };
+  }
+
+  async function answer(challenge: Challenge, code: string): Promise<SignInStep> {
+    if (challenge.kind === 'signUp' || code.length === CODE_DIGITS.signUp)
+      return confirmSignUp(challenge, code);
+    const answered = await ask('RespondToAuthChallenge', {
+      ChallengeName: 'EMAIL_OTP',
+      Session: challenge.session,
+      ChallengeResponses: { USERNAME: challenge.email, EMAIL_OTP_CODE: code },
+    });
+    return { tokens: tokensOf(answered) };
+  }
+
+  return {
+    start,
+    resend,
+    answer,
+    refresh: async (refreshToken: string) =>
+      tokensOf(
+        await ask('GetTokensFromRefreshToken', { RefreshToken: refreshToken }),
+        refreshToken,
+      ),
+    revoke: async (refreshToken: string) => {
+      await call('RevokeToken', { Token: refreshToken });
+    },
+  };
+}
+export type SignInClient = ReturnType<typeof createSignInClient>;
