@@ -1,0 +1,93 @@
+import * as z from 'zod';
+import { region } from './ad-input.ts';
+import { adCard } from './ads.ts';
+import { endpoint } from './endpoint.ts';
+import { line, pageOf, pageQuery, repeatable } from './fields.ts';
+import { gameId } from './games.ts';
+import { platformId, platformIds } from './platforms.ts';
+
+export const MAX_SEARCH_LENGTH = 200;
+const MAX_BOUND_CENTS = 1_000_000_000;
+const MAX_RADIUS_KM = 20_000;
+
+export const browseMethods = ['sale', 'exchange', 'cod', 'in_person'] as const;
+export const browseSorts = ['newest', 'cheapest', 'nearest'] as const;
+export const postedWithinChoices = ['24h', '7d', '30d'] as const;
+/** The distances that the app offers. The API takes any. */
+export const maxKmChoices = [10, 25, 50, 100] as const;
+
+export type BrowseMethod = (typeof browseMethods)[number];
+export type BrowseSort = (typeof browseSorts)[number];
+export type PostedWithin = (typeof postedWithinChoices)[number];
+
+export const postedWithinHours: Record<PostedWithin, number> = {
+  '24h': 24,
+  '7d': 7 * 24,
+  '30d': 30 * 24,
+};
+
+/** A number in an address. Left empty it counts as absent, where coercion would make it 0. */
+const optionalNumber = (schema: z.ZodNumber) =>
+  z
+    .preprocess(
+      (value: number | string) =>
+        typeof value !== 'string' ? value : value.trim() ? Number(value) : undefined,
+      schema.optional(),
+    )
+    .optional();
+
+const priceBound = optionalNumber(z.int().min(0).max(MAX_BOUND_CENTS));
+
+const browseQuery = pageQuery
+  .extend({
+    q: line(MAX_SEARCH_LENGTH).optional().describe('Words of a game’s title'),
+    gameId: gameId.optional(),
+    platform: repeatable(platformId, platformIds.length).optional(),
+    method: repeatable(z.enum(browseMethods), browseMethods.length)
+      .optional()
+      .describe('An ad must offer at least one of them'),
+    region: repeatable(region, region.options.length).optional(),
+    minPriceCents: priceBound,
+    maxPriceCents: priceBound,
+    lat: optionalNumber(z.number().min(-90).max(90)),
+    lng: optionalNumber(z.number().min(-180).max(180)),
+    maxKm: optionalNumber(z.int().min(0).max(MAX_RADIUS_KM)),
+    postedWithin: z.enum(postedWithinChoices).optional(),
+    payWithShelf: z
+      .preprocess((value: boolean | string) => String(value), z.stringbool())
+      .optional()
+      .describe('Only ads whose seller wants a game that the signed-in member has'),
+    sort: z.enum(browseSorts).default('newest'),
+  })
+  .superRefine(({ lat, lng, maxKm, sort }, context) => {
+    const needsPosition = (lat ?? lng ?? maxKm) !== undefined || sort === 'nearest';
+    if (needsPosition && (lat === undefined || lng === undefined)) {
+      context.addIssue({
+        code: 'custom',
+        path: [lat === undefined ? 'lat' : 'lng'],
+        message: 'search.errors.positionRequired',
+      });
+    }
+  });
+export type BrowseQuery = z.output<typeof browseQuery>;
+
+const browseCard = adCard.extend({
+  payableWithShelf: z.boolean().describe('The seller wants a game that the signed-in member has'),
+});
+export type BrowseCard = z.infer<typeof browseCard>;
+
+const browsePage = pageOf(browseCard).extend({
+  degraded: z
+    .boolean()
+    .describe('Search is down: the page is by date, and the maximum distance was not applied'),
+});
+export type BrowsePage = z.infer<typeof browsePage>;
+
+export const browseAds = endpoint({
+  method: 'GET',
+  path: '/ads',
+  access: 'public',
+  summary: 'Active ads that pass every filter given',
+  query: browseQuery,
+  response: browsePage,
+});
