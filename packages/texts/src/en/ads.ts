@@ -1,1 +1,59 @@
-export const ads = {};
+export const ads = {
+  condition: {
+    new_sealed: 'New and sealed',
+    like_new: 'Like new',
+    good: 'Good',
+    worn: 'Worn',
+    disc_only: 'Disc or cartridge only',
+  },
+  price: {
+    offers: 'Offers',
+    offersFrom: 'Offers from {{amount}}',
+    swapOnly: 'Swap only',
+  },
+  status: {
+    active: 'Active',
+    paused: 'Paused',
+    sold: 'Sold',
+    held: 'Waiting for review',
+    hidden: 'Hidden',
+    deleted: 'Deleted',
+  },
+  reserved: 'Reserved',
+  money: {
+    unreadable: 'Enter an amount such as 25 or 24.50',
+    ambiguous:
+      'This amount is ambiguous: it could mean thousands or cents. Write 1250 or 1.25, for example',
+    tooLarge: 'This amount is too large',
+  },
+  errors: {
+    priceRequired: 'Price required',
+    priceRange: 'The price must be between 0.50 € and 5,000 €',
+    amountRange: 'The amount must be between 0 € and 5,000 €',
+    minOfferAbovePrice: 'The minimum offer cannot be higher than the price',
+    swapNeedsExchange: 'A swap-only ad has to accept exchanges',
+    wantedGameRequired: 'Choose the game that you want in exchange',
+    wantedPlatformRequired: 'Choose the platform of the game that you want',
+    payerRequired: 'Choose who pays the top-up',
+    handoverRequired: 'Offer at least one way to hand the game over',
+    deliveryRequired: 'Delivery cost required',
+    deliveryRange: 'The delivery cost must be between 0 € and 50 €',
+    unknownGame: 'This game is not in the catalogue',
+    wrongPlatform: 'This game was not released on that platform',
+    placeRequired: 'Tell us where you are, so that buyers nearby find your ad',
+    countryRequired: 'Choose the country of this postcode',
+    notFound: 'This ad does not exist, or is no longer listed',
+    notYours: 'Only the seller can change this ad',
+    reservedTerms:
+      'This ad is reserved. Call the deal off before changing the game or its condition',
+    tooMany: 'You can have {{limit, number}} ads at a time. Delete some or mark them sold first',
+    whileStatus: {
+      active: 'This ad is already active',
+      paused: 'This ad is already paused',
+      sold: 'This ad is sold',
+      held: 'This ad is waiting for a moderator',
+      hidden: 'A moderator has hidden this ad',
+      deleted: 'This ad has been deleted',
+    },
+  },
+};

@@ -1,0 +1,72 @@
+import type { Readable } from 'node:stream';
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  HeadObjectCommand,
+  NoSuchKey,
+  NotFound,
+  paginateListObjectsV2,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
+import { checkedKey, mediaTypeOf, type Storage } from './storage.ts';
+
+export interface S3Settings {
+  bucket: string;
+  region: string;
+  /** Left out for Amazon's own S3. */
+  endpoint?: string;
+  /** Left out to use the machine's AWS role. */
+  credentials?: { accessKeyId: string; secretAccessKey: string };
+  forcePathStyle: boolean;
+}
+
+function nullWhenMissing(error: unknown) {
+  if (error instanceof NoSuchKey || error instanceof NotFound) return null;
+  throw error;
+}
+
+export function createS3Storage({ bucket, ...connection }: S3Settings): Storage {
+  const client = new S3Client({
+    ...connection,
+    // Many S3-compatible stores refuse the checksums that the SDK otherwise adds to every request.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    requestHandler: { connectionTimeout: 3000, socketTimeout: 20_000 },
+  });
+  const objectAt = (key: string) => ({ Bucket: bucket, Key: checkedKey(key) });
+
+  return {
+    async put(key, bytes) {
+      await client.send(
+        new PutObjectCommand({ ...objectAt(key), Body: bytes, ContentType: mediaTypeOf(key) }),
+      );
+    },
+
+    async get(key, range) {
+      const Range = range && `bytes=${range.start}-${range.end}`;
+      const object = await client
+        .send(new GetObjectCommand({ ...objectAt(key), Range }))
+        .catch(nullWhenMissing);
+      if (!object) return null;
+      const size = Number(object.ContentRange?.split('/')[1] ?? object.ContentLength);
+      return { body: object.Body as Readable, size };
+    },
+
+    async sizeOf(key) {
+      const head = await client.send(new HeadObjectCommand(objectAt(key))).catch(nullWhenMissing);
+      return head?.ContentLength ?? null;
+    },
+
+    async delete(key) {
+      await client.send(new DeleteObjectCommand(objectAt(key)));
+    },
+
+    async *list(prefix) {
+      const pages = paginateListObjectsV2({ client }, { Bucket: bucket, Prefix: prefix });
+      for await (const { Contents = [] } of pages) {
+        for (const { Key } of Contents) if (Key && !Key.endsWith('/')) yield Key;
+      }
+    },
+  };
+}

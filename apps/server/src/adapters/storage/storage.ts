@@ -1,0 +1,40 @@
+import type { Readable } from 'node:stream';
+
+/** Both ends are included, as in HTTP. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Files by key, such as `photos/….jpg`. A key's extension says what the file is. */
+export interface Storage {
+  /** Resolves once the file would survive a crash. A reader never sees half of one. */
+  put(key: string, bytes: Uint8Array): Promise<void>;
+  /** `size` is the whole file's, also for a range. Null when there is no such file. */
+  get(key: string, range?: ByteRange): Promise<{ body: Readable; size: number } | null>;
+  sizeOf(key: string): Promise<number | null>;
+  /** Deleting what is not there succeeds. */
+  delete(key: string): Promise<void>;
+  list(prefix?: string): AsyncIterable<string>;
+}
+
+const KEY = /^(?=.{1,200}$)\w[\w.-]*(\/\w[\w.-]*)*$/;
+
+/** No part of a key starts with a dot, so that none can leave its folder. */
+export const isStorageKey = (key: string) => KEY.test(key);
+
+export function checkedKey(key: string) {
+  if (!isStorageKey(key)) throw new Error(`${JSON.stringify(key)} is not a storage key`);
+  return key;
+}
+
+const MEDIA_TYPES = new Map([
+  ['jpg', 'image/jpeg'],
+  ['png', 'image/png'],
+  ['webp', 'image/webp'],
+  ['mp4', 'video/mp4'],
+  ['webm', 'video/webm'],
+]);
+
+export const mediaTypeOf = (key: string) =>
+  MEDIA_TYPES.get(key.split('.').at(-1) ?? '') ?? 'application/octet-stream';

@@ -1,0 +1,135 @@
+import * as z from 'zod';
+import type { FieldError } from './errors.ts';
+import { id, line, text } from './fields.ts';
+import { gameId } from './games.ts';
+import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from './money.ts';
+import { MAX_PHOTOS_PER_AD } from './photos.ts';
+import { country } from './places.ts';
+import { platformId } from './platforms.ts';
+
+export const MAX_EDITION_LENGTH = 60;
+export const MAX_DESCRIPTION_LENGTH = 2000;
+export const MAX_TOWN_LENGTH = 100;
+const MAX_DELIVERY_CENTS = 5000;
+
+export const conditions = ['new_sealed', 'like_new', 'good', 'worn', 'disc_only'] as const;
+export const priceModes = ['fixed', 'offers', 'swap_only'] as const;
+export const exchangeModes = ['off', 'any', 'specific'] as const;
+export const regions = ['PAL', 'NTSC-U', 'NTSC-J'] as const;
+export const topUpPayers = ['seller', 'buyer'] as const;
+
+export const condition = z.enum(conditions);
+export const priceMode = z.enum(priceModes);
+export const exchangeMode = z.enum(exchangeModes);
+export const region = z.enum(regions);
+export const topUpPayer = z.enum(topUpPayers);
+
+export type Condition = z.infer<typeof condition>;
+export type PriceMode = z.infer<typeof priceMode>;
+export type ExchangeMode = z.infer<typeof exchangeMode>;
+export type Region = z.infer<typeof region>;
+export type TopUpPayer = z.infer<typeof topUpPayer>;
+
+const amount = (min: number, max: number, outOfRange: string) =>
+  z.int().min(min, outOfRange).max(max, outOfRange).nullable();
+
+/** Each field on its own. Every one can be left out of a change, and null empties it. */
+export const adChanges = z
+  .object({
+    gameId,
+    platformId,
+    edition: line(MAX_EDITION_LENGTH).nullable(),
+    condition,
+    region: region.nullable(),
+    boxIncluded: z.boolean().nullable(),
+    manualIncluded: z.boolean().nullable(),
+    priceMode,
+    priceCents: amount(MIN_PRICE_CENTS, MAX_PRICE_CENTS, 'ads.errors.priceRange'),
+    minOfferCents: amount(0, MAX_PRICE_CENTS, 'ads.errors.amountRange'),
+    exchangeMode,
+    exchangeGameId: gameId.nullable(),
+    exchangePlatformId: platformId.nullable(),
+    showWishlist: z.boolean().describe('Show the wishlist as the games that the seller would take'),
+    topUpAmountCents: amount(0, MAX_PRICE_CENTS, 'ads.errors.amountRange'),
+    topUpPayer: topUpPayer.nullable(),
+    inPerson: z.boolean(),
+    codEnabled: z.boolean(),
+    deliveryCostCents: amount(0, MAX_DELIVERY_CENTS, 'ads.errors.deliveryRange'),
+    country: country.nullable().describe('With `postcode` or `town`: a place of the ad’s own'),
+    postcode: line(20).nullable(),
+    town: line(MAX_TOWN_LENGTH).nullable().describe('Only a label unless `country` is sent'),
+    description: text(MAX_DESCRIPTION_LENGTH).nullable(),
+    photos: z.array(id).max(MAX_PHOTOS_PER_AD),
+  })
+  .partial();
+export type AdChanges = z.infer<typeof adChanges>;
+
+/** Fills in what was left out, and empties what the chosen modes do not use. */
+export function settleTerms(ad: AdChanges) {
+  const { priceMode = 'fixed', exchangeMode = 'off', codEnabled = false } = ad;
+  const topUpAmountCents = (exchangeMode !== 'off' && ad.topUpAmountCents) || null;
+  return {
+    edition: ad.edition || null,
+    region: ad.region ?? null,
+    boxIncluded: ad.boxIncluded ?? null,
+    manualIncluded: ad.manualIncluded ?? null,
+    priceMode,
+    priceCents: priceMode === 'swap_only' ? null : (ad.priceCents ?? null),
+    minOfferCents: priceMode === 'offers' ? (ad.minOfferCents ?? null) : null,
+    exchangeMode,
+    exchangeGameId: exchangeMode === 'specific' ? (ad.exchangeGameId ?? null) : null,
+    exchangePlatformId: exchangeMode === 'specific' ? (ad.exchangePlatformId ?? null) : null,
+    showWishlist: exchangeMode === 'any' && (ad.showWishlist ?? false),
+    topUpAmountCents,
+    topUpPayer: topUpAmountCents ? (ad.topUpPayer ?? null) : null,
+    inPerson: ad.inPerson ?? false,
+    codEnabled,
+    deliveryCostCents: codEnabled ? (ad.deliveryCostCents ?? null) : null,
+    description: ad.description ?? '',
+  };
+}
+export type AdTerms = ReturnType<typeof settleTerms>;
+
+const rules: [field: keyof AdChanges, error: string, isBroken: (ad: AdTerms) => boolean][] = [
+  ['priceCents', 'priceRequired', (ad) => ad.priceMode === 'fixed' && ad.priceCents === null],
+  [
+    'minOfferCents',
+    'minOfferAbovePrice',
+    (ad) => (ad.minOfferCents ?? 0) > (ad.priceCents ?? Infinity),
+  ],
+  [
+    'exchangeMode',
+    'swapNeedsExchange',
+    (ad) => ad.priceMode === 'swap_only' && ad.exchangeMode === 'off',
+  ],
+  [
+    'exchangeGameId',
+    'wantedGameRequired',
+    (ad) => ad.exchangeMode === 'specific' && ad.exchangeGameId === null,
+  ],
+  [
+    'exchangePlatformId',
+    'wantedPlatformRequired',
+    (ad) => ad.exchangeGameId !== null && ad.exchangePlatformId === null,
+  ],
+  ['topUpPayer', 'payerRequired', (ad) => ad.topUpAmountCents !== null && ad.topUpPayer === null],
+  ['inPerson', 'handoverRequired', (ad) => !ad.inPerson && !ad.codEnabled],
+  ['deliveryCostCents', 'deliveryRequired', (ad) => ad.codEnabled && ad.deliveryCostCents === null],
+];
+
+/** The rules between fields. They work on a half-filled ad, so the wizard can ask at each step. */
+export function brokenAdRules(ad: AdChanges): FieldError[] {
+  const terms = settleTerms(ad);
+  return rules
+    .filter(([, , isBroken]) => isBroken(terms))
+    .map(([field, error]) => ({ field, code: `ads.errors.${error}` }));
+}
+
+export const adInput = adChanges
+  .required({ gameId: true, platformId: true, condition: true })
+  .superRefine((ad, context) => {
+    for (const { field, code } of brokenAdRules(ad)) {
+      context.addIssue({ code: 'custom', path: [field], message: code });
+    }
+  });
+export type AdInput = z.infer<typeof adInput>;

@@ -1,0 +1,199 @@
+import * as z from 'zod';
+import {
+  adChanges,
+  adInput,
+  condition,
+  exchangeMode,
+  priceMode,
+  region,
+  topUpPayer,
+} from './ad-input.ts';
+import { adStatuses } from './ad-lifecycle.ts';
+import { endpoint } from './endpoint.ts';
+import { id, idParams, pageOf, pageQuery, timestamp } from './fields.ts';
+import { game, gameListing, gameSummary } from './games.ts';
+import { photoSchema } from './photos.ts';
+import { platformId } from './platforms.ts';
+
+export const MAX_ADS_AT_ONCE = 100;
+
+/** What every list shows of an ad. It never holds a postcode or a position. */
+export const adCard = z.object({
+  id,
+  sellerId: id,
+  status: z.enum(adStatuses),
+  reserved: z.boolean(),
+  gameId: z.string(),
+  title: z.string(),
+  platformId,
+  edition: z.string().nullable(),
+  condition,
+  region: region.nullable(),
+  coverUrl: z.string().nullable().describe('The catalogue’s cover'),
+  thumbnailUrl: z.string().nullable().describe('The seller’s first photo'),
+  priceMode,
+  priceCents: z.int().nullable(),
+  minOfferCents: z.int().nullable(),
+  exchangeMode,
+  exchangeGameId: z.string().nullable(),
+  exchangePlatformId: platformId.nullable(),
+  inPerson: z.boolean(),
+  codEnabled: z.boolean(),
+  deliveryCostCents: z.int().nullable(),
+  country: z.string(),
+  town: z.string(),
+  distanceKm: z.int().nullable().describe('Null unless the request gave a position'),
+  createdAt: timestamp.describe('The posting date'),
+});
+export type AdCard = z.infer<typeof adCard>;
+
+/** What only the owner and moderators learn about an ad's state. */
+const adStanding = z.object({
+  expiresAt: timestamp,
+  expired: z.boolean().describe('Paused by its age, not by its owner'),
+  moderationReason: z.string().nullable().describe('Why it is hidden or held'),
+});
+export type AdStanding = z.infer<typeof adStanding>;
+
+export const adSchema = adCard.extend({
+  game,
+  seller: z.object({ id, displayName: z.string() }),
+  boxIncluded: z.boolean().nullable(),
+  manualIncluded: z.boolean().nullable(),
+  exchangeGame: gameListing.nullable(),
+  showWishlist: z.boolean(),
+  topUpAmountCents: z.int().nullable(),
+  topUpPayer: topUpPayer.nullable(),
+  description: z.string(),
+  photos: z.array(photoSchema),
+  updatedAt: timestamp,
+  isOwn: z.boolean(),
+  standing: adStanding.nullable(),
+});
+export type Ad = z.infer<typeof adSchema>;
+
+const myAd = adCard.extend({ standing: adStanding, pendingOffers: z.int() });
+export type MyAd = z.infer<typeof myAd>;
+
+/** The tabs of My ads. `review` holds what moderators have hidden or have yet to see. */
+export const myAdTabs = ['active', 'paused', 'sold', 'review'] as const;
+export type MyAdTab = (typeof myAdTabs)[number];
+
+const idempotency = z.looseObject({
+  'idempotency-key': z
+    .string()
+    .regex(/^[ -~]{1,200}$/)
+    .optional(),
+});
+
+export const publishAd = endpoint({
+  method: 'POST',
+  path: '/ads',
+  access: 'member',
+  summary: 'Publish an ad. Sending the same Idempotency-Key again returns the first ad',
+  headers: idempotency,
+  body: adInput,
+  response: adSchema,
+  status: 201,
+});
+
+export const getAd = endpoint({
+  method: 'GET',
+  path: '/ads/:id',
+  access: 'public',
+  summary: 'An active ad, or any other for its owner, its buyers and moderators',
+  params: idParams,
+  query: z.object({
+    lat: z.coerce.number().min(-90).max(90).optional(),
+    lng: z.coerce.number().min(-180).max(180).optional(),
+  }),
+  response: adSchema,
+});
+
+export const getAdGame = endpoint({
+  method: 'GET',
+  path: '/ads/:id/game',
+  access: 'public',
+  summary: 'The game of an ad, also once the ad has gone, so that others can be offered',
+  params: idParams,
+  response: z.object({ game: gameSummary, platformId, sold: z.boolean() }),
+});
+
+export const editAd = endpoint({
+  method: 'PATCH',
+  path: '/ads/:id',
+  access: 'member',
+  summary: 'Change an ad. Fields that are left out stay as they are',
+  params: idParams,
+  body: adChanges,
+  response: adSchema,
+});
+
+export const deleteAd = endpoint({
+  method: 'DELETE',
+  path: '/ads/:id',
+  access: 'member',
+  summary: 'Delete an ad',
+  params: idParams,
+});
+
+const ownerAction = <const Path extends string>(path: Path, summary: string) =>
+  endpoint({
+    method: 'POST',
+    path,
+    access: 'member',
+    summary,
+    params: idParams,
+    response: adSchema,
+  });
+
+export const pauseAd = ownerAction('/ads/:id/pause', 'Take an ad out of Browse for now');
+export const resumeAd = ownerAction('/ads/:id/resume', 'List a paused or expired ad again');
+export const renewAd = ownerAction('/ads/:id/renew', 'List an ad for 60 days from now');
+
+export const markAdSold = endpoint({
+  ...ownerAction('/ads/:id/sold', 'Mark an ad sold: to the accepted offer, or else elsewhere'),
+  body: z.object({ offerId: id.optional(), dealId: id.optional() }).nullish(),
+});
+
+export const listMyAds = endpoint({
+  method: 'GET',
+  path: '/me/ads',
+  access: 'member',
+  summary: 'The member’s own ads, newest first',
+  query: pageQuery.extend({ status: z.enum(myAdTabs).default('active') }),
+  response: pageOf(myAd).extend({ counts: z.record(z.enum(myAdTabs), z.int()) }),
+});
+
+export const publishAds = endpoint({
+  method: 'POST',
+  path: '/me/ads',
+  access: 'member',
+  summary: 'Publish several ads: all of them, or none',
+  headers: idempotency,
+  body: z.object({ ads: z.array(adInput).min(1).max(MAX_ADS_AT_ONCE) }),
+  response: z.object({ items: z.array(adCard) }),
+  status: 201,
+});
+
+const bulkAction = z.enum(['pause', 'renew']);
+export type BulkAction = z.infer<typeof bulkAction>;
+
+export const changeMyAds = endpoint({
+  method: 'PATCH',
+  path: '/me/ads',
+  access: 'member',
+  summary: 'Pause or renew several ads. Those whose state does not allow it are skipped',
+  body: z.object({ action: bulkAction, ids: z.array(id).min(1).max(MAX_ADS_AT_ONCE) }),
+  response: z.object({ changed: z.array(id), skipped: z.array(id) }),
+});
+
+export const listMemberAds = endpoint({
+  method: 'GET',
+  path: '/members/:id/ads',
+  access: 'public',
+  summary: 'A member’s active ads, newest first',
+  params: idParams,
+  query: pageQuery,
+  response: pageOf(adCard),
+});
