@@ -1,0 +1,108 @@
+import ky, { type KyResponse } from 'ky';
+import type { Handover, Mailer, OutgoingMail } from './mailer.ts';
+
+export const mailgunRegions = { eu: 'https://api.eu.mailgun.net', us: 'https://api.mailgun.net' };
+
+export interface MailgunOptions {
+  url: string;
+  apiKey: string;
+  domain: string;
+  from: string;
+  timeoutMs: number;
+}
+
+const suppressionLists = {
+  bounce: 'bounces',
+  complaint: 'complaints',
+  unsubscribe: 'unsubscribes',
+};
+
+// A gateway answers these when it lost touch with a server that may have finished the job.
+const GATEWAY_FAILURES = [502, 504];
+const NEVER_CONNECTED = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|UND_ERR_CONNECT_TIMEOUT)$/;
+
+// Mailgun fills in variables such as %recipient% wherever they stand, a user's words included.
+const withoutVariables = (text: string) =>
+  text.replace(/%(?=(recipient|(tag_|mailing_list_)?unsubscribe_url)[\w.]*%)/g, '%\u2060');
+
+function formOf(mail: OutgoingMail, { from, domain }: MailgunOptions) {
+  const form = new FormData();
+  form.set('from', from);
+  form.set('to', mail.to);
+  for (const part of ['subject', 'text', 'html'] as const) {
+    form.set(part, withoutVariables(mail[part]));
+  }
+  for (const [name, value] of Object.entries(mail.headers)) form.set(`h:${name}`, value);
+  form.set('h:Message-Id', `<${mail.id}@${domain}>`);
+  form.set('o:tag', mail.kind);
+  form.set('o:tracking', 'no');
+  return form;
+}
+
+async function handoverOf(response: KyResponse): Promise<Handover> {
+  const body = await response.text().catch(() => '');
+  if (response.ok) return { outcome: 'accepted' };
+  // The body may quote the recipient's address, and causes are logged.
+  const said = body.replace(/\S+@\S+/g, '[address]').slice(0, 200);
+  const cause = `Mailgun answered ${response.status}: ${said}`;
+  if (response.status === 429) {
+    const seconds = Number(response.headers.get('retry-after') ?? /(\d+) sec/.exec(body)?.[1]);
+    return { outcome: 'throttled', cause, waitMs: seconds > 0 ? seconds * 1000 : undefined };
+  }
+  return { outcome: GATEWAY_FAILURES.includes(response.status) ? 'unknown' : 'refused', cause };
+}
+
+function rootCause(error: unknown): string {
+  if (!(error instanceof Error)) return 'unknown error';
+  if (error.cause) return rootCause(error.cause);
+  return 'code' in error && typeof error.code === 'string' ? error.code : error.name;
+}
+
+export function createMailgunMailer(options: MailgunOptions) {
+  const http = ky.create({
+    prefix: `${options.url}/v3/${options.domain}`,
+    headers: { authorization: `Basic ${btoa(`api:${options.apiKey}`)}` },
+    timeout: options.timeoutMs,
+    retry: 0,
+    throwHttpErrors: false,
+  });
+
+  async function post(form: FormData): Promise<Handover> {
+    try {
+      return await handoverOf(await http.post('messages', { body: form }));
+    } catch (error) {
+      const code = rootCause(error);
+      const outcome = NEVER_CONNECTED.test(code) ? 'refused' : 'unknown';
+      return { outcome, cause: `Mailgun did not answer: ${code}` };
+    }
+  }
+
+  return {
+    send: (mail) => post(formOf(mail, options)),
+
+    async unblock(address, cause) {
+      const response = await http
+        .delete(`${suppressionLists[cause]}/${encodeURIComponent(address)}`)
+        // ky's own message holds the URL, and with it the address.
+        .catch((error: unknown) => {
+          throw new Error(`Mailgun did not answer: ${rootCause(error)}`);
+        });
+      const handover = await handoverOf(response);
+      if (handover.outcome !== 'accepted' && response.status !== 404) {
+        throw new Error(handover.cause);
+      }
+    },
+
+    /** Sends in Mailgun's test mode, which checks key, domain and sender and delivers nothing. */
+    async check() {
+      const form = new FormData();
+      form.set('from', options.from);
+      form.set('to', `postmaster@${options.domain}`);
+      form.set('subject', 'swapshelf doctor');
+      form.set('text', 'A test of the mail settings.');
+      form.set('o:testmode', 'yes');
+      const handover = await post(form);
+      if (handover.outcome !== 'accepted') throw new Error(handover.cause);
+    },
+  } satisfies Mailer & { check(): Promise<void> };
+}

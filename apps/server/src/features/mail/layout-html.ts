@@ -1,0 +1,81 @@
+import type { AdRow, Letter, Passage, Reader } from './letter.ts';
+import { markup, type Markup } from './markup.ts';
+
+type Link = (path: string) => string;
+
+const BLUE = '#12308f';
+const YELLOW = '#ffd23f';
+const INK = '#121a33';
+const MUTED = '#525b76';
+const GROUND = '#eef1f8';
+const FONT = "-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
+
+export const buttonStyle = `display:inline-block;padding:13px 22px;border:0;border-radius:6px;background:${BLUE};color:#ffffff;font:700 16px/20px ${FONT};text-decoration:none;cursor:pointer`;
+
+// Mail programs ignore `white-space`, so line breaks need their element.
+const lines = (text: string) =>
+  text.split(/\r\n|[\r\n]/).map((line, index) => [index > 0 && markup`<br>`, line]);
+
+export const paragraph = (text: string) => markup`<p style="margin:0 0 14px">${lines(text)}</p>`;
+
+const cover = (ad: AdRow, link: Link) =>
+  ad.coverUrl
+    ? markup`<img src="${link(ad.coverUrl)}" alt="" width="72" style="display:block;width:72px;border-radius:4px;background:${GROUND}">`
+    : markup`<div aria-hidden="true" style="width:72px;height:96px;border-radius:4px;background:${BLUE};color:${YELLOW};font:800 34px/96px ${FONT};text-align:center">${Array.from(ad.title)[0]}</div>`;
+
+const adRow = (ad: AdRow, link: Link) => markup`
+<table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin:0 0 14px;table-layout:fixed"><tr>
+  <td width="86" valign="top">${cover(ad, link)}</td>
+  <td valign="top">
+    <a href="${link(ad.path)}" style="color:${BLUE};font-size:17px;font-weight:700">${ad.title}</a>
+    ${ad.details && markup`<div style="color:${MUTED};font-size:14px">${ad.details.join(' · ')}</div>`}
+    ${ad.price && markup`<div style="margin-top:6px"><span style="display:inline-block;padding:2px 9px;border-radius:3px;background:${YELLOW};color:${INK};font-weight:800">${ad.price}</span></div>`}
+  </td>
+</tr></table>`;
+
+const passage = ({ paragraphs, quote, code, ads, after, button }: Passage, link: Link) => [
+  paragraphs.map(paragraph),
+  quote &&
+    markup`<blockquote style="margin:0 0 14px;padding:10px 14px;border-left:4px solid ${YELLOW};background:${GROUND}">${lines(quote)}</blockquote>`,
+  code &&
+    markup`<p style="margin:0 0 14px;padding:14px;border-radius:6px;background:${YELLOW};color:${INK};font:700 30px/36px Menlo,Consolas,monospace;letter-spacing:4px;text-align:center">${code}</p>`,
+  ads?.map((ad) => adRow(ad, link)),
+  after?.map(paragraph),
+  button &&
+    markup`<p style="margin:20px 0 14px"><a href="${link(button.path)}" style="${buttonStyle}">${button.label}</a></p>`,
+];
+
+/** The frame of every mail, and of the few pages that mail links to. Styles are inline for mail programs. */
+export const frame = (page: {
+  locale: string;
+  title: string;
+  body: Markup;
+  footer?: Markup;
+}): string =>
+  markup`<!doctype html>
+<html lang="${page.locale}">
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${page.title}</title></head>
+<body style="margin:0;padding:16px 10px;background:${GROUND};color:${INK};font:16px/1.5 ${FONT};overflow-wrap:anywhere">
+<div role="main" style="max-width:560px;margin:0 auto">
+  <div style="padding:14px 22px;border-radius:8px 8px 0 0;border-bottom:4px solid ${YELLOW};background:${BLUE};color:${YELLOW};font-size:20px;font-weight:900;font-style:italic;letter-spacing:1px">SWAPSHELF</div>
+  <div style="padding:22px 22px 10px;border-radius:0 0 8px 8px;background:#ffffff">
+    <h1 style="margin:0 0 14px;font-size:21px;line-height:1.3">${page.title}</h1>
+    ${page.body}
+  </div>
+  <p style="margin:14px 22px;color:${MUTED};font-size:13px">${page.footer}</p>
+</div>
+</body>
+</html>`.source;
+
+export function letterAsHtml(letter: Letter, { t, locale }: Reader, link: Link): string {
+  const sections = letter.sections?.map(
+    (section) => markup`
+      <h2 style="margin:22px 0 10px;padding-top:18px;border-top:2px dashed ${GROUND};font-size:18px">${section.heading}</h2>
+      ${passage(section, link)}`,
+  );
+  const footer = letter.unsubscribePath
+    ? markup`${t('mail.layout.subscribed')} <a href="${link(letter.unsubscribePath)}" style="color:${MUTED}">${t('mail.layout.unsubscribe')}</a>`
+    : markup`${t('mail.layout.service')}`;
+  const body = markup`${passage(letter, link)}${sections}`;
+  return frame({ locale, title: letter.subject, body, footer });
+}
