@@ -1,0 +1,39 @@
+import type { Condition } from '@swapshelf/contracts/ad-input';
+import type { Handover } from '@swapshelf/contracts/deals';
+import type { EndReason, OfferStatus } from '@swapshelf/contracts/offer-lifecycle';
+import type { OfferType, TradeRole } from '@swapshelf/contracts/offers';
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import type { CopyColumns } from '../deals/deals.tables.ts';
+
+export interface OfferTermsColumns {
+  type: OfferType;
+  amount_cents: number | null;
+  offered_game_id: string | null;
+  offered_platform_id: PlatformId | null;
+  offered_condition: Condition | null;
+  offered_ad_id: string | null;
+  top_up_amount_cents: number | null;
+  top_up_payer: TradeRole | null;
+  handover: Handover;
+  delivery_cost_cents: number;
+}
+
+export interface OfferRow extends CopyColumns, OfferTermsColumns {
+  id: string;
+  thread_id: string;
+  buyer_id: string;
+  seller_id: string;
+  author_id: string;
+  parent_offer_id: string | null;
+  status: OfferStatus;
+  reason: EndReason | null;
+  deal_id: string | null;
+  created_at: Date;
+  expires_at: Date;
+}
+
+declare module '../../platform/db/database.ts' {
+  interface Tables {
+    offers: OfferRow;
+  }
+}

@@ -1,0 +1,81 @@
+export const OFFER_LIFETIME_DAYS = 7;
+
+/** `cancelled` is an accepted offer whose deal was called off. */
+export const offerStatuses = [
+  'pending',
+  'accepted',
+  'declined',
+  'countered',
+  'withdrawn',
+  'expired',
+  'cancelled',
+] as const;
+export type OfferStatus = (typeof offerStatuses)[number];
+
+export const dealStatuses = ['open', 'completed', 'cancelled'] as const;
+export type DealStatus = (typeof dealStatuses)[number];
+
+type OfferActor = 'author' | 'recipient' | 'system';
+
+interface OfferTransition {
+  actors: readonly OfferActor[];
+  from: OfferStatus;
+  to: OfferStatus;
+}
+
+/** The server enforces this table, and the app derives its buttons from it. */
+export const offerLifecycle = {
+  accept: { actors: ['recipient'], from: 'pending', to: 'accepted' },
+  counter: { actors: ['recipient'], from: 'pending', to: 'countered' },
+  decline: { actors: ['recipient', 'system'], from: 'pending', to: 'declined' },
+  withdraw: { actors: ['author', 'system'], from: 'pending', to: 'withdrawn' },
+  cancel: { actors: ['author', 'recipient', 'system'], from: 'accepted', to: 'cancelled' },
+  expire: { actors: ['system'], from: 'pending', to: 'expired' },
+} as const satisfies Record<string, OfferTransition>;
+
+export type OfferAction = keyof typeof offerLifecycle;
+export type MemberOfferAction = Exclude<OfferAction, 'expire'>;
+
+export function mayTake(action: OfferAction, actor: OfferActor) {
+  const transition: OfferTransition = offerLifecycle[action];
+  return transition.actors.includes(actor);
+}
+
+/** An offer expires at its time, whether or not anything has recorded that yet. */
+export function offerStatusAt(
+  offer: { status: OfferStatus; expiresAt: Date | string },
+  now: Date,
+): OfferStatus {
+  const { from, to } = offerLifecycle.expire;
+  return offer.status === from && new Date(offer.expiresAt) <= now ? to : offer.status;
+}
+
+interface OfferState {
+  status: OfferStatus;
+  expiresAt: Date | string;
+  authoredByMe: boolean;
+  dealStatus: DealStatus | null;
+}
+
+/** What a party may do with an offer, most inviting first. A completed deal is final. */
+export function offerActions(offer: OfferState, now: Date): MemberOfferAction[] {
+  if (offer.dealStatus === 'completed') return [];
+  const status = offerStatusAt(offer, now);
+  const actor = offer.authoredByMe ? 'author' : 'recipient';
+  return (Object.keys(offerLifecycle) as OfferAction[]).filter(
+    (action): action is MemberOfferAction =>
+      offerLifecycle[action].from === status && mayTake(action, actor),
+  );
+}
+
+/** Why an offer or a deal ended without either party pressing its button. */
+export const endReasons = [
+  'ad_sold',
+  'ad_deleted',
+  'ad_hidden',
+  'ad_changed',
+  'offered_ad_gone',
+  // A block reads the same as a closed account, so that it is not announced.
+  'member_unavailable',
+] as const;
+export type EndReason = (typeof endReasons)[number];
