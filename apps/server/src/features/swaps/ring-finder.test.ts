@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { distanceKm } from '@swapshelf/contracts/distance';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { findRings } from './ring-finder.ts';
 import { legsOf } from './ring-rules.ts';
@@ -96,9 +96,10 @@ const markets = fc
 
 /** Every sequence of up to four ads, judged by the rules as the manual words them. */
 function exhaustive(ads: SellerAd[], member: string, isBlocked: (a: string, b: string) => boolean) {
-  const step = ({ listing: a, wants }: SellerAd, { listing: b }: SellerAd) =>
+  const step = ({ listing: b }: SellerAd, { listing: a, wants }: SellerAd) =>
     wants.some((w) => w.gameId === b.gameId && (w.platformId ?? b.platformId) === b.platformId) &&
-    ((a.posts && b.posts) || (a.meets && b.meets && distanceKm(a, b) <= Math.min(a.maxKm, b.maxKm)));
+    ((a.posts && b.posts) ||
+      (a.meets && b.meets && distanceKm(a, b) <= Math.min(a.maxKm, b.maxKm)));
   const rings: Listing[][] = [];
   const extend = (path: SellerAd[]) => {
     const ring = path.map((ad) => ad.listing);

@@ -98,7 +98,7 @@ function findRingsOfThree(search: Search, start: Start) {
     if (isOutOfReach(search, first)) return;
     if (!joinsRings(first.ad)) continue;
     for (const { closing, km } of waysBack(search, first.ad, closings)) {
-      search.best.consider([closing.own, first.ad, closing.ad], first.km + km);
+      search.best.consider([closing.own, closing.ad, first.ad], first.km + km);
     }
   }
 }
@@ -120,7 +120,7 @@ function findRingsOfFour(search: Search, start: Start) {
         for (const { closing, km } of middle.waysBack) {
           const totalKm = first.km + acrossKm + km;
           if (totalKm > search.best.maxKm || search.stepsLeft-- <= 0) break;
-          search.best.consider([closing.own, first.ad, middle.ad, closing.ad], totalKm);
+          search.best.consider([closing.own, closing.ad, middle.ad, first.ad], totalKm);
         }
       }
     }

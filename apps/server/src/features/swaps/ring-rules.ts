@@ -19,10 +19,10 @@ export function handoverKm(a: Listing, b: Listing): number {
   return canMeet(a, b, km) ? km : IMPOSSIBLE;
 }
 
-/** In a ring each seller gets the next ad, and the last one gets the first. */
+/** In a ring each ad goes to the seller of the next, and the last to the seller of the first. */
 export function legsOf<Ad extends Listing>(ring: Ad[]) {
   return ring.map((ad, position) => {
-    const receiver = ring.at(position - 1) ?? ad;
+    const receiver = ring[(position + 1) % ring.length] ?? ad;
     const km = handoverKm(ad, receiver);
     return {
       ad,

@@ -1,0 +1,49 @@
+import { MIN_PAID_DEALS, type PaidPrices } from '@swapshelf/contracts/prices';
+
+export interface Sale {
+  sellerId: string;
+  buyerId: string;
+  priceCents: number;
+}
+
+const MAX_BARS = 7;
+const BAR_EUROS = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000];
+
+/** Each member counts in one sale, their latest, so that a few friends cannot set a price. */
+function byDifferentMembers(newestFirst: Sale[]) {
+  const counted = new Set<string>();
+  return newestFirst.filter(({ sellerId, buyerId }) => {
+    if (counted.has(sellerId) || counted.has(buyerId)) return false;
+    counted.add(sellerId).add(buyerId);
+    return true;
+  });
+}
+
+function barsOf(prices: number[], lowCents: number, highCents: number) {
+  const spanned = (width: number) => Math.floor(highCents / width) - Math.floor(lowCents / width);
+  const width = BAR_EUROS.map((euros) => euros * 100).find((cents) => spanned(cents) < MAX_BARS);
+  if (!width) return [];
+  return Array.from({ length: spanned(width) + 1 }, (_, bar) => {
+    const fromCents = (Math.floor(lowCents / width) + bar) * width;
+    const toCents = fromCents + width;
+    const count = prices.filter((price) => price >= fromCents && price < toCents).length;
+    return { fromCents, toCents, count };
+  });
+}
+
+export function summarisePaid(newestFirst: Sale[]): PaidPrices | null {
+  const prices = byDifferentMembers(newestFirst).map((sale) => sale.priceCents);
+  if (prices.length < MIN_PAID_DEALS) return null;
+
+  prices.sort((a, b) => a - b);
+  const middle = prices.slice(Math.ceil(prices.length / 2) - 1, Math.floor(prices.length / 2) + 1);
+  const lowCents = Math.min(...prices);
+  const highCents = Math.max(...prices);
+  return {
+    count: prices.length,
+    lowCents,
+    medianCents: Math.round(middle.reduce((sum, price) => sum + price) / middle.length),
+    highCents,
+    bars: barsOf(prices, lowCents, highCents),
+  };
+}
