@@ -1,0 +1,59 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { errorMessage } from '../i18n/errors';
+import { storage } from '../platform/storage';
+import { toast } from '../ui/toast';
+import { isTemporary } from './api-error';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `persist` keeps a reply on the device, for the next start and for offline use. */
+    queryMeta: { persist?: boolean };
+    /** `silent` says that the screen shows this failure itself. */
+    mutationMeta: { silent?: boolean };
+  }
+}
+
+const KEPT_MS = 7 * 24 * 60 * 60 * 1000;
+const RETRIES = 2;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 15_000,
+      retry: (failures, error) => failures < RETRIES && isTemporary(error),
+    },
+    // A write made offline fails at once and says so, instead of firing unseen later.
+    mutations: { networkMode: 'always' },
+  },
+  mutationCache: new MutationCache({
+    onError(error, _variables, _result, mutation) {
+      if (!mutation.meta?.silent && !mutation.options.onError) {
+        toast(errorMessage(error), { tone: 'danger' });
+      }
+    },
+  }),
+});
+
+/** Spread into a query's options to have its reply on the device at the next start. */
+export const keptOffline = { meta: { persist: true }, gcTime: KEPT_MS };
+
+const persister = createAsyncStoragePersister({ storage, key: 'queries' });
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister,
+  maxAge: KEPT_MS,
+  hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT_MS } } },
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+};
+
+/** Forgets every reply, in memory and on the device. What is on screen loads again. */
+export async function clearPrivateData() {
+  queryClient.removeQueries({ type: 'inactive' });
+  void queryClient.resetQueries();
+  await persister.removeClient();
+}

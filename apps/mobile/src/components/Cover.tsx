@@ -1,0 +1,35 @@
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Picture } from '../ui/Picture';
+import { radius, useColors } from '../ui/theme';
+import { DrawnCover } from './cover/DrawnCover';
+
+export const COVER_RATIO = 3 / 4;
+
+interface Props {
+  title: string;
+  platformId?: PlatformId | null;
+  url?: string | null;
+  width: number;
+}
+
+/** A game's case. It is decoration to a screen reader, so the title must stand beside it. */
+export function Cover({ title, platformId, url, width }: Props) {
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const backgroundColor = useColors().sunken;
+  return (
+    <View
+      aria-hidden
+      style={[styles.cover, { width, height: width / COVER_RATIO, backgroundColor }]}
+    >
+      {url && url !== failedUrl ? (
+        <Picture url={url} style={StyleSheet.absoluteFill} onError={() => setFailedUrl(url)} />
+      ) : (
+        <DrawnCover title={title} platformId={platformId} width={width} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { borderRadius: radius.sm, overflow: 'hidden' } });

@@ -1,0 +1,26 @@
+import { en } from '@swapshelf/texts/en';
+import { createInstance, type ParseKeys } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export type TextKey = ParseKeys;
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React draws every value as text.
+  interpolation: { escapeValue: false },
+});
+
+/** For keys that are only known at run time, such as those in a contract's error. */
+export const translateCode = (code: string, values?: Record<string, string | number>) =>
+  i18n.t(code, { ...values, defaultValue: code });

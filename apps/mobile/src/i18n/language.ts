@@ -1,0 +1,41 @@
+import { locales, type Locale } from '@swapshelf/contracts/fields';
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { storage } from '../platform/storage';
+import { i18n } from './i18n';
+
+const STORAGE_KEY = 'language';
+
+/** English is built in. Any other language is fetched only by those who read it. */
+const translations: Partial<Record<Locale, () => Promise<object>>> = {};
+
+export type LanguageChoice = Locale | 'device';
+
+export const useLanguage = create<{ choice: LanguageChoice; language: Locale }>(() => ({
+  choice: 'device',
+  language: 'en',
+}));
+
+const supported = (code: string | null) => locales.find((locale) => locale === code);
+
+function deviceLanguage() {
+  return getLocales().flatMap(({ languageCode }) => supported(languageCode) ?? [])[0] ?? 'en';
+}
+
+async function apply(choice: LanguageChoice) {
+  const language = choice === 'device' ? deviceLanguage() : choice;
+  const texts = await translations[language]?.();
+  if (texts) i18n.addResourceBundle(language, 'translation', texts);
+  await i18n.changeLanguage(language);
+  useLanguage.setState({ choice, language });
+  if (typeof document !== 'undefined') document.documentElement.lang = language;
+}
+
+export async function restoreLanguage() {
+  await apply(supported(await storage.getItem(STORAGE_KEY)) ?? 'device');
+}
+
+export async function chooseLanguage(choice: LanguageChoice) {
+  await apply(choice);
+  await storage.setItem(STORAGE_KEY, choice);
+}

@@ -1,0 +1,100 @@
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Heart from 'lucide-react-native/icons/heart';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
+import Store from 'lucide-react-native/icons/store';
+import Tags from 'lucide-react-native/icons/tags';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CountBadge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { makeStyles, MIN_TARGET, radius, space } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+import { routes } from './all-routes';
+import { open } from './go';
+
+const icons = {
+  Browse: Store,
+  Wishlist: Heart,
+  Sell: Plus,
+  Offers: Handshake,
+  Account: CircleUserRound,
+  MyAds: Tags,
+  Shelf: LibraryBig,
+  Swaps: Repeat2,
+};
+
+const useNoBadge = () => undefined;
+
+interface Props {
+  name: keyof typeof icons;
+  isCurrent: boolean;
+  /** Icon beside label, as in the site bar. */
+  inline?: boolean;
+  onPress?: () => void;
+}
+
+export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { path = '', useBadge = useNoBadge } = routes[name] ?? {};
+  const total = useBadge();
+  const label = t(`ui.nav.${name}`);
+  const isTicket = name === 'Sell';
+  const ink = isTicket ? 'onTicket' : isCurrent ? 'ticket' : 'onSignMuted';
+  return (
+    <Touchable
+      href={`/${path}`}
+      onPress={onPress}
+      aria-label={total ? t('ui.nav.withNew', { name: label, total }) : label}
+      accessibilityState={{ selected: isCurrent }}
+      {...(isCurrent && { 'aria-current': 'page' })}
+      style={[
+        styles.item,
+        inline ? styles.inline : styles.stacked,
+        isCurrent && styles.current,
+        isTicket && styles.ticket,
+      ]}
+    >
+      <View>
+        <Icon icon={icons[name]} color={ink} />
+        <View style={styles.count}>
+          <CountBadge count={total} />
+        </View>
+      </View>
+      <Text
+        variant="sign"
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={!inline && styles.small}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  item: {
+    minHeight: MIN_TARGET,
+    minWidth: MIN_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  stacked: { flexGrow: 1, flexShrink: 1, flexBasis: 60, paddingTop: space.xs },
+  inline: { flexDirection: 'row', gap: 6, paddingHorizontal: space.sm },
+  current: { borderColor: colors.ticket },
+  ticket: {
+    backgroundColor: colors.ticket,
+    borderColor: colors.ticketEdge,
+    borderRadius: radius.sm,
+  },
+  small: { fontSize: 14, lineHeight: 19, paddingHorizontal: 1 },
+  count: { position: 'absolute', top: -6, left: 13 },
+}));

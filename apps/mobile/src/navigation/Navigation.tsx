@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Overlays } from '../ui/Overlays';
+import { useColors, useIsWide, useScheme } from '../ui/theme';
+import { useReducedMotion } from '../ui/use-reduced-motion';
+import { Listeners, routes } from './all-routes';
+import { navigationRef } from './go';
+import { linking } from './linking';
+import { SiteBar, TabBar } from './NavBars';
+import { RouteScreen } from './RouteScreen';
+import { tabNames } from './screens';
+
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const stackNames = Object.keys(routes).filter((name) => !tabNames.includes(name));
+
+function Tabs() {
+  const isWide = useIsWide();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => !isWide && <TabBar {...props} />}
+    >
+      {tabNames.map((name) => (
+        <Tab.Screen key={name} name={name} component={RouteScreen} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigation() {
+  const { t } = useTranslation();
+  const { background } = useColors();
+  const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const isWide = useIsWide();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  const [current, setCurrent] = useState<string>();
+  const noteCurrent = () => setCurrent(navigationRef.getCurrentRoute()?.name);
+
+  function formatTitle(options?: { title?: string }) {
+    const { title } = options ?? {};
+    return title && title !== t('ui.appName') ? t('ui.pageTitle', { title }) : t('ui.appName');
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={{ ...theme, colors: { ...theme.colors, background } }}
+      documentTitle={{ formatter: formatTitle }}
+      onReady={noteCurrent}
+      onStateChange={noteCurrent}
+    >
+      {isWide && <SiteBar current={current} />}
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {stackNames.map((name) => (
+          <Stack.Screen key={name} name={name} component={RouteScreen} />
+        ))}
+      </Stack.Navigator>
+      <Overlays />
+      {/* Listeners may navigate, so they start once there is a screen. */}
+      {current !== undefined && <Listeners />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { lazy, Suspense, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSession } from '../api/session';
+import { EmptyState } from '../ui/EmptyState';
+import { InTab, Screen } from '../ui/Screen';
+import { SkeletonRows } from '../ui/Skeleton';
+import { routes } from './all-routes';
+import { ScreenBoundary } from './ScreenBoundary';
+import { tabNames } from './screens';
+
+const components = Object.fromEntries(
+  Object.entries(routes).map(([name, { load }]) => [
+    name,
+    lazy(async () => ({ default: (await load()) as ComponentType<{ params?: object }> })),
+  ]),
+);
+
+interface Props {
+  route: { name: string; params?: object };
+}
+
+/** Loads a route's screen when it is first opened, and shows it to those who may see it. */
+export function RouteScreen({ route }: Props) {
+  const isTab = tabNames.includes(route.name);
+  // On the web a tab in the background would otherwise stay within the keyboard's reach.
+  const isHidden = !useIsFocused() && isTab && Platform.OS === 'web';
+  return (
+    <View style={[styles.screen, isHidden && styles.hidden]}>
+      <InTab value={isTab}>
+        <ScreenBoundary>
+          <Suspense fallback={<Loading />}>
+            <Guarded route={route} />
+          </Suspense>
+        </ScreenBoundary>
+      </InTab>
+    </View>
+  );
+}
+
+function Guarded({ route: { name, params } }: Props) {
+  const { t } = useTranslation();
+  const status = useSession((session) => session.status);
+  const isModerator = useSession((session) => session.isModerator);
+  const access = routes[name]?.access;
+
+  if (access && status === 'loading') return <Loading />;
+  if (access === 'moderator' && status === 'signedIn' && !isModerator) {
+    return (
+      <Screen title={t('ui.moderatorsOnly')}>
+        <EmptyState icon={ShieldAlert} title={t('common.errors.moderatorsOnly')} />
+      </Screen>
+    );
+  }
+  const Content = components[access && status !== 'signedIn' ? 'SignIn' : name];
+  return Content && <Content params={params} />;
+}
+
+function Loading() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('ui.appName')}>
+      <SkeletonRows />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 }, hidden: { display: 'none' } });

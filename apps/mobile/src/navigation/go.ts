@@ -1,0 +1,66 @@
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  StackActions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { useSession } from '../api/session';
+import { tabNames, type ScreenName, type Screens } from './screens';
+
+export const navigationRef = createNavigationContainerRef<ParamListBase>();
+
+type Destination = {
+  [Name in ScreenName]: undefined extends Screens[Name]
+    ? [name: Name, params?: Screens[Name]]
+    : [name: Name, params: Screens[Name]];
+}[ScreenName];
+
+/** Opens a screen, or returns to a tab. */
+export function open(name: string, params?: object) {
+  if (tabNames.includes(name)) {
+    navigationRef.dispatch(CommonActions.navigate('Tabs', { screen: name, params }, { pop: true }));
+    return;
+  }
+  const current = navigationRef.getCurrentRoute();
+  const isDoubleTap =
+    current?.name === name && JSON.stringify(current.params) === JSON.stringify(params);
+  if (!isDoubleTap) navigationRef.dispatch(StackActions.push(name, params));
+}
+
+export const go: (...destination: Destination) => void = open;
+
+/** Like `go`, but going back will skip the current screen. */
+export function goInstead(...[name, params]: Destination) {
+  const isOnTab = navigationRef.getRootState()?.index === 0;
+  if (isOnTab || tabNames.includes(name)) open(name, params);
+  else navigationRef.dispatch(StackActions.replace(name, params));
+}
+
+export function goBack() {
+  if (navigationRef.canGoBack()) navigationRef.goBack();
+}
+
+const isSigningIn = () => navigationRef.getCurrentRoute()?.name === 'SignIn';
+
+/** Runs an action now, or as soon as the visitor has signed in. Backing out drops it. */
+export function requireSignIn(action: () => void) {
+  if (useSession.getState().status === 'signedIn') {
+    action();
+    return;
+  }
+  if (isSigningIn()) return;
+  open('SignIn');
+  const stopWatchingScreen = navigationRef.addListener('state', () => {
+    if (!navigationRef.getRootState()?.routes.some(({ name }) => name === 'SignIn')) stop();
+  });
+  const stopWatchingSession = useSession.subscribe(({ status }) => {
+    if (status !== 'signedIn') return;
+    stop();
+    if (isSigningIn()) goBack();
+    action();
+  });
+  function stop() {
+    stopWatchingScreen();
+    stopWatchingSession();
+  }
+}

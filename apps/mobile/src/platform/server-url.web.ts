@@ -1,0 +1,1 @@
+export const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? location.origin;

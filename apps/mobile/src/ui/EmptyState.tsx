@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconShape } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { makeStyles, radius, space } from './theme';
+
+interface Props {
+  icon: IconShape;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  children?: ReactNode;
+}
+
+/** An almost empty shelf, and what to do about it. */
+export function EmptyState({ icon, title, message, action, children }: Props) {
+  const styles = useStyles();
+  return (
+    <Stack align="center" style={styles.state}>
+      <View aria-hidden style={styles.shelf}>
+        <View style={styles.spine} />
+        <View style={styles.gameCase}>
+          <Icon icon={icon} size={34} color="ticket" />
+        </View>
+        <View style={[styles.spine, styles.leaning]} />
+      </View>
+      <Text variant="heading" center>
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="muted" center>
+          {message}
+        </Text>
+      )}
+      {action && <Button {...action} />}
+      {children}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  state: { alignSelf: 'center', maxWidth: 420, width: '100%', paddingVertical: space.xxl },
+  shelf: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.xs,
+    paddingHorizontal: space.xxl,
+    borderBottomWidth: 7,
+    borderColor: colors.shelf,
+    marginBottom: space.sm,
+  },
+  gameCase: {
+    width: 66,
+    height: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.signRaised,
+    borderRadius: radius.sm,
+    borderTopWidth: 10,
+    borderColor: colors.ticket,
+  },
+  spine: { width: 14, height: 76, borderRadius: 2, backgroundColor: colors.shelfTop },
+  leaning: { marginLeft: space.sm, transform: [{ rotate: '-15deg' }] },
+}));

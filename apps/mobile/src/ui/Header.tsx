@@ -1,0 +1,57 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, IconButtonInk } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { makeStyles, space, useIsWide } from './theme';
+
+interface Props {
+  title: string;
+  maxWidth: number;
+  onBack?: () => void;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The blue sign above a screen. A wide window has the site bar for that, so there it is plain. */
+export function Header({ title, maxWidth, onBack, actions, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={isWide ? styles.plain : [styles.sign, { paddingTop: top }]}>
+      <IconButtonInk value={isWide ? 'accent' : 'onSign'}>
+        <View style={[styles.column, { maxWidth }]}>
+          <Row gap="none" style={[styles.bar, !onBack && styles.withoutBack]}>
+            {onBack && <IconButton icon={ArrowLeft} label={t('ui.back')} onPress={onBack} />}
+            <Stack grow>
+              <Text
+                variant="title"
+                level={1}
+                color={isWide ? 'text' : 'onSign'}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
+                {title}
+              </Text>
+            </Stack>
+            {actions}
+          </Row>
+          {children}
+        </View>
+      </IconButtonInk>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  sign: { backgroundColor: colors.sign, borderBottomWidth: 4, borderColor: colors.ticket },
+  plain: { paddingTop: space.md },
+  column: { width: '100%', alignSelf: 'center' },
+  bar: { minHeight: 54, padding: space.xs },
+  withoutBack: { paddingLeft: space.lg },
+}));

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { createContext, use, useEffect, type ComponentProps, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Header } from './Header';
+import { PullToRefresh } from './PullToRefresh';
+import { columnWidth, makeStyles, space, useIsWide } from './theme';
+
+/** True for a tab's screen: nothing lies behind it, and the tab bar clears the home indicator. */
+export const InTab = createContext(false);
+
+interface Props {
+  title: string;
+  children: ReactNode;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Drawn inside the header, below the title. */
+  headerContent?: ReactNode;
+  /** Stays below the header while the content scrolls: tabs, a step indicator. */
+  top?: ReactNode;
+  /** Stays in view, above the keyboard: the main action. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself, as a list does. It then gets no padding. */
+  scroll?: boolean;
+  scrollRef?: ComponentProps<typeof ScrollView>['ref'];
+  width?: keyof typeof columnWidth;
+  onRefresh?: () => Promise<unknown>;
+  /** Replaces what the back arrow does. */
+  onBack?: () => void;
+}
+
+export function Screen({
+  title,
+  children,
+  top,
+  footer,
+  scroll = true,
+  width = 'narrow',
+  ...props
+}: Props) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isTab = use(InTab);
+  const isWide = useIsWide();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const maxWidth = columnWidth[width];
+  const column = [styles.column, { maxWidth }];
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        { paddingLeft: left, paddingRight: right, paddingBottom: isTab && !isWide ? 0 : bottom },
+        !!footer && styles.belowFooter,
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <Header
+          title={title}
+          maxWidth={maxWidth}
+          onBack={props.onBack ?? (isTab ? undefined : () => navigation.goBack())}
+          actions={props.actions}
+        >
+          {props.headerContent}
+        </Header>
+        {!!top && <View style={column}>{top}</View>}
+        {scroll ? (
+          <ScrollView
+            ref={props.scrollRef}
+            // A page of text alone could not be scrolled by keyboard otherwise.
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={props.onRefresh && <PullToRefresh onRefresh={props.onRefresh} />}
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+        {!!footer && (
+          <View style={styles.footer}>
+            <View style={[column, styles.footerContent]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  belowFooter: { backgroundColor: colors.surface },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  content: { padding: space.lg, paddingBottom: space.xxl, gap: space.lg },
+  footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.line },
+  footerContent: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
+}));

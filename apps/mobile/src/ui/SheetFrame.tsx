@@ -1,0 +1,121 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, IconButtonInk } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { makeStyles, radius, space, useIsWide } from './theme';
+import { useReducedMotion } from './use-reduced-motion';
+
+export interface SheetFrameProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  footer?: ReactNode;
+  /** False when the content scrolls by itself. The sheet is then as tall as it can be. */
+  scroll?: boolean;
+  /** Drawn above the sheet, inside its modal. */
+  overlay?: ReactNode;
+}
+
+export function SheetFrame({
+  title,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+  overlay,
+}: SheetFrameProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { top, bottom } = useSafeAreaInsets();
+  // On the web a modal takes the keyboard's focus only once its animation is over.
+  const isStill = useReducedMotion() || Platform.OS === 'web';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isStill ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isWide && styles.centered, { paddingTop: top + space.xl }]}
+      >
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.sheet,
+            isWide && styles.window,
+            !scroll && styles.fill,
+            { paddingBottom: bottom },
+          ]}
+        >
+          <IconButtonInk value="accent">
+            <Row style={styles.header}>
+              <Stack grow>
+                <Text variant="heading">{title}</Text>
+              </Stack>
+              <IconButton icon={X} label={t('ui.close')} onPress={onClose} />
+            </Row>
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </IconButtonInk>
+        </View>
+      </KeyboardAvoidingView>
+      {overlay}
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+  },
+  centered: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    flexShrink: 1,
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    borderTopWidth: 4,
+    borderColor: colors.ticket,
+    overflow: 'hidden',
+  },
+  window: { borderRadius: radius.lg, marginBottom: space.xl },
+  fill: { flex: 1 },
+  header: { paddingLeft: space.lg, padding: space.xs },
+  content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));

@@ -1,0 +1,31 @@
+import { getConfig } from '@swapshelf/contracts/site-config';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { answer, fakeFetch, forgetAnswers } from './api';
+import { keychain, keyValues } from './device';
+
+// The first screen of a file waits for its modules to be compiled.
+configure({ asyncUtilTimeout: 15_000 });
+
+// Cached queries are kept for days, and their timers must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => Number(setTimeout(callback, delay).unref()),
+  setInterval: (callback, delay) => Number(setInterval(callback, delay).unref()),
+  clearTimeout: (id) => clearTimeout(Number(id)),
+  clearInterval: (id) => clearInterval(Number(id)),
+});
+
+beforeEach(() => {
+  globalThis.fetch = fakeFetch;
+  forgetAnswers();
+  keyValues.clear();
+  keychain.clear();
+  onlineManager.setOnline(true);
+  answer(getConfig, {
+    identity: { endpoint: 'http://localhost:3000/identity', clientId: 'test' },
+    publicUrl: 'https://swapshelf.example',
+    demo: false,
+    devInbox: false,
+    push: false,
+  });
+});
