@@ -72,7 +72,7 @@ export const adSchema = adCard.extend({
 });
 export type Ad = z.infer<typeof adSchema>;
 
-const myAd = adCard.extend({ standing: adStanding, pendingOffers: z.int() });
+const myAd = adCard.extend({ standing: adStanding });
 export type MyAd = z.infer<typeof myAd>;
 
 /** The tabs of My ads. `review` holds what moderators have hidden or have yet to see. */
@@ -153,7 +153,7 @@ export const renewAd = ownerAction('/ads/:id/renew', 'List an ad for 60 days fro
 
 export const markAdSold = endpoint({
   ...ownerAction('/ads/:id/sold', 'Mark an ad sold: to the accepted offer, or else elsewhere'),
-  body: z.object({ offerId: id.optional(), dealId: id.optional() }).nullish(),
+  body: z.object({ offerId: id.optional(), dealId: id.optional() }),
 });
 
 export const listMyAds = endpoint({
@@ -163,6 +163,18 @@ export const listMyAds = endpoint({
   summary: 'The member’s own ads, newest first',
   query: pageQuery.extend({ status: z.enum(myAdTabs).default('active') }),
   response: pageOf(myAd).extend({ counts: z.record(z.enum(myAdTabs), z.int()) }),
+});
+
+export const getUsualHandover = endpoint({
+  method: 'GET',
+  path: '/me/handover',
+  access: 'member',
+  summary: 'The handover of the member’s latest ad, for the next one to start with',
+  response: z.object({
+    handover: adChanges
+      .pick({ inPerson: true, codEnabled: true, deliveryCostCents: true, town: true })
+      .nullable(),
+  }),
 });
 
 export const publishAds = endpoint({
@@ -196,4 +208,12 @@ export const listMemberAds = endpoint({
   params: idParams,
   query: pageQuery,
   response: pageOf(adCard),
+});
+
+export const exportMyAds = endpoint({
+  method: 'GET',
+  path: '/me/ads/export',
+  access: 'member',
+  summary: 'The member’s own ads as a spreadsheet',
+  download: 'text/csv',
 });

@@ -41,12 +41,12 @@ export const ads = {
     unknownGame: 'This game is not in the catalogue',
     wrongPlatform: 'This game was not released on that platform',
     placeRequired: 'Tell us where you are, so that buyers nearby find your ad',
-    countryRequired: 'Choose the country of this postcode',
     notFound: 'This ad does not exist, or is no longer listed',
     notYours: 'Only the seller can change this ad',
     reservedTerms:
       'This ad is reserved. Call the deal off before changing the game or its condition',
     tooMany: 'You can have {{limit, number}} ads at a time. Delete some or mark them sold first',
+    tooManyToday: 'You can publish {{limit, number}} ads a day. Try again tomorrow',
     whileStatus: {
       active: 'This ad is already active',
       paused: 'This ad is already paused',

@@ -8,6 +8,6 @@ export const photos = {
     tooMany: 'You can upload {{limit, number}} photos a day. Try again tomorrow',
     busy: 'Many photos are being uploaded. Try again in a moment',
     gone: 'A photo is no longer on the server. Upload it again',
-    storeUnavailable: 'Photos cannot be stored just now. Try again in a moment',
+    storeUnavailable: 'The photo store cannot be reached just now. Try again in a moment',
   },
 };

@@ -9,7 +9,8 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
-import { checkedKey, mediaTypeOf, type Storage } from './storage.ts';
+import type { Log } from '../../platform/log.ts';
+import { checkedKey, mediaTypeOf, StorageUnavailable, type Storage } from './storage.ts';
 
 export interface S3Settings {
   bucket: string;
@@ -21,12 +22,7 @@ export interface S3Settings {
   forcePathStyle: boolean;
 }
 
-function nullWhenMissing(error: unknown) {
-  if (error instanceof NoSuchKey || error instanceof NotFound) return null;
-  throw error;
-}
-
-export function createS3Storage({ bucket, ...connection }: S3Settings): Storage {
+export function createS3Storage({ bucket, ...connection }: S3Settings, log: Log): Storage {
   const client = new S3Client({
     ...connection,
     // Many S3-compatible stores refuse the checksums that the SDK otherwise adds to every request.
@@ -36,11 +32,20 @@ export function createS3Storage({ bucket, ...connection }: S3Settings): Storage 
   });
   const objectAt = (key: string) => ({ Bucket: bucket, Key: checkedKey(key) });
 
+  function fail(err: Error): never {
+    log.error({ err }, 'The photo store failed');
+    throw new StorageUnavailable(err);
+  }
+  const nullWhenMissing = (error: Error) =>
+    error instanceof NoSuchKey || error instanceof NotFound ? null : fail(error);
+
   return {
     async put(key, bytes) {
-      await client.send(
-        new PutObjectCommand({ ...objectAt(key), Body: bytes, ContentType: mediaTypeOf(key) }),
-      );
+      await client
+        .send(
+          new PutObjectCommand({ ...objectAt(key), Body: bytes, ContentType: mediaTypeOf(key) }),
+        )
+        .catch(fail);
     },
 
     async get(key, range) {
@@ -59,7 +64,7 @@ export function createS3Storage({ bucket, ...connection }: S3Settings): Storage 
     },
 
     async delete(key) {
-      await client.send(new DeleteObjectCommand(objectAt(key)));
+      await client.send(new DeleteObjectCommand(objectAt(key))).catch(fail);
     },
 
     async *list(prefix) {

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { Problem } from '../../platform/problem.ts';
 
 /** Both ends are included, as in HTTP. */
 export interface ByteRange {
@@ -16,6 +17,14 @@ export interface Storage {
   /** Deleting what is not there succeeds. */
   delete(key: string): Promise<void>;
   list(prefix?: string): AsyncIterable<string>;
+}
+
+/** The store did not answer, or refused. The message, which says why, is for the operator. */
+export class StorageUnavailable extends Problem {
+  constructor(cause: Error) {
+    super(503, 'photos.errors.storeUnavailable', { retryAfterSeconds: 5 });
+    this.message = `The photo store failed: ${cause.name} ${cause.message}`;
+  }
 }
 
 const KEY = /^(?=.{1,200}$)\w[\w.-]*(\/\w[\w.-]*)*$/;

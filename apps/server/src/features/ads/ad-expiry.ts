@@ -1,0 +1,59 @@
+import { AD_LIFETIME_DAYS } from '@swapshelf/contracts/ad-lifecycle';
+import type { AdCard } from '@swapshelf/contracts/ads';
+import { platforms } from '@swapshelf/contracts/platforms';
+import type { Clock } from '../../adapters/clock.ts';
+import type { Db, Trx } from '../../platform/db/database.ts';
+import type { Letter, Reader } from '../mail/letter.ts';
+import type { MailService } from '../mail/mail.service.ts';
+import { cardsByIds } from './ad-cards.queries.ts';
+import type { AdLedger } from './ad-ledger.ts';
+import { overdueAds } from './ads.queries.ts';
+
+const BATCH = 500;
+const RENEWAL_PATH = '/my-ads?tab=paused';
+
+function expiryNotice({ t }: Reader, card: AdCard): Letter {
+  const values = { title: card.title, days: AD_LIFETIME_DAYS };
+  return {
+    subject: t('mail.ads.expired.subject', values),
+    paragraphs: [t('mail.ads.expired.body', values)],
+    ads: [
+      {
+        title: card.title,
+        path: RENEWAL_PATH,
+        coverUrl: card.coverUrl ?? card.thumbnailUrl,
+        details: [platforms[card.platformId].name, t(`ads.condition.${card.condition}`)],
+      },
+    ],
+    after: [t('mail.ads.expired.renew', values)],
+    button: { label: t('mail.ads.expired.button'), path: RENEWAL_PATH },
+  };
+}
+
+export function createAdExpiry(
+  ledger: AdLedger,
+  { db, clock, mail }: { db: Db; clock: Clock; mail: MailService },
+) {
+  /** The pause and its notice commit together, so however often this runs there is one notice. */
+  async function expire(trx: Trx, adId: string) {
+    const ad = await ledger.lockOne(trx, adId);
+    if (ad.status !== 'active' || ad.expiresAt > clock.now()) return;
+    await ledger.move(trx, ad, 'expire');
+    for (const card of await cardsByIds(trx, [adId])) {
+      await mail.notify(trx, {
+        memberId: ad.sellerId,
+        kind: 'ad-expired',
+        write: (reader) => expiryNotice(reader, card),
+      });
+    }
+  }
+
+  /** Takes all that are due, however long ago, so a job that was off for days catches up. */
+  return async function expireOverdueAds() {
+    let due;
+    do {
+      due = await overdueAds(db, clock.now(), BATCH);
+      for (const { id } of due) await db.transaction().execute((trx) => expire(trx, id));
+    } while (due.length === BATCH);
+  };
+}

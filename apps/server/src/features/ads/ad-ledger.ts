@@ -1,0 +1,150 @@
+import {
+  AD_LIFETIME_DAYS,
+  adAllows,
+  adLifecycle,
+  type AdAction,
+} from '@swapshelf/contracts/ad-lifecycle';
+import { DAY, type Clock } from '../../adapters/clock.ts';
+import type { Db, Trx } from '../../platform/db/database.ts';
+import { createHook } from '../../platform/hooks.ts';
+import { Problem } from '../../platform/problem.ts';
+import type { PhotosService } from '../photos/photos.service.ts';
+import { attachPhotos, detachPhotos, lockAds, updateAd } from './ads.queries.ts';
+import type { AdRecord } from './ads.tables.ts';
+
+/** Empty when the game was sold elsewhere. */
+export interface SoldTo {
+  offerId?: string;
+  dealId?: string;
+}
+
+export interface AdChange {
+  /** Null for a new ad, which starts out active or held. */
+  before: AdRecord | null;
+  after: AdRecord;
+  reason: AdAction | 'publish' | 'reserve' | 'release' | 'merge' | 'purge';
+  soldTo?: SoldTo;
+}
+
+export const expiryFrom = (now: Date) => new Date(now.getTime() + AD_LIFETIME_DAYS * DAY);
+
+export const adNotFound = () => new Problem(404, 'ads.errors.notFound');
+
+export function requireAllowed(action: AdAction, ad: AdRecord) {
+  if (!adAllows(action, ad.status)) throw new Problem(409, `ads.errors.whileStatus.${ad.status}`);
+}
+
+/** What an action changes besides the status. */
+function effectsOf(action: AdAction, ad: AdRecord, now: Date): Partial<AdRecord> {
+  const restoresTo = ad.restoresTo ?? (ad.status === 'paused' ? 'paused' : 'active');
+  switch (action) {
+    case 'resume':
+    case 'renew':
+      return {
+        expired: false,
+        expiresAt: expiryFrom(now),
+        createdAt: ad.expired ? now : ad.createdAt,
+      };
+    case 'expire':
+      return { expired: true };
+    case 'sold':
+    case 'delete':
+      return { reserved: false, expired: false };
+    case 'hide':
+      return { reserved: false, restoresTo };
+    case 'hold':
+      return { restoresTo };
+    case 'restore':
+      return { restoresTo: null, moderationReason: null };
+    default:
+      return {};
+  }
+}
+
+function statusAfter(action: AdAction, ad: AdRecord) {
+  const { to } = adLifecycle[action];
+  if (to === 'same') return ad.status;
+  return to === 'previous' ? (ad.restoresTo ?? 'paused') : to;
+}
+
+export const transitionOf = (action: AdAction, ad: AdRecord, now: Date): Partial<AdRecord> => ({
+  status: statusAfter(action, ad),
+  ...effectsOf(action, ad, now),
+});
+
+/** The one way to change a stored ad: lock it, write it, and tell the other features. */
+export function createAdLedger({ clock, photos }: { clock: Clock; photos: PhotosService }) {
+  const hooks = {
+    changed: createHook<[Trx, AdChange]>(),
+    /** Listeners name the other ads that a change to these may touch, to be locked with them. */
+    locking: createHook<[Trx, { adIds: string[] }], string[]>(),
+    /** Runs on new or changed text. A listener that returns a reason holds the ad for review. */
+    screening: createHook<[Trx, { ad: AdRecord }], string | undefined>(),
+    /** A listener that returns true lets this member open an ad that is paused or sold. */
+    admitting: createHook<[Db, { adId: string; memberId: string }], boolean>(),
+  };
+
+  async function lock(trx: Trx, adIds: string[]) {
+    const entangled = await hooks.locking.run(trx, { adIds });
+    const locked = await lockAds(trx, [...adIds, ...entangled.flat()]);
+    const asked = new Set(adIds);
+    return locked.filter((ad) => asked.has(ad.id));
+  }
+
+  async function lockOne(trx: Trx, adId: string) {
+    const [ad] = await lock(trx, [adId]);
+    if (!ad) throw adNotFound();
+    return ad;
+  }
+
+  async function write(
+    trx: Trx,
+    before: AdRecord,
+    changes: Partial<AdRecord>,
+    cause: Pick<AdChange, 'reason' | 'soldTo'>,
+  ) {
+    const after = await updateAd(trx, before.id, { ...changes, updatedAt: clock.now() });
+    await hooks.changed.run(trx, { before, after, ...cause });
+    return after;
+  }
+
+  async function replacePhotos(trx: Trx, ad: AdRecord, photoIds: string[]) {
+    const wanted = [...new Set(photoIds)];
+    await photos.keep(trx, ad.sellerId, wanted);
+    const previous = await detachPhotos(trx, ad.id);
+    await attachPhotos(trx, ad.id, wanted);
+    await photos.release(
+      trx,
+      previous.filter((id) => !wanted.includes(id)),
+    );
+  }
+
+  return {
+    hooks,
+    lock,
+    lockOne,
+    write,
+    replacePhotos,
+
+    async lockOwn(trx: Trx, sellerId: string, adId: string) {
+      const ad = await lockOne(trx, adId);
+      if (ad.status === 'deleted') throw adNotFound();
+      if (ad.sellerId === sellerId) return ad;
+      throw ad.status === 'active' ? new Problem(403, 'ads.errors.notYours') : adNotFound();
+    },
+
+    /** Takes a locked ad one step along its lifecycle. */
+    async move(
+      trx: Trx,
+      ad: AdRecord,
+      action: AdAction,
+      { soldTo, ...changes }: { soldTo?: SoldTo; moderationReason?: string } = {},
+    ) {
+      requireAllowed(action, ad);
+      if (action === 'delete') await replacePhotos(trx, ad, []);
+      const transition = transitionOf(action, ad, clock.now());
+      return write(trx, ad, { ...transition, ...changes }, { reason: action, soldTo });
+    },
+  };
+}
+export type AdLedger = ReturnType<typeof createAdLedger>;

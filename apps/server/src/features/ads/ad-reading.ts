@@ -1,0 +1,128 @@
+import type { AdStatus } from '@swapshelf/contracts/ad-lifecycle';
+import type { Ad, MyAdTab } from '@swapshelf/contracts/ads';
+import { distanceKm, roundPosition, type Position } from '@swapshelf/contracts/distance';
+import { id, timestamp } from '@swapshelf/contracts/fields';
+import * as z from 'zod';
+import type { Db } from '../../platform/db/database.ts';
+import { decodeCursor, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
+import type { Viewer } from '../../platform/http/api.ts';
+import type { AccountsService } from '../accounts/accounts.service.ts';
+import type { CatalogueService } from '../catalogue/catalogue.service.ts';
+import { toPhoto } from '../photos/photo-urls.ts';
+import { cardsByIds, cardsOfSeller, toStanding } from './ad-cards.queries.ts';
+import { adNotFound, type AdLedger } from './ad-ledger.ts';
+import { countByStatus, findAd, latestAdOf, photosOfAd } from './ads.queries.ts';
+import type { AdRecord } from './ads.tables.ts';
+
+export interface AdReadingNeeds {
+  db: Db;
+  accounts: AccountsService;
+  catalogue: CatalogueService;
+}
+
+const statusesOfTab: Record<MyAdTab, AdStatus[]> = {
+  active: ['active'],
+  paused: ['paused'],
+  sold: ['sold'],
+  review: ['held', 'hidden'],
+};
+
+// PostgreSQL has no year 0, which the ISO form allows.
+const sellerCursor = z.object({ createdAt: timestamp.startsWith('2'), id });
+
+/** What each reader may see of ads. */
+export function createAdReading(ledger: AdLedger, { db, accounts, catalogue }: AdReadingNeeds) {
+  async function mayOpen(ad: AdRecord, viewer: Viewer | undefined) {
+    if (ad.status === 'deleted') return false;
+    if (!viewer) return ad.status === 'active';
+    if (viewer.id === ad.sellerId || viewer.role === 'moderator') return true;
+    if (ad.status === 'active') return !(await accounts.isBlocked(db, viewer.id, ad.sellerId));
+    if (ad.status !== 'paused' && ad.status !== 'sold') return false;
+    const answers = await ledger.hooks.admitting.run(db, { adId: ad.id, memberId: viewer.id });
+    return answers.includes(true);
+  }
+
+  async function pageOfSeller(sellerId: string, statuses: AdStatus[], cursor?: string) {
+    const after = decodeCursor(sellerCursor, cursor);
+    const rows = await cardsOfSeller(db, sellerId, statuses, { after, limit: PAGE_LOOKAHEAD });
+    return toPage(rows, ({ card }) => ({ createdAt: card.createdAt, id: card.id }));
+  }
+
+  return {
+    async view(adId: string, viewer: Viewer | undefined, from?: Position): Promise<Ad> {
+      const ad = await findAd(db, adId);
+      if (!ad || !(await mayOpen(ad, viewer))) throw adNotFound();
+      const [[card], game, exchangeGame, sellers, photos] = await Promise.all([
+        cardsByIds(db, [adId]),
+        catalogue.get(db, ad.gameId),
+        ad.exchangeGameId === null ? null : catalogue.get(db, ad.exchangeGameId),
+        accounts.summaries(db, [ad.sellerId]),
+        photosOfAd(db, adId),
+      ]);
+      const displayName = sellers.get(ad.sellerId)?.displayName;
+      if (!card || !game || !displayName) throw adNotFound();
+      const isOwn = viewer?.id === ad.sellerId;
+      return {
+        ...card,
+        distanceKm: from ? distanceKm(roundPosition(from), ad) : null,
+        game,
+        seller: { id: ad.sellerId, displayName },
+        boxIncluded: ad.boxIncluded,
+        manualIncluded: ad.manualIncluded,
+        exchangeGame,
+        showWishlist: ad.showWishlist,
+        topUpAmountCents: ad.topUpAmountCents,
+        topUpPayer: ad.topUpPayer,
+        description: ad.description,
+        photos: photos.map(toPhoto),
+        updatedAt: ad.updatedAt.toISOString(),
+        isOwn,
+        standing: isOwn || viewer?.role === 'moderator' ? toStanding(ad) : null,
+      };
+    },
+
+    async gameOf(adId: string) {
+      const [card] = await cardsByIds(db, [adId]);
+      if (!card) throw adNotFound();
+      const { gameId, title, coverUrl, platformId, status } = card;
+      return { game: { id: gameId, title, coverUrl }, platformId, sold: status === 'sold' };
+    },
+
+    async listOwn(sellerId: string, tab: MyAdTab, cursor?: string) {
+      const [page, countOf] = await Promise.all([
+        pageOfSeller(sellerId, statusesOfTab[tab], cursor),
+        countByStatus(db, sellerId),
+      ]);
+      return {
+        items: page.items.map(({ card, standing }) => ({ ...card, standing })),
+        nextCursor: page.nextCursor,
+        counts: {
+          active: countOf(statusesOfTab.active),
+          paused: countOf(statusesOfTab.paused),
+          sold: countOf(statusesOfTab.sold),
+          review: countOf(statusesOfTab.review),
+        },
+      };
+    },
+
+    async usualHandover(sellerId: string) {
+      const [ad, home] = await Promise.all([
+        latestAdOf(db, sellerId),
+        accounts.placeOf(db, sellerId),
+      ]);
+      if (!ad) return null;
+      const { inPerson, codEnabled, deliveryCostCents } = ad;
+      // A town's label would be wrong after a move, or if that ad had a place of its own.
+      const wasAtHome = home !== null && distanceKm(roundPosition(home), ad) === 0;
+      return { inPerson, codEnabled, deliveryCostCents, town: wasAtHome ? ad.town : null };
+    },
+
+    async listActiveOf(sellerId: string, viewer: Viewer | undefined, cursor?: string) {
+      if (viewer && (await accounts.isBlocked(db, viewer.id, sellerId))) {
+        return { items: [], nextCursor: null };
+      }
+      const page = await pageOfSeller(sellerId, ['active'], cursor);
+      return { items: page.items.map(({ card }) => card), nextCursor: page.nextCursor };
+    },
+  };
+}

@@ -1,0 +1,151 @@
+import { adInput, settleTerms, type AdChanges, type AdInput } from '@swapshelf/contracts/ad-input';
+import { roundPosition } from '@swapshelf/contracts/distance';
+import { DAY, type Clock } from '../../adapters/clock.ts';
+import type { Trx } from '../../platform/db/database.ts';
+import { newId } from '../../platform/ids.ts';
+import type { Limits } from '../../platform/limits.ts';
+import { Problem } from '../../platform/problem.ts';
+import type { AccountsService } from '../accounts/accounts.service.ts';
+import type { CatalogueService } from '../catalogue/catalogue.service.ts';
+import type { PlacesService } from '../places/places.service.ts';
+import { expiryFrom, requireAllowed, transitionOf, type AdLedger } from './ad-ledger.ts';
+import { countByStatus, findIdByKey, insertAd } from './ads.queries.ts';
+import type { AdPlace, AdRecord } from './ads.tables.ts';
+
+export interface AdWritingNeeds {
+  clock: Clock;
+  limits: Limits;
+  accounts: AccountsService;
+  catalogue: CatalogueService;
+  places: PlacesService;
+  maxOpenAds: number;
+}
+
+const differ = (a: AdRecord, b: AdRecord, fields: (keyof AdRecord)[]) =>
+  fields.some((field) => a[field] !== b[field]);
+
+const toAdPlace = (place: AdPlace): AdPlace => ({
+  country: place.country,
+  town: place.town,
+  ...roundPosition(place),
+});
+
+/** Publishing and editing: what an ad says, as opposed to the state that it is in. */
+export function createAdWriting(ledger: AdLedger, needs: AdWritingNeeds) {
+  const { clock, limits, accounts, catalogue, places, maxOpenAds } = needs;
+  // Without this, deleting and publishing again would get round the other limit.
+  const dailyLimit = {
+    name: 'ads',
+    max: maxOpenAds,
+    windowMs: DAY,
+    code: 'ads.errors.tooManyToday',
+  };
+
+  async function placeFor(trx: Trx, sent: AdChanges, usual: AdPlace | null) {
+    const { country, postcode, town } = sent;
+    // An ad that is read and sent back names its country and town, and must not move for that.
+    const namesUsual = country === usual?.country && town === usual?.town && !postcode;
+    if (country && !namesUsual) {
+      return toAdPlace(await places.resolve(trx, { country, postcode, town }));
+    }
+    if (!usual) throw new Problem(422, 'ads.errors.placeRequired', { field: 'country' });
+    return { ...toAdPlace(usual), town: town || usual.town };
+  }
+
+  /** Checks the games that are new to the ad, and swaps a merged game's id for its successor's. */
+  async function withCheckedGames(trx: Trx, ad: AdRecord, before?: AdRecord) {
+    const isNew = (...fields: (keyof AdRecord)[]) => !before || differ(ad, before, fields);
+    const checked = { ...ad };
+    if (isNew('gameId', 'platformId')) {
+      checked.gameId = (await catalogue.requireRelease(trx, ad)).id;
+    }
+    if (ad.exchangeGameId && isNew('exchangeGameId', 'exchangePlatformId')) {
+      const wanted = await catalogue.requireRelease(
+        trx,
+        { gameId: ad.exchangeGameId, platformId: ad.exchangePlatformId },
+        { gameField: 'exchangeGameId', platformField: 'exchangePlatformId' },
+      );
+      checked.exchangeGameId = wanted.id;
+    }
+    return checked;
+  }
+
+  async function screened(trx: Trx, ad: AdRecord): Promise<AdRecord> {
+    const moderationReason = (await ledger.hooks.screening.run(trx, { ad })).find(Boolean);
+    if (!moderationReason) return ad;
+    return { ...ad, ...transitionOf('hold', ad, clock.now()), moderationReason };
+  }
+
+  async function requireRoom(trx: Trx, sellerId: string) {
+    const countOf = await countByStatus(trx, sellerId);
+    if (countOf(['active', 'paused', 'held']) >= maxOpenAds) {
+      throw new Problem(409, 'ads.errors.tooMany', { values: { limit: maxOpenAds } });
+    }
+    await limits.consume(dailyLimit, sellerId, trx);
+  }
+
+  return {
+    /** Returns the ad's id: that of the first ad, when the key has been used before. */
+    async publish(trx: Trx, sellerId: string, input: AdInput, key?: string): Promise<string> {
+      await accounts.requireTerms(trx, sellerId);
+      const earlier = () => (key ? findIdByKey(trx, sellerId, key) : undefined);
+      const publishedId = await earlier();
+      if (publishedId) return publishedId;
+      await requireRoom(trx, sellerId);
+
+      const now = clock.now();
+      const drafted = await withCheckedGames(trx, {
+        id: newId(),
+        sellerId,
+        gameId: input.gameId,
+        platformId: input.platformId,
+        condition: input.condition,
+        ...settleTerms(input),
+        ...(await placeFor(trx, input, await accounts.placeOf(trx, sellerId))),
+        status: 'active',
+        reserved: false,
+        expired: false,
+        moderationReason: null,
+        restoresTo: null,
+        version: 1,
+        createdAt: now,
+        updatedAt: now,
+        expiresAt: expiryFrom(now),
+      });
+      const ad = await screened(trx, drafted);
+      if (!(await insertAd(trx, ad, key ?? null))) return (await earlier()) as string;
+      if (input.photos?.length) await ledger.replacePhotos(trx, ad, input.photos);
+      await ledger.hooks.changed.run(trx, { before: null, after: ad, reason: 'publish' });
+      return ad.id;
+    },
+
+    async edit(trx: Trx, sellerId: string, adId: string, changes: AdChanges) {
+      await accounts.requireTerms(trx, sellerId);
+      const before = await ledger.lockOwn(trx, sellerId, adId);
+      requireAllowed('edit', before);
+
+      const merged = adInput.parse({ ...before, ...changes });
+      const edited = await withCheckedGames(
+        trx,
+        {
+          ...before,
+          gameId: merged.gameId,
+          platformId: merged.platformId,
+          condition: merged.condition,
+          ...settleTerms(merged),
+          ...(await placeFor(trx, changes, before)),
+        },
+        before,
+      );
+      if (before.reserved && differ(before, edited, ['gameId', 'platformId', 'condition'])) {
+        throw new Problem(409, 'ads.errors.reservedTerms');
+      }
+      if (changes.photos) await ledger.replacePhotos(trx, before, changes.photos);
+
+      // Text that a moderator has approved is not held again for a change of price.
+      const hasNewText = differ(before, edited, ['description', 'edition', 'town']);
+      const after = hasNewText ? await screened(trx, edited) : edited;
+      await ledger.write(trx, before, after, { reason: 'edit' });
+    },
+  };
+}

@@ -1,0 +1,162 @@
+import { sql, type Insertable, type Updateable } from 'kysely';
+import type { AdStatus } from '@swapshelf/contracts/ad-lifecycle';
+import type { Db } from '../../platform/db/database.ts';
+import type { AdRecord, AdsTable } from './ads.tables.ts';
+
+const columns = {
+  id: 'id',
+  sellerId: 'seller_id',
+  gameId: 'game_id',
+  platformId: 'platform_id',
+  edition: 'edition',
+  condition: 'condition',
+  region: 'region',
+  boxIncluded: 'box_included',
+  manualIncluded: 'manual_included',
+  priceMode: 'price_mode',
+  priceCents: 'price_cents',
+  minOfferCents: 'min_offer_cents',
+  exchangeMode: 'exchange_mode',
+  exchangeGameId: 'exchange_game_id',
+  exchangePlatformId: 'exchange_platform_id',
+  showWishlist: 'show_wishlist',
+  topUpAmountCents: 'top_up_amount_cents',
+  topUpPayer: 'top_up_payer',
+  inPerson: 'in_person',
+  codEnabled: 'cod_enabled',
+  deliveryCostCents: 'delivery_cost_cents',
+  description: 'description',
+  country: 'country',
+  town: 'town',
+  lat: 'lat',
+  lng: 'lng',
+  status: 'status',
+  reserved: 'reserved',
+  expired: 'expired',
+  moderationReason: 'moderation_reason',
+  restoresTo: 'restores_to',
+  version: 'version',
+  createdAt: 'created_at',
+  updatedAt: 'updated_at',
+  expiresAt: 'expires_at',
+} as const satisfies Record<keyof AdRecord, keyof AdsTable>;
+
+const asRecord = Object.entries(columns).map(([field, column]) => sql.ref(column).as(field));
+
+const toRow = (ad: Partial<AdRecord>): Updateable<AdsTable> =>
+  Object.fromEntries(
+    Object.entries(ad).map(([field, value]) => [columns[field as keyof AdRecord], value]),
+  );
+
+const selectAds = (db: Db) => db.selectFrom('ads').select(asRecord).$castTo<AdRecord>();
+
+export const findAd = (db: Db, id: string) => selectAds(db).where('id', '=', id).executeTakeFirst();
+
+/** Always in id order, so that two transactions never wait for each other's ads. */
+export const lockAds = (db: Db, ids: string[]) =>
+  selectAds(db)
+    .where('id', '=', sql<string>`any(${ids}::uuid[])`)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+
+export async function findIdByKey(db: Db, sellerId: string, idempotencyKey: string) {
+  const ad = await db
+    .selectFrom('ads')
+    .select('id')
+    .where('seller_id', '=', sellerId)
+    .where('idempotency_key', '=', idempotencyKey)
+    .executeTakeFirst();
+  return ad?.id;
+}
+
+/** False when the seller has used the key before, or is using it in another transaction. */
+export async function insertAd(db: Db, ad: AdRecord, idempotencyKey: string | null) {
+  const inserted = await db
+    .insertInto('ads')
+    .values({ ...toRow(ad), idempotency_key: idempotencyKey } as Insertable<AdsTable>)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return inserted !== undefined;
+}
+
+export const updateAd = (db: Db, id: string, changes: Partial<AdRecord>) =>
+  db
+    .updateTable('ads')
+    .set((eb) => ({ ...toRow(changes), version: eb('version', '+', 1) }))
+    .where('id', '=', id)
+    .returning(asRecord)
+    .$castTo<AdRecord>()
+    .executeTakeFirstOrThrow();
+
+const newestOfSeller = (db: Db, sellerId: string) =>
+  selectAds(db)
+    .where('seller_id', '=', sellerId)
+    .orderBy('created_at', 'desc')
+    .orderBy('id', 'desc');
+
+export const adsOfSeller = (db: Db, sellerId: string) => newestOfSeller(db, sellerId).execute();
+
+export const latestAdOf = (db: Db, sellerId: string) =>
+  newestOfSeller(db, sellerId).limit(1).executeTakeFirst();
+
+export async function countByStatus(db: Db, sellerId: string) {
+  const rows = await db
+    .selectFrom('ads')
+    .select((eb) => ['status', eb.fn.countAll().as('count')])
+    .where('seller_id', '=', sellerId)
+    .where('status', '<>', 'deleted')
+    .groupBy('status')
+    .execute();
+  return (statuses: readonly AdStatus[]) =>
+    rows
+      .filter((row) => statuses.includes(row.status))
+      .reduce((sum, row) => sum + Number(row.count), 0);
+}
+
+export async function idsNamingGame(db: Db, gameId: string) {
+  const ads = await db
+    .selectFrom('ads')
+    .select('id')
+    .where((eb) => eb('game_id', '=', gameId).or('exchange_game_id', '=', gameId))
+    .execute();
+  return ads.map((ad) => ad.id);
+}
+
+export const overdueAds = (db: Db, now: Date, limit: number) =>
+  db
+    .selectFrom('ads')
+    .select('id')
+    .where('status', '=', 'active')
+    .where('expires_at', '<=', now)
+    .orderBy('expires_at')
+    .limit(limit)
+    .execute();
+
+export const photosOfAd = (db: Db, adId: string) =>
+  db
+    .selectFrom('ad_photos')
+    .innerJoin('photos', 'photos.id', 'photo_id')
+    .select(['photos.id', 'width', 'height'])
+    .where('ad_id', '=', adId)
+    .orderBy('position')
+    .execute();
+
+/** Returns the ids of the photos that the ad had. */
+export async function detachPhotos(db: Db, adId: string) {
+  const rows = await db
+    .deleteFrom('ad_photos')
+    .where('ad_id', '=', adId)
+    .returning('photo_id')
+    .execute();
+  return rows.map((row) => row.photo_id);
+}
+
+export async function attachPhotos(db: Db, adId: string, photoIds: string[]) {
+  if (photoIds.length === 0) return;
+  await db
+    .insertInto('ad_photos')
+    .values(photoIds.map((photo_id, position) => ({ ad_id: adId, position, photo_id })))
+    .execute();
+}

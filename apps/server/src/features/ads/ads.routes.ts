@@ -1,0 +1,63 @@
+import * as contract from '@swapshelf/contracts/ads';
+import type { Api } from '../../platform/http/api.ts';
+import type { AdExport } from './ad-export.ts';
+import type { AdsService } from './ads.service.ts';
+
+export function adRoutes(api: Api, ads: AdsService, adExport: AdExport) {
+  api.route(contract.publishAd, ({ viewer, body, headers }) =>
+    ads.publish(viewer.id, body, headers['idempotency-key']),
+  );
+
+  api.route(contract.getAd, ({ viewer, params, query: { lat, lng } }) =>
+    ads.view(params.id, viewer, lat === undefined || lng === undefined ? undefined : { lat, lng }),
+  );
+
+  api.route(contract.getAdGame, ({ params }) => ads.gameOf(params.id));
+
+  api.route(contract.editAd, ({ viewer, params, body }) => ads.edit(viewer.id, params.id, body));
+
+  api.route(contract.deleteAd, ({ viewer, params }) =>
+    ads.actAsOwner(viewer.id, params.id, 'delete'),
+  );
+
+  for (const [action, endpoint] of [
+    ['pause', contract.pauseAd],
+    ['resume', contract.resumeAd],
+    ['renew', contract.renewAd],
+  ] as const) {
+    api.route(endpoint, async ({ viewer, params }) => {
+      await ads.actAsOwner(viewer.id, params.id, action);
+      return ads.view(params.id, viewer);
+    });
+  }
+
+  api.route(contract.markAdSold, async ({ viewer, params, body }) => {
+    await ads.actAsOwner(viewer.id, params.id, 'sold', body);
+    return ads.view(params.id, viewer);
+  });
+
+  api.route(contract.listMyAds, ({ viewer, query }) =>
+    ads.listOwn(viewer.id, query.status, query.cursor),
+  );
+
+  api.route(contract.getUsualHandover, async ({ viewer }) => ({
+    handover: await ads.usualHandover(viewer.id),
+  }));
+
+  api.route(contract.publishAds, async ({ viewer, body, headers }) => ({
+    items: await ads.publishAll(viewer.id, body.ads, headers['idempotency-key']),
+  }));
+
+  api.route(contract.changeMyAds, ({ viewer, body }) =>
+    ads.actOnSeveral(viewer.id, body.ids, body.action),
+  );
+
+  api.route(contract.exportMyAds, ({ viewer, reply }) => {
+    reply.header('content-disposition', 'attachment; filename="swapshelf-ads.csv"');
+    return adExport.spreadsheetOf(viewer.id);
+  });
+
+  api.route(contract.listMemberAds, ({ viewer, params, query }) =>
+    ads.listActiveOf(params.id, viewer, query.cursor),
+  );
+}

@@ -1,0 +1,58 @@
+import { uploadPhoto } from '@swapshelf/contracts/photos';
+import type { FastifyInstance } from 'fastify';
+import parseRange from 'range-parser';
+import { isStorageKey, mediaTypeOf, type Storage } from '../../adapters/storage/storage.ts';
+import type { Api } from '../../platform/http/api.ts';
+import { notFound } from '../../platform/problem.ts';
+import { MEDIA_PATH } from './media.ts';
+import type { PhotosService } from './photos.service.ts';
+
+const UNSATISFIABLE = -1;
+
+const mediaHeaders = {
+  'accept-ranges': 'bytes',
+  // A week and not for ever, so that a deleted photo also leaves the caches on the way.
+  'cache-control': 'public, max-age=604800, immutable',
+  // Mail programs and link previews show these pictures too.
+  'cross-origin-resource-policy': 'cross-origin',
+};
+
+export function photoRoutes(api: Api, photos: PhotosService) {
+  api.route(uploadPhoto, ({ viewer, body }) => photos.upload(viewer.id, body));
+}
+
+/** Serves every stored file. iOS plays a video only from a host that honours byte ranges. */
+export function mediaRoutes(server: FastifyInstance, storage: Storage) {
+  async function requestedRange(key: string, header: string | undefined) {
+    if (!header) return {};
+    const size = await storage.sizeOf(key);
+    if (size === null) throw notFound();
+    const ranges = parseRange(size, header, { combine: true });
+    if (ranges === UNSATISFIABLE) return { beyondSize: size };
+    // A malformed header, or one with several ranges, may be answered with the whole file.
+    return Array.isArray(ranges) && ranges.length === 1 ? { range: ranges[0] } : {};
+  }
+
+  server.get<{ Params: { '*': string } }>(
+    `${MEDIA_PATH}*`,
+    { compress: false, config: { rateLimit: false } },
+    async (request, reply) => {
+      const key = request.params['*'];
+      if (!isStorageKey(key)) throw notFound();
+      const { range, beyondSize } = await requestedRange(key, request.headers.range);
+      if (beyondSize !== undefined) {
+        return reply.code(416).header('content-range', `bytes */${beyondSize}`).send();
+      }
+      const file = await storage.get(key, range);
+      if (!file) throw notFound();
+      if (range) {
+        reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${file.size}`);
+      }
+      return reply
+        .headers(mediaHeaders)
+        .header('content-length', range ? range.end - range.start + 1 : file.size)
+        .type(mediaTypeOf(key))
+        .send(file.body);
+    },
+  );
+}

@@ -1,0 +1,61 @@
+import { PHOTO_LONG_EDGE } from '@swapshelf/contracts/photos';
+import { fileTypeFromBuffer } from 'file-type';
+import pLimit from 'p-limit';
+import sharp, { type Sharp } from 'sharp';
+import { Problem } from '../../platform/problem.ts';
+
+const THUMBNAIL_LONG_EDGE = 480;
+const MAX_WAITING = 24;
+
+// An interlaced PNG is decoded whole, at up to eight bytes a pixel; a JPEG shrinks as it is read.
+const MAX_MEGAPIXELS = new Map([
+  ['image/jpeg', 52],
+  ['image/png', 26],
+  ['image/apng', 26],
+]);
+
+// One picture at a time on one thread leaves the other cores, and the thread pool, to requests.
+sharp.concurrency(1);
+sharp.cache(false);
+const inTurn = pLimit(1);
+
+const refusal = (status: number, reason: string, values?: { limit: number }) =>
+  new Problem(status, `photos.errors.${reason}`, { field: 'photo', values });
+
+function damaged(): never {
+  throw refusal(400, 'damaged');
+}
+
+// Cameras write harmless flaws that the default level, "warning", would refuse.
+const decode = (bytes: Uint8Array) => sharp(bytes, { failOn: 'error', limitInputPixels: false });
+
+/** Judges by the bytes and the header alone, so that a refusal is quick. */
+async function checkPicture(bytes: Uint8Array) {
+  if (bytes.length === 0) throw refusal(400, 'empty');
+  const { mime } = (await fileTypeFromBuffer(bytes).catch(damaged)) ?? { mime: '' };
+  const limit = MAX_MEGAPIXELS.get(mime);
+  if (!limit) throw refusal(415, mime.startsWith('image/hei') ? 'heic' : 'wrongType');
+  const { width, height } = await decode(bytes).metadata().catch(damaged);
+  if (width * height > limit * 1e6) throw refusal(413, 'tooManyPixels', { limit });
+}
+
+// sharp writes no metadata unless it is asked to.
+const toJpeg = (image: Sharp, longEdge: number, quality: number) =>
+  image
+    .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality })
+    .toBuffer({ resolveWithObject: true });
+
+/** A JPEG or PNG as an upright JPEG of limited size without metadata, and its thumbnail. */
+export async function renderPicture(bytes: Uint8Array) {
+  await checkPicture(bytes);
+  if (inTurn.pendingCount >= MAX_WAITING) throw new Problem(503, 'photos.errors.busy');
+  return inTurn(async () => {
+    const full = await toJpeg(decode(bytes).autoOrient(), PHOTO_LONG_EDGE, 82).catch(damaged);
+    const thumbnail = await toJpeg(sharp(full.data), THUMBNAIL_LONG_EDGE, 75);
+    const { width, height } = full.info;
+    return { full: full.data, thumbnail: thumbnail.data, width, height };
+  });
+}
+export type Picture = Awaited<ReturnType<typeof renderPicture>>;
