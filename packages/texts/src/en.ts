@@ -15,6 +15,7 @@ import { messages } from './en/messages.ts';
 import { members } from './en/members.ts';
 import { wishlist } from './en/wishlist.ts';
 import { notifications } from './en/notifications.ts';
+import { search } from './en/search.ts';
 import { shelf } from './en/shelf.ts';
 import { swaps } from './en/swaps.ts';
 import { prices } from './en/prices.ts';
@@ -38,6 +39,7 @@ export const en = {
   members,
   wishlist,
   notifications,
+  search,
   shelf,
   swaps,
   prices,

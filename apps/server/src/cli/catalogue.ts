@@ -1,0 +1,3 @@
+import type { SiteCommand } from './site-command.ts';
+
+export const catalogueCommands: SiteCommand[] = [];

@@ -1,0 +1,19 @@
+import { openSite } from '../app.ts';
+import { readConfig, type Flags } from '../config.ts';
+import { OperatorError } from '../platform/operator-error.ts';
+import type { PlatformOptions } from '../platform/platform.ts';
+import { finishJobs } from '../run-site.ts';
+import { stopOnSignal } from './shutdown.ts';
+
+export async function worker(flags: Flags, overrides: Partial<PlatformOptions> = {}) {
+  const { env } = process;
+  const config = readConfig(flags, env);
+  if (!config.databaseUrl) {
+    throw new OperatorError('A worker needs DATABASE_URL. An embedded site does its own jobs.');
+  }
+  const site = await openSite({ config, env, role: 'worker', ...overrides });
+  await site.jobs.startWorking();
+  stopOnSignal(() => finishJobs(site).then(site.close));
+  site.log.info('The worker is running');
+  return site;
+}

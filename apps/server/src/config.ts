@@ -1,0 +1,80 @@
+import { resolve } from 'node:path';
+import * as z from 'zod';
+import { OperatorError } from './platform/operator-error.ts';
+import { readSettings, type Env } from './platform/settings.ts';
+
+const port = z.coerce.number().int().min(0).max(65535);
+const count = z.coerce.number().int().positive();
+const list = z.string().transform((value) => value.split(',').map((item) => item.trim()));
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'must list the addresses or ranges of your proxies, such as 10.0.0.0/8',
+});
+
+const settings = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: port.default(3000),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, abort: true })
+    .refine((url) => new URL(url).pathname === '/', 'must not have a path')
+    .optional(),
+  DATA_DIR: z.string().optional(),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  DATABASE_POOL_SIZE: count.min(2).default(10),
+  RATE_LIMIT_PER_MINUTE: count.default(600),
+  MAX_OPEN_REQUESTS: count.default(500),
+  TRUST_PROXY: list.pipe(z.array(addressOrRange)).optional(),
+  CORS_ORIGINS: list.pipe(z.array(z.url())).optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export interface Flags {
+  port?: string;
+  host?: string;
+  dataDir?: string;
+  demo?: boolean;
+  devInbox?: boolean;
+}
+
+export type Config = ReturnType<typeof readConfig>;
+
+const REAL_STORES = ['DATABASE_URL', 'OPENSEARCH_URL', 'S3_BUCKET', 'PUBLIC_URL'];
+
+/** The settings of the process itself. Each adapter reads its own. */
+export function readConfig(flags: Flags, env: Env) {
+  const set = readSettings(settings, { ...env, PORT: flags.port ?? env.PORT });
+  const demo = flags.demo ?? false;
+  const realStore = REAL_STORES.find((name) => env[name]);
+  if (demo && realStore) {
+    throw new OperatorError(`The demo runs only in its own data folder. Unset ${realStore}.`);
+  }
+  const defaultFolder = demo ? 'swapshelf-demo' : (set.DATA_DIR ?? 'swapshelf-data');
+  return {
+    host: flags.host ?? set.HOST,
+    port: set.PORT,
+    /** Whether the operator has given the site a public address. */
+    isPublic: set.PUBLIC_URL !== undefined,
+    /** The origin for links in mail, without a trailing slash. */
+    publicUrl: new URL(set.PUBLIC_URL ?? `http://localhost:${set.PORT}`).origin,
+    dataDir: resolve(flags.dataDir ?? defaultFolder),
+    demo,
+    devInbox: demo || (flags.devInbox ?? false),
+    databaseUrl: set.DATABASE_URL,
+    databasePoolSize: set.DATABASE_POOL_SIZE,
+    requestsPerMinute: set.RATE_LIMIT_PER_MINUTE,
+    maxOpenRequests: set.MAX_OPEN_REQUESTS,
+    trustedProxies: set.TRUST_PROXY,
+    corsOrigins: set.CORS_ORIGINS,
+    metricsHost: set.METRICS_HOST,
+    metricsPort: set.METRICS_PORT,
+    logLevel: set.LOG_LEVEL,
+  };
+}
+
+/** With port 0 the real port is known only once the server listens. */
+export const listeningOn = (config: Config, actualPort: number): Config => ({
+  ...config,
+  port: actualPort,
+  publicUrl: config.isPublic ? config.publicUrl : `http://localhost:${actualPort}`,
+});

@@ -1,0 +1,24 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { notFound } from '../problem.ts';
+import { webAppPath } from '../resources.ts';
+
+const HASHED_NAME = /[.-][0-9a-f]{32}\./;
+const FILE_NAME = /\.\w+$/;
+
+/** Serves the built app, with its page at every address that names a screen. */
+export async function serveWebApp(server: FastifyInstance) {
+  await server.register(fastifyStatic, {
+    root: webAppPath,
+    serve: false,
+    preCompressed: true,
+    suppressWarning: true,
+  });
+  const options = { config: { rateLimit: false as const }, schema: { hide: true } };
+  server.get<{ Params: { '*': string } }>('/*', options, (request, reply) => {
+    const path = `/${request.params['*']}`;
+    if (path.includes('\0') || /^\/(api|dev)\//.test(path)) throw notFound();
+    const lifetime = HASHED_NAME.test(path) ? { maxAge: '1y', immutable: true } : {};
+    return reply.sendFile(FILE_NAME.test(path) ? path : '/index.html', lifetime);
+  });
+}

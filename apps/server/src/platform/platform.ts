@@ -1,0 +1,99 @@
+import type { Server } from 'node:http';
+import { PgBoss, type Clock as QueueClock } from 'pg-boss';
+import { systemClock, type Clock } from '../adapters/clock.ts';
+import type { Config } from '../config.ts';
+import { migrate } from './db/migrate.ts';
+import { openStore } from './db/open-store.ts';
+import { vacuumChangedTables } from './db/vacuum.ts';
+import { createHook } from './hooks.ts';
+import { createApi } from './http/api.ts';
+import { createServer } from './http/server.ts';
+import { createJobs } from './jobs/jobs.ts';
+import { createLimits } from './limits.ts';
+import { createLog, type Log } from './log.ts';
+import type { Env } from './settings.ts';
+import { createSignals } from './signals.ts';
+
+export interface PlatformOptions {
+  config: Config;
+  env: Env;
+  /** `worker` does jobs, `server` answers requests, `all` does both, `command` neither. */
+  role: 'all' | 'server' | 'worker' | 'command';
+  socket?: Server;
+  log?: Log;
+  clock?: Clock;
+  queueClock?: QueueClock;
+}
+
+/** Tries an outside service for `doctor`. Returns what it found, or throws. */
+type Check = () => Promise<string>;
+
+export type Platform = Awaited<ReturnType<typeof openPlatform>>;
+
+/** What every feature stands on. `cleanUp` collects whatever must be closed. */
+export async function openPlatform(options: PlatformOptions, cleanUp: AsyncDisposableStack) {
+  const { config, env, role, socket, clock = systemClock } = options;
+  const log = options.log ?? createLog(config.logLevel);
+  const doesJobs = role === 'all' || role === 'worker';
+
+  const { db, driver, queueConnection, close } = await openStore(config, log);
+  cleanUp.defer(close);
+  await db.transaction().execute((trx) => migrate(trx));
+
+  const boss = new PgBoss({
+    ...queueConnection,
+    ...(options.queueClock && { clock: options.queueClock }),
+    useListenNotify: doesJobs,
+    schedule: doesJobs,
+    supervise: doesJobs,
+    superviseIntervalSeconds: 15,
+    monitorIntervalSeconds: 15,
+    maintenanceIntervalSeconds: 3600,
+    registerInstance: false,
+    openTelemetry: { enabled: false },
+  });
+  boss.on('error', (err) => log.error({ err }, 'The job queue reported a fault'));
+  await boss.start();
+  cleanUp.defer(() => boss.stop());
+
+  const signals = createSignals(db, log);
+  const listening = await signals.listen(boss.getDb());
+  cleanUp.defer(() => listening?.close());
+
+  const { server, allowOrigin } = await createServer({ config, db, clock, log, socket });
+  cleanUp.defer(() => server.close());
+
+  const jobs = createJobs(boss, clock, log);
+  const limits = createLimits(db, clock);
+  jobs.schedule('limits.forget', '*/10 * * * *', limits.forgetEnded);
+  if (!config.databaseUrl)
+    jobs.schedule('store.vacuum', '* * * * *', () => vacuumChangedTables(db));
+
+  const checks = new Map<string, Check>();
+
+  return {
+    config,
+    env,
+    role,
+    doesJobs,
+    db,
+    driver,
+    clock,
+    log,
+    boss,
+    jobs,
+    signals,
+    limits,
+    /** For routes outside the API, such as webhooks and pages. */
+    server,
+    api: createApi(server, signals),
+    allowOrigin,
+    checks: { all: checks, add: (name: string, check: Check) => void checks.set(name, check) },
+    /** Runs once everything is wired and jobs can be enqueued. */
+    starting: createHook<[], unknown>(),
+    /** Runs first at shutdown, for ending requests that would otherwise go on waiting. */
+    stopping: createHook<[], unknown>(),
+    /** Closes something once requests and jobs have finished. */
+    onClose: (dispose: () => Promise<void> | void) => cleanUp.defer(dispose),
+  };
+}

@@ -1,0 +1,7 @@
+import type { WithSearch } from './search.ts';
+
+export type WithDeals = Awaited<ReturnType<typeof wireDeals>>;
+
+export async function wireDeals(site: WithSearch) {
+  return { ...site };
+}

@@ -1,0 +1,70 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { startSite } from './site.ts';
+
+export { expect };
+
+/**
+ * `site` is shared by the tests of one worker, so each test makes its own members and ads.
+ * `newPage` opens another browser. An uncaught error or a broken security policy fails the test.
+ */
+export const test = base.extend({
+  site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for fixture names.
+    async ({}, provide) => {
+      const site = await startSite();
+      await provide(site);
+      await site.close();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  baseURL: ({ site }, provide) => provide(site.url),
+
+  context: async ({ context }, provide) => {
+    const faults = watchForFaults(context);
+    await provide(context);
+    expect(faults).toEqual([]);
+  },
+
+  newPage: async ({ browser }, provide) => {
+    const opened = [];
+    await provide(async (options = {}) => {
+      const context = await browser.newContext(options);
+      opened.push({ context, faults: watchForFaults(context) });
+      return context.newPage();
+    });
+    for (const { context } of opened) await context.close();
+    expect(opened.flatMap(({ faults }) => faults)).toEqual([]);
+  },
+});
+
+function watchForFaults(context) {
+  const faults = [];
+  context.on('weberror', (event) => faults.push(event.error().message));
+  context.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) faults.push(message.text());
+  });
+  return faults;
+}
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Runs axe on the screen as it is, light and dark. With SCREENSHOTS set, saves both there. */
+export async function expectAccessible(page, name?) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    // A check that catches the change of colours halfway is repeated.
+    await expect(async () => {
+      const axe = new AxeBuilder({ page }).withTags(WCAG_22_AA).setLegacyMode();
+      const { violations } = await axe.analyze();
+      const found = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html}`),
+      );
+      expect(found).toEqual([]);
+    }).toPass({ timeout: 20_000 });
+    if (name && process.env.SCREENSHOTS) {
+      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${colorScheme}.png` });
+    }
+  }
+}
