@@ -1,15 +1,7 @@
 import ky, { type KyResponse } from 'ky';
+import { scrub } from '../../platform/log.ts';
 import type { Handover, Mailer, OutgoingMail } from './mailer.ts';
-
-export const mailgunRegions = { eu: 'https://api.eu.mailgun.net', us: 'https://api.mailgun.net' };
-
-export interface MailgunOptions {
-  url: string;
-  apiKey: string;
-  domain: string;
-  from: string;
-  timeoutMs: number;
-}
+import type { MailgunSettings } from './mailgun-settings.ts';
 
 const suppressionLists = {
   bounce: 'bounces',
@@ -25,7 +17,7 @@ const NEVER_CONNECTED = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|UND_ERR_CONNECT_TIME
 const withoutVariables = (text: string) =>
   text.replace(/%(?=(recipient|(tag_|mailing_list_)?unsubscribe_url)[\w.]*%)/g, '%\u2060');
 
-function formOf(mail: OutgoingMail, { from, domain }: MailgunOptions) {
+function formOf(mail: OutgoingMail, { from, domain }: MailgunSettings) {
   const form = new FormData();
   form.set('from', from);
   form.set('to', mail.to);
@@ -43,7 +35,7 @@ async function handoverOf(response: KyResponse): Promise<Handover> {
   const body = await response.text().catch(() => '');
   if (response.ok) return { outcome: 'accepted' };
   // The body may quote the recipient's address, and causes are logged.
-  const said = body.replace(/\S+@\S+/g, '[address]').slice(0, 200);
+  const said = scrub(body).slice(0, 200);
   const cause = `Mailgun answered ${response.status}: ${said}`;
   if (response.status === 429) {
     const seconds = Number(response.headers.get('retry-after') ?? /(\d+) sec/.exec(body)?.[1]);
@@ -58,11 +50,11 @@ function rootCause(error: unknown): string {
   return 'code' in error && typeof error.code === 'string' ? error.code : error.name;
 }
 
-export function createMailgunMailer(options: MailgunOptions) {
+export function createMailgunMailer(settings: MailgunSettings) {
   const http = ky.create({
-    prefix: `${options.url}/v3/${options.domain}`,
-    headers: { authorization: `Basic ${btoa(`api:${options.apiKey}`)}` },
-    timeout: options.timeoutMs,
+    prefix: `${settings.url}/v3/${settings.domain}`,
+    headers: { authorization: `Basic ${btoa(`api:${settings.apiKey}`)}` },
+    timeout: settings.timeoutMs,
     retry: 0,
     throwHttpErrors: false,
   });
@@ -78,7 +70,7 @@ export function createMailgunMailer(options: MailgunOptions) {
   }
 
   return {
-    send: (mail) => post(formOf(mail, options)),
+    send: (mail) => post(formOf(mail, settings)),
 
     async unblock(address, cause) {
       const response = await http
@@ -96,13 +88,14 @@ export function createMailgunMailer(options: MailgunOptions) {
     /** Sends in Mailgun's test mode, which checks key, domain and sender and delivers nothing. */
     async check() {
       const form = new FormData();
-      form.set('from', options.from);
-      form.set('to', `postmaster@${options.domain}`);
+      form.set('from', settings.from);
+      form.set('to', `postmaster@${settings.domain}`);
       form.set('subject', 'swapshelf doctor');
       form.set('text', 'A test of the mail settings.');
       form.set('o:testmode', 'yes');
       const handover = await post(form);
       if (handover.outcome !== 'accepted') throw new Error(handover.cause);
+      return `accepts mail from ${settings.domain}`;
     },
-  } satisfies Mailer & { check(): Promise<void> };
+  } satisfies Mailer & { check(): Promise<string> };
 }

@@ -3,14 +3,16 @@ import { markup, type Markup } from './markup.ts';
 
 type Link = (path: string) => string;
 
-const BLUE = '#12308f';
-const YELLOW = '#ffd23f';
-const INK = '#121a33';
-const MUTED = '#525b76';
-const GROUND = '#eef1f8';
+const BLUE = '#10249a';
+const YELLOW = '#ffd21f';
+const INK = '#0a1247';
+const MUTED = '#4b5582';
+const GROUND = '#eef1fa';
 const FONT = "-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
 
-export const buttonStyle = `display:inline-block;padding:13px 22px;border:0;border-radius:6px;background:${BLUE};color:#ffffff;font:700 16px/20px ${FONT};text-decoration:none;cursor:pointer`;
+export const HTML_TYPE = 'text/html; charset=utf-8';
+
+export const buttonStyle = `display:inline-block;padding:13px 22px;border:0;border-radius:4px;border-bottom:3px solid #c79a00;background:${YELLOW};color:${INK};font:700 16px/20px ${FONT};text-decoration:none;cursor:pointer`;
 
 // Mail programs ignore `white-space`, so line breaks need their element.
 const lines = (text: string) =>
@@ -29,7 +31,7 @@ const adRow = (ad: AdRow, link: Link) => markup`
   <td valign="top">
     <a href="${link(ad.path)}" style="color:${BLUE};font-size:17px;font-weight:700">${ad.title}</a>
     ${ad.details && markup`<div style="color:${MUTED};font-size:14px">${ad.details.join(' · ')}</div>`}
-    ${ad.price && markup`<div style="margin-top:6px"><span style="display:inline-block;padding:2px 9px;border-radius:3px;background:${YELLOW};color:${INK};font-weight:800">${ad.price}</span></div>`}
+    ${ad.price && markup`<div style="margin-top:6px"><span style="display:inline-block;padding:2px 9px;border-radius:14px;background:${YELLOW};color:${INK};font-weight:800">${ad.price}</span></div>`}
   </td>
 </tr></table>`;
 
@@ -38,7 +40,7 @@ const passage = ({ paragraphs, quote, code, ads, after, button }: Passage, link:
   quote &&
     markup`<blockquote style="margin:0 0 14px;padding:10px 14px;border-left:4px solid ${YELLOW};background:${GROUND}">${lines(quote)}</blockquote>`,
   code &&
-    markup`<p style="margin:0 0 14px;padding:14px;border-radius:6px;background:${YELLOW};color:${INK};font:700 30px/36px Menlo,Consolas,monospace;letter-spacing:4px;text-align:center">${code}</p>`,
+    markup`<p style="margin:0 0 14px;padding:14px;border-radius:4px;background:${YELLOW};color:${INK};font:700 30px/36px Menlo,Consolas,monospace;letter-spacing:4px;text-align:center">${code}</p>`,
   ads?.map((ad) => adRow(ad, link)),
   after?.map(paragraph),
   button &&
@@ -57,8 +59,8 @@ export const frame = (page: {
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${page.title}</title></head>
 <body style="margin:0;padding:16px 10px;background:${GROUND};color:${INK};font:16px/1.5 ${FONT};overflow-wrap:anywhere">
 <div role="main" style="max-width:560px;margin:0 auto">
-  <div style="padding:14px 22px;border-radius:8px 8px 0 0;border-bottom:4px solid ${YELLOW};background:${BLUE};color:${YELLOW};font-size:20px;font-weight:900;font-style:italic;letter-spacing:1px">SWAPSHELF</div>
-  <div style="padding:22px 22px 10px;border-radius:0 0 8px 8px;background:#ffffff">
+  <div style="padding:14px 22px;border-radius:4px 4px 0 0;border-bottom:4px solid ${YELLOW};background:${BLUE};color:${YELLOW};font-size:20px;font-weight:900;font-style:italic;letter-spacing:1px">SWAPSHELF</div>
+  <div style="padding:22px 22px 10px;border-radius:0 0 4px 4px;background:#ffffff">
     <h1 style="margin:0 0 14px;font-size:21px;line-height:1.3">${page.title}</h1>
     ${page.body}
   </div>

@@ -13,7 +13,6 @@ declare module '../../platform/db/database.ts' {
       locale: Locale;
       letter: JSONColumnType<Letter | null, string | null | undefined>;
       about: Generated<string[]>;
-      queued_at: Date;
       due_at: Date;
       attempts: Generated<number>;
       first_attempt_at: Date | null;
