@@ -12,6 +12,11 @@ create table wishlist_items (
 );
 create index wishlist_items_game on wishlist_items (game_id, member_id);
 
+-- A wish's matches, cheapest first. The expression is `lowestPrice` in wish-match.ts.
+create index ads_for_wishes
+  on ads (game_id, coalesce(least(price_cents, nullif(min_offer_cents, 0)), 2000000000), id)
+  where status = 'active';
+
 -- One row for a member and an ad, however many wishes match and even after they are removed:
 -- this key is what prevents a second e-mail.
 create table alerts (
@@ -22,8 +27,8 @@ create table alerts (
   -- The mail that carries it: its own, or a digest.
   mail_id uuid,
   in_digest boolean not null default false,
-  -- Once the mailer has been given it, a later match never brings it back.
-  attempted boolean not null default false,
+  -- A later match revives a skipped alert, unless an attempt may have got through.
+  maybe_sent boolean not null default false,
   -- The member's day whose allowance it used.
   counted_on text,
   created_at timestamptz not null,

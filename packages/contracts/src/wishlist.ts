@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { adCard } from './ads.ts';
 import { endpoint } from './endpoint.ts';
 import { id, idParams, pageOf, pageQuery, timestamp } from './fields.ts';
-import { gameId, gameListing } from './games.ts';
+import { gameId, gameSummary } from './games.ts';
 import { MAX_PRICE_CENTS } from './money.ts';
 import { platformId } from './platforms.ts';
 
@@ -26,7 +26,7 @@ export type WishInput = z.infer<typeof wishInput>;
 const wish = wishTerms.extend({
   id,
   gameId: z.string(),
-  game: gameListing,
+  game: gameSummary.extend({ platforms: z.array(platformId) }),
   matchCount: z.int().describe(`Active ads that match, counted up to ${MAX_COUNTED_MATCHES}`),
   lowestPriceCents: z.int().nullable().describe('The lowest price or minimum offer among them'),
   createdAt: timestamp,
@@ -105,5 +105,5 @@ export const exportWishlist = endpoint({
   path: '/wishlist/export',
   access: 'member',
   summary: 'The wishlist as a CSV file',
-  download: 'text/csv',
+  download: 'text/csv; charset=utf-8',
 });

@@ -1,0 +1,142 @@
+import type { AdCard } from '@swapshelf/contracts/ads';
+import { v5 as idFromName } from 'uuid';
+import type { Db, Trx } from '../../platform/db/database.ts';
+import { createHook } from '../../platform/hooks.ts';
+import type { Letter, Reader, Section } from '../mail/letter.ts';
+import type { QueuedMail } from '../mail/outbox.queries.ts';
+import type { Composed, Composer, Settlement } from '../mail/outbox.ts';
+import { readerOf } from '../mail/reader.ts';
+import { alertLetter, cardSeenFrom, digestLetter } from './alert-letters.ts';
+import * as queries from './alerts.queries.ts';
+import type { CarriedAlert } from './alerts.queries.ts';
+import { ALERT_MAIL, type MatchingNeeds } from './matching.ts';
+import { dayOf, nextMorning } from './member-day.ts';
+import type { Unsubscribing } from './unsubscribing.ts';
+
+const DIGEST_MAIL = 'digest';
+
+interface Digesting {
+  memberId: string;
+  /** A digest that is retried asks again under the same id. */
+  digestId: string;
+  reader: Reader;
+}
+
+interface DigestPart {
+  section: Section;
+  /** The members whom the section names. */
+  about: string[];
+}
+
+type LiveAlert = CarriedAlert & { card: AdCard };
+
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+
+/**
+ * Alerts and digests are written when they are sent and not when they are matched. So a delay never
+ * brings an old price or a sold ad, and the cap counts the day on which mail really leaves.
+ */
+export function createAlertMail(
+  { clock, ads, outbox }: MatchingNeeds,
+  unsubscribing: Unsubscribing,
+) {
+  const digesting = createHook<[Trx, Digesting], DigestPart | undefined>();
+
+  /** Returns the id of the member's next digest, or nothing if they get none. */
+  async function requestDigest(trx: Db, memberId: string) {
+    const member = await queries.findSubscriber(trx, memberId);
+    if (!member) return undefined;
+    const { day, at } = nextMorning(clock.now(), member.time_zone);
+    // Named after member and day, so that asking again adds nothing.
+    const id = idFromName(`digest ${memberId} ${day}`, idFromName.URL);
+    const { email: address, locale } = member;
+    await outbox.add(trx, [
+      { id, kind: DIGEST_MAIL, member_id: memberId, address, locale, due_at: at },
+    ]);
+    return id;
+  }
+
+  /** The alerts that these mails still have to tell. The others are logged as skipped. */
+  async function liveAlerts(trx: Trx, mails: QueuedMail[]): Promise<LiveAlert[]> {
+    const maybeSent = idsOf(mails.filter(({ maybe_sent }) => maybe_sent));
+    if (maybeSent.length > 0) await queries.updateCarriedAlerts(trx, maybeSent, { maybe_sent: true });
+    const alerts = await queries.alertsCarriedBy(trx, idsOf(mails));
+    const gone = alerts.filter(({ wanted }) => !wanted);
+    await queries.updateAlerts(trx, idsOf(gone), { status: 'skipped', mail_id: null });
+
+    const wanted = alerts.filter((alert) => alert.wanted);
+    const cards = await ads.cardsWithPosition(trx, [...new Set(wanted.map(({ ad_id }) => ad_id))]);
+    const byId = new Map(cards.map((ad) => [ad.card.id, ad]));
+    return wanted.flatMap((alert) => {
+      const ad = byId.get(alert.ad_id);
+      return ad ? { ...alert, card: cardSeenFrom(alert, ad) } : [];
+    });
+  }
+
+  /** Counts an alert against today's cap, or else moves it to the next digest. */
+  async function fitsToday(trx: Trx, alert: LiveAlert, mail: QueuedMail) {
+    const day = dayOf(clock.now(), readerOf(mail).timeZone);
+    // One that may have arrived must keep its Message-Id, or it would be a second e-mail.
+    if (alert.counted_on === day || mail.maybe_sent) return true;
+    const allowed = await queries.spendAllowance(trx, 'mail', [{ member_id: alert.member_id, day }]);
+    const digestId = allowed.size > 0 ? undefined : await requestDigest(trx, alert.member_id);
+    await queries.updateAlerts(
+      trx,
+      [alert.id],
+      digestId ? { mail_id: digestId, in_digest: true, status: 'pending' } : { counted_on: day },
+    );
+    return allowed.size > 0;
+  }
+
+  async function composeDigest(trx: Trx, mail: QueuedMail, memberId: string, alerts: LiveAlert[]) {
+    if (!(await queries.findSubscriber(trx, memberId))) return undefined;
+    const reader = readerOf(mail);
+    const answers = await digesting.run(trx, { memberId, digestId: mail.id, reader });
+    const parts = answers.filter((part) => part !== undefined);
+    const cards = alerts.map(({ card }) => card);
+    const letter = digestLetter(
+      cards,
+      parts.map(({ section }) => section),
+      reader,
+    );
+    const about = [...cards.map(({ sellerId }) => sellerId), ...parts.flatMap((part) => part.about)];
+    return letter && subscription(memberId, letter, about);
+  }
+
+  const subscription = (memberId: string, letter: Letter, about: string[]): Composed => ({
+    letter: { ...letter, unsubscribePath: unsubscribing.pathFor(memberId) },
+    about,
+  });
+
+  const compose: Composer = async (trx, due) => {
+    const letters = new Map<string, Composed>();
+    const mails = due.filter(({ kind }) => kind === ALERT_MAIL || kind === DIGEST_MAIL);
+    if (mails.length === 0) return letters;
+    const alerts = await liveAlerts(trx, mails);
+
+    for (const alert of alerts) {
+      const mail = mails.find(({ id, kind }) => id === alert.mail_id && kind === ALERT_MAIL);
+      if (!mail || !(await fitsToday(trx, alert, mail))) continue;
+      const letter = alertLetter(alert.card, readerOf(mail));
+      letters.set(mail.id, subscription(alert.member_id, letter, [alert.card.sellerId]));
+    }
+    for (const mail of mails) {
+      if (mail.kind !== DIGEST_MAIL || !mail.member_id) continue;
+      const carried = alerts.filter(({ mail_id }) => mail_id === mail.id);
+      const digest = await composeDigest(trx, mail, mail.member_id, carried);
+      if (digest) letters.set(mail.id, digest);
+    }
+    return letters;
+  };
+
+  return {
+    digesting,
+    requestDigest,
+    compose,
+    settle: (trx: Trx, { mailIds, status }: Settlement) =>
+      queries.updateCarriedAlerts(trx, mailIds, {
+        status,
+        sent_at: status === 'sent' ? clock.now() : null,
+      }),
+  };
+}

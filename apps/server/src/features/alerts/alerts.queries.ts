@@ -1,0 +1,110 @@
+import { ALERTS_PER_DAY } from '@swapshelf/contracts/wishlist';
+import { sql, type Updateable } from 'kysely';
+import type { Db, Tables } from '../../platform/db/database.ts';
+import { adMatchesWish } from '../wishlist/wish-match.ts';
+import type { Channel } from './alerts.tables.ts';
+
+const anyOf = (values: string[]) => sql<string>`any(${values})`;
+
+export type CarriedAlert = Awaited<ReturnType<typeof alertsCarriedBy>>[number];
+
+/**
+ * In member order, so that two senders lock allowances in the same order. An alert is no longer
+ * `wanted` once its ad, its wish or its member's consent has gone.
+ */
+export const alertsCarriedBy = (db: Db, mailIds: string[]) =>
+  db
+    .selectFrom('alerts')
+    .innerJoin('members as member', 'member.id', 'alerts.member_id')
+    .innerJoin('ads as ad', 'ad.id', 'alerts.ad_id')
+    .select(['alerts.id', 'member_id', 'ad_id', 'mail_id', 'counted_on'])
+    .select(['member.lat', 'member.lng'])
+    .select(
+      sql<boolean>`member.status = 'active' and member.email_alerts and exists (
+        select from wishlist_items wish
+        where wish.member_id = member.id and wish.alerts_on and ${adMatchesWish}
+      )`.as('wanted'),
+    )
+    .where('mail_id', '=', anyOf(mailIds))
+    .orderBy('member_id')
+    .orderBy('alerts.id')
+    .execute();
+
+export async function updateAlerts(trx: Db, ids: string[], changes: Updateable<Tables['alerts']>) {
+  if (ids.length === 0) return;
+  await trx.updateTable('alerts').set(changes).where('id', '=', anyOf(ids)).execute();
+}
+
+export async function updateCarriedAlerts(
+  trx: Db,
+  mailIds: string[],
+  changes: Updateable<Tables['alerts']>,
+) {
+  await trx.updateTable('alerts').set(changes).where('mail_id', '=', anyOf(mailIds)).execute();
+}
+
+/** Uses one of each member's daily ten. Returns the members who still had one. */
+export async function spendAllowance(
+  trx: Db,
+  channel: Channel,
+  members: { member_id: string; day: string }[],
+) {
+  if (members.length === 0) return new Set<string>();
+  const rows = await trx
+    .insertInto('alert_allowances')
+    .values(members.map((member) => ({ ...member, channel, used: 1 })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['member_id', 'channel', 'day'])
+        .doUpdateSet((eb) => ({ used: eb('alert_allowances.used', '+', 1) }))
+        .where('alert_allowances.used', '<', ALERTS_PER_DAY),
+    )
+    .returning('member_id')
+    .execute();
+  return new Set(rows.map(({ member_id }) => member_id));
+}
+
+export async function deleteAllowancesBefore(db: Db, day: string) {
+  await db.deleteFrom('alert_allowances').where('day', '<', day).execute();
+}
+
+export const findSubscriber = (db: Db, memberId: string) =>
+  db
+    .selectFrom('members')
+    .select(['id', 'email', 'locale', 'time_zone'])
+    .where('id', '=', memberId)
+    .where('status', '=', 'active')
+    .where('email_alerts', '=', true)
+    .executeTakeFirst();
+
+export const alertLogOf = (db: Db, memberId: string) =>
+  db
+    .selectFrom('alert_log')
+    .innerJoin('alerts', 'alerts.id', 'alert_log.alert_id')
+    .select([
+      'alert_log.id',
+      'wishlist_item_id as wishlistItemId',
+      'ad_id as adId',
+      'status',
+      'in_digest as inDigest',
+      'sent_at as sentAt',
+      'created_at as createdAt',
+    ])
+    .where('member_id', '=', memberId)
+    .orderBy('alert_log.id', 'desc');
+
+export async function deleteAlertsOf(trx: Db, memberId: string) {
+  await trx.deleteFrom('alerts').where('member_id', '=', memberId).execute();
+  await trx.deleteFrom('alert_allowances').where('member_id', '=', memberId).execute();
+}
+
+/** A sold or deleted ad never comes back, so nothing needs to remember who heard of it. */
+export async function deleteAlertsForGoneAds(db: Db, createdBefore: Date) {
+  await db
+    .deleteFrom('alerts')
+    .using('ads')
+    .whereRef('ads.id', '=', 'alerts.ad_id')
+    .where('ads.status', 'in', ['sold', 'deleted'])
+    .where('alerts.created_at', '<', createdBefore)
+    .execute();
+}

@@ -1,0 +1,103 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { NIL } from 'uuid';
+import type { Trx } from '../../platform/db/database.ts';
+import { newId } from '../../platform/ids.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { AdsService } from '../ads/ads.service.ts';
+import type { Outbox } from '../mail/outbox.ts';
+import { readerOf } from '../mail/reader.ts';
+import type { PushService } from '../push/push.service.ts';
+import { alertPush, cardSeenFrom } from './alert-letters.ts';
+import { spendAllowance } from './alerts.queries.ts';
+import * as queries from './matching.queries.ts';
+import type { Wisher } from './matching.queries.ts';
+import { dayOf } from './member-day.ts';
+
+/** Small, so that the first alerts leave while the rest are still being matched. */
+const MEMBERS_AT_A_TIME = 100;
+
+export const ALERT_MAIL = 'alert';
+
+export interface MatchingNeeds extends Pick<Platform, 'db' | 'clock'> {
+  ads: AdsService;
+  outbox: Outbox;
+  push: PushService;
+}
+
+/** Returns a function that alerts everyone who wishes for an ad. It is safe to repeat. */
+export function createMatching({ db, clock, ads, outbox, push }: MatchingNeeds) {
+  /** Pushes have their own permission, so e-mail consent does not decide them. */
+  async function pushTo(trx: Trx, adId: string, wishers: Wisher[]) {
+    const devices = await push.devicesOf(
+      trx,
+      wishers.map(({ id }) => id),
+    );
+    const [ad] = devices.length > 0 ? await ads.cardsWithPosition(trx, [adId]) : [];
+    if (!ad) return;
+    const reachable = wishers.filter(({ id }) => devices.some(({ member_id }) => member_id === id));
+    const allowed = await spendAllowance(
+      trx,
+      'push',
+      reachable.map(({ id, time_zone }) => ({ member_id: id, day: dayOf(clock.now(), time_zone) })),
+    );
+    const pushes = reachable
+      .filter(({ id }) => allowed.has(id))
+      .map((wisher) => ({
+        ...alertPush(cardSeenFrom(wisher, ad), readerOf(wisher)),
+        memberId: wisher.id,
+        about: [ad.card.sellerId],
+      }));
+    await push.send(trx, pushes);
+  }
+
+  async function alert(trx: Trx, adId: string, wishers: Wisher[]) {
+    const fresh = await queries.insertAlerts(
+      trx,
+      wishers.map(({ id, email_alerts }) => ({
+        id: newId(),
+        member_id: id,
+        ad_id: adId,
+        status: email_alerts ? 'pending' : 'skipped',
+        mail_id: email_alerts ? newId() : null,
+        created_at: clock.now(),
+      })),
+    );
+    const consenting = wishers.filter((wisher) => wisher.email_alerts).map(({ id }) => id);
+    const revived = await queries.reviveAlerts(trx, adId, consenting);
+    const alerts = new Map([...fresh, ...revived].map((row) => [row.member_id, row]));
+    const told = wishers.flatMap((wisher) => {
+      const row = alerts.get(wisher.id);
+      return row ? { ...wisher, alertId: row.id, mailId: row.mail_id } : [];
+    });
+
+    await queries.logWishes(
+      trx,
+      told.flatMap(({ alertId, wish_ids }) =>
+        wish_ids.map((wish) => ({ id: newId(), alert: alertId, wish })),
+      ),
+    );
+    await outbox.add(
+      trx,
+      told.flatMap(({ mailId, id, email, locale }) =>
+        mailId ? { id: mailId, kind: ALERT_MAIL, member_id: id, address: email, locale } : [],
+      ),
+    );
+    const isFirstMatch = new Set(fresh.map(({ member_id }) => member_id));
+    await pushTo(
+      trx,
+      adId,
+      wishers.filter(({ id }) => isFirstMatch.has(id)),
+    );
+  }
+
+  return async function matchAd(adId: string) {
+    const ad = await ads.find(db, adId);
+    if (ad?.status !== 'active') return;
+    for (let after: string | undefined = NIL; after; ) {
+      const wishers: Wisher[] = await queries.wishersOf(db, ad, after, MEMBERS_AT_A_TIME);
+      if (wishers.length > 0) await db.transaction().execute((trx) => alert(trx, adId, wishers));
+      after = wishers[MEMBERS_AT_A_TIME - 1]?.id;
+      await nextTurn();
+    }
+  };
+}
