@@ -21,7 +21,10 @@ export function createInbox(db: Db, clock: Clock) {
         const { to: address, subject, text, html, about } = mail;
         const headers = JSON.stringify({ 'Message-Id': `<${mail.id}@localhost>`, ...mail.headers });
         const copy = { address, subject, text, html, headers, about, received_at: clock.now() };
-        await db.insertInto('dev_inbox').values({ id: newId(), ...copy }).execute();
+        await db
+          .insertInto('dev_inbox')
+          .values({ id: newId(), ...copy })
+          .execute();
         return handover;
       },
     }),

@@ -4,13 +4,20 @@ import { readSettings, type Env } from '../../platform/settings.ts';
 const regions = { eu: 'https://api.eu.mailgun.net', us: 'https://api.mailgun.net' };
 const SENDER = /^([^<>\p{Cc}]+ <[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/u;
 
-const secret = z.string().trim().regex(/^[!-~]+$/, 'must be the key as Mailgun shows it');
+const secret = z
+  .string()
+  .trim()
+  .regex(/^[!-~]+$/, 'must be the key as Mailgun shows it');
 
 const settings = z.object({
   MAILGUN_API_KEY: secret,
   MAILGUN_DOMAIN: z.string().trim().check(z.hostname('must be a domain such as mg.example.com')),
   MAILGUN_WEBHOOK_SIGNING_KEY: secret,
-  MAILGUN_REGION: z.string().toLowerCase().pipe(z.enum(['eu', 'us'])).default('eu'),
+  MAILGUN_REGION: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['eu', 'us']))
+    .default('eu'),
   MAILGUN_URL: z.url({ protocol: /^https?$/ }).optional(),
   MAILGUN_TIMEOUT_MS: z.coerce.number().int().min(100).max(60_000).default(8000),
   MAIL_FROM: z.string().trim().regex(SENDER, 'must look like Name <name@example.com>').optional(),

@@ -7,9 +7,7 @@ export interface PushMessage {
 }
 
 export type PushTicket =
-  | { outcome: 'accepted'; id: string }
-  | { outcome: 'dead' }
-  | { outcome: 'refused'; cause: string };
+  { outcome: 'accepted'; id: string } | { outcome: 'dead' } | { outcome: 'refused'; cause: string };
 
 export const PUSH_BATCH = 100;
 

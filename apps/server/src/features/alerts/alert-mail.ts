@@ -59,7 +59,8 @@ export function createAlertMail(
   /** The alerts that these mails still have to tell. The others are logged as skipped. */
   async function liveAlerts(trx: Trx, mails: QueuedMail[]): Promise<LiveAlert[]> {
     const maybeSent = idsOf(mails.filter(({ maybe_sent }) => maybe_sent));
-    if (maybeSent.length > 0) await queries.updateCarriedAlerts(trx, maybeSent, { maybe_sent: true });
+    if (maybeSent.length > 0)
+      await queries.updateCarriedAlerts(trx, maybeSent, { maybe_sent: true });
     const alerts = await queries.alertsCarriedBy(trx, idsOf(mails));
     const gone = alerts.filter(({ wanted }) => !wanted);
     await queries.updateAlerts(trx, idsOf(gone), { status: 'skipped', mail_id: null });
@@ -78,7 +79,9 @@ export function createAlertMail(
     const day = dayOf(clock.now(), readerOf(mail).timeZone);
     // One that may have arrived must keep its Message-Id, or it would be a second e-mail.
     if (alert.counted_on === day || mail.maybe_sent) return true;
-    const allowed = await queries.spendAllowance(trx, 'mail', [{ member_id: alert.member_id, day }]);
+    const allowed = await queries.spendAllowance(trx, 'mail', [
+      { member_id: alert.member_id, day },
+    ]);
     const digestId = allowed.size > 0 ? undefined : await requestDigest(trx, alert.member_id);
     await queries.updateAlerts(
       trx,
@@ -99,7 +102,10 @@ export function createAlertMail(
       parts.map(({ section }) => section),
       reader,
     );
-    const about = [...cards.map(({ sellerId }) => sellerId), ...parts.flatMap((part) => part.about)];
+    const about = [
+      ...cards.map(({ sellerId }) => sellerId),
+      ...parts.flatMap((part) => part.about),
+    ];
     return letter && subscription(memberId, letter, about);
   }
 

@@ -93,7 +93,7 @@ export function createMatching({ db, clock, ads, outbox, push }: MatchingNeeds) 
   return async function matchAd(adId: string) {
     const ad = await ads.find(db, adId);
     if (ad?.status !== 'active') return;
-    for (let after: string | undefined = NIL; after; ) {
+    for (let after: string | undefined = NIL; after;) {
       const wishers: Wisher[] = await queries.wishersOf(db, ad, after, MEMBERS_AT_A_TIME);
       if (wishers.length > 0) await db.transaction().execute((trx) => alert(trx, adId, wishers));
       after = wishers[MEMBERS_AT_A_TIME - 1]?.id;

@@ -58,7 +58,9 @@ export function createMailBlocks(
 
     async statusOf(within: Db, memberId: string): Promise<MailStatus> {
       const block = await queries.findBlock(within, memberId);
-      return { block: block ? { cause: block.cause, since: block.created_at.toISOString() } : null };
+      return {
+        block: block ? { cause: block.cause, since: block.created_at.toISOString() } : null,
+      };
     },
 
     async lift(memberId: string) {

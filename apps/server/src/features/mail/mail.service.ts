@@ -50,7 +50,13 @@ export function createMailService(
 ) {
   return {
     /** For one-time codes, which must not be stored. Call it outside any transaction. */
-    async sendNow({ to, locale, kind, about = [], write }: Omit<ToAddress, 'about'> & { about?: string[] }) {
+    async sendNow({
+      to,
+      locale,
+      kind,
+      about = [],
+      write,
+    }: Omit<ToAddress, 'about'> & { about?: string[] }) {
       const reader = readerOf({ locale });
       const rendered = renderLetter(await write(reader), reader, config.publicUrl);
       const handover = await mailer.send({ ...rendered, id: newId(), kind, to, about });

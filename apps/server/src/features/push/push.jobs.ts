@@ -45,7 +45,7 @@ export function pushJobs({ db, clock, jobs, log }: Platform, pusher: Pusher) {
   }
 
   async function readReceipts() {
-    for (let last = ''; ; ) {
+    for (let last = ''; ;) {
       const tickets = await queries.ticketsAfter(db, last, fromNow(-RECEIPTS_READY), RECEIPT_BATCH);
       if (tickets.length === 0) return;
       const receipts = await pusher.receipts(tickets.map(({ id }) => id));

@@ -4,7 +4,11 @@ import type { Db, Tables } from '../../platform/db/database.ts';
 const anyOf = (values: string[]) => sql<string>`any(${values})`;
 
 /** A device belongs to whoever signed in on it last. Only a member's newest `keep` stay. */
-export async function saveDevice(trx: Db, device: Insertable<Tables['push_devices']>, keep: number) {
+export async function saveDevice(
+  trx: Db,
+  device: Insertable<Tables['push_devices']>,
+  keep: number,
+) {
   const { token, member_id, seen_at } = device;
   await trx
     .deleteFrom('push_devices')
@@ -45,7 +49,10 @@ export async function deleteDevicesOf(db: Db, memberId: string) {
 }
 
 export async function deletePushesAbout(db: Db, memberId: string) {
-  await db.deleteFrom('push_outbox').where(sql<boolean>`${memberId} = any(about)`).execute();
+  await db
+    .deleteFrom('push_outbox')
+    .where(sql<boolean>`${memberId} = any(about)`)
+    .execute();
 }
 
 export async function insertPushes(db: Db, pushes: Insertable<Tables['push_outbox']>[]) {

@@ -124,10 +124,9 @@ export function createWishlistService({ db, clock, accounts, ads, catalogue }: N
       const found = await queries.matchingAds(db, id, decodeCursor(matchCursor, cursor));
       const { items, nextCursor } = toPage(found, (ad) => [ad.price, ad.id]);
       const home = await accounts.placeOf(db, memberId);
-      const cards = await ads.cardsWithPosition(
-        db,
-        items.map((ad) => ad.id),
-      );
+      const ids = items.map((ad) => ad.id);
+      const cards = await ads.cardsWithPosition(db, ids);
+      cards.sort((a, b) => ids.indexOf(a.card.id) - ids.indexOf(b.card.id));
       return {
         items: cards.map(({ card, position }) => ({
           ...card,
