@@ -52,6 +52,7 @@ export async function startProcess(store, { command = 'serve', flags = {}, env =
     url,
     pid: child.pid,
     store,
+    env,
     logs,
     visitor: createClient(url),
     advance: (advanceMs) => ask({ advanceMs }),

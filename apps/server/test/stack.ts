@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createProxyServer } from 'http-proxy-3';
+import { createBucket } from '../../../scripts/services/s3.ts';
+import { createClient } from './client.ts';
+import { startProcess } from './site-process.ts';
+
+/** Sends each request to the next server in turn, as a load balancer would. */
+async function startBalancer(servers) {
+  const proxy = createProxyServer();
+  let turn = 0;
+  const balancer = createServer((request, response) => {
+    const target = servers[turn++ % servers.length].url;
+    proxy.web(request, response, { target }, () => response.destroy());
+  });
+  await once(balancer.listen(0, '127.0.0.1'), 'listening');
+  return balancer;
+}
+
+/** Two servers behind one address, and a worker, on PostgreSQL, OpenSearch and S3. */
+export async function startStack(store, { env: extraEnv = {}, flags = {} } = {}) {
+  const servers = [];
+  const balancer = await startBalancer(servers);
+  const { port } = balancer.address();
+  const env = {
+    OPENSEARCH_URL: process.env.TEST_OPENSEARCH_URL,
+    OPENSEARCH_INDEX_PREFIX: store.name,
+    ...(await createBucket(process.env.TEST_S3_URL)),
+    ...extraEnv,
+  };
+  const serve = () => startProcess(store, { env, flags: { ...flags, jobs: false } });
+  const [worker, ...started] = await Promise.all([
+    // The port goes into the links of its mail.
+    startProcess(store, { env, command: 'worker', flags: { ...flags, port: String(port) } }),
+    serve(),
+    serve(),
+  ]);
+  servers.push(...started);
+  const everyone = () => [worker, ...servers];
+  const url = `http://localhost:${port}`;
+
+  return {
+    url,
+    env,
+    store,
+    visitor: createClient(url),
+    advance: (ms) => Promise.all(everyone().map((each) => each.advance(ms))),
+    runScheduled: worker.runScheduled,
+    async stop() {
+      balancer.close().closeAllConnections();
+      await Promise.all(everyone().map((each) => each.stop()));
+    },
+  };
+}
