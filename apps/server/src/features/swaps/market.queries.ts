@@ -1,0 +1,138 @@
+import { DEFAULT_SWAP_KM } from '@swapshelf/contracts/swaps';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database.ts';
+import type { Listing, SellerAd, Want } from './want-graph.ts';
+
+const swappableAds = (db: Db) =>
+  db
+    .selectFrom('ads')
+    .where('ads.status', '=', 'active')
+    .where('ads.exchange_mode', '<>', 'off')
+    .where('ads.reserved', '=', false);
+
+const swapAdRows = (db: Db) =>
+  swappableAds(db)
+    .leftJoin('swap_settings', 'swap_settings.member_id', 'ads.seller_id')
+    .select([
+      'ads.id',
+      'seller_id as sellerId',
+      'game_id as gameId',
+      'platform_id as platformId',
+      'lat',
+      'lng',
+      sql<number>`coalesce(max_km, ${sql.lit(DEFAULT_SWAP_KM)})`.as('maxKm'),
+      'in_person as meets',
+      'cod_enabled as posts',
+      sql<number>`coalesce(top_up_amount_cents, 0)
+        * case top_up_payer when 'seller' then -1 else 1 end`.as('topUpCents'),
+      sql<number | null>`coalesce(price_cents, min_offer_cents)`.as('valueCents'),
+      'exchange_game_id as wantedGameId',
+      'exchange_platform_id as wantedPlatformId',
+      'show_wishlist as showsWishlist',
+    ]);
+
+export interface SwapAdRow extends Listing {
+  wantedGameId: string | null;
+  wantedPlatformId: string | null;
+  showsWishlist: boolean;
+}
+
+export async function wishlistsOf(db: Db, memberIds: string[]): Promise<Map<string, Want[]>> {
+  const wishes = await db
+    .selectFrom('wishlist_items')
+    .select(['member_id as memberId', 'game_id as gameId', 'platform_id as platformId'])
+    .where('member_id', '=', sql<string>`any(${memberIds}::uuid[])`)
+    .execute();
+  return Map.groupBy(wishes, (wish) => wish.memberId);
+}
+
+/**
+ * What each ad's seller would take for it. A wishlist that an ad does not show is private, so it
+ * counts only for `readerId`, its owner.
+ */
+async function withWants(db: Db, rows: SwapAdRow[], readerId?: string): Promise<SellerAd[]> {
+  const usesWishlist = (row: SwapAdRow) =>
+    !row.wantedGameId && (row.showsWishlist || row.sellerId === readerId);
+  const sellerIds = new Set(rows.filter(usesWishlist).map((row) => row.sellerId));
+  const wishlists = await wishlistsOf(db, [...sellerIds]);
+  return rows.map((row) => {
+    const { wantedGameId: gameId, wantedPlatformId: platformId } = row;
+    const wishlist = usesWishlist(row) ? wishlists.get(row.sellerId) : undefined;
+    return { listing: row, wants: gameId ? [{ gameId, platformId }] : (wishlist ?? []) };
+  });
+}
+
+export async function swapAdsOfSellers(db: Db, sellerIds: string[], readerId?: string) {
+  const rows = await swapAdRows(db)
+    .where('seller_id', '=', sql<string>`any(${sellerIds}::uuid[])`)
+    .execute();
+  return withWants(db, rows, readerId);
+}
+
+export async function swapAdsById(db: Db, adIds: string[], readerId: string) {
+  return withWants(db, await swapAdRows(db).where('ads.id', 'in', adIds).execute(), readerId);
+}
+
+export async function swapSellerIds(db: Db, after: string | undefined, limit: number) {
+  const rows = await swappableAds(db)
+    .select('seller_id')
+    .distinct()
+    .$if(after !== undefined, (query) => query.where('seller_id', '>', after ?? ''))
+    .orderBy('seller_id')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => row.seller_id);
+}
+
+export const recordChange = (db: Db, memberId: string, now: Date) =>
+  db.insertInto('swap_changes').values({ member_id: memberId, created_at: now }).execute();
+
+export const forgetChanges = (db: Db, before: Date) =>
+  db.deleteFrom('swap_changes').where('created_at', '<', before).execute();
+
+/**
+ * The members whose changes have been committed since `snapshot`, and a snapshot for next time.
+ * A counter would not do: transactions commit in another order than they draw their numbers.
+ */
+export async function changesSince(db: Db, snapshot: string | null) {
+  const { rows } = await sql<{ snapshot: string; memberIds: string[] }>`
+    select pg_current_snapshot()::text as snapshot, array(
+      select distinct member_id::text from swap_changes
+      where transaction_id >= pg_snapshot_xmin(${snapshot}::pg_snapshot)
+        and transaction_id < pg_snapshot_xmax(pg_current_snapshot())
+        and not pg_visible_in_snapshot(transaction_id, ${snapshot}::pg_snapshot)
+    ) as "memberIds"`.execute(db);
+  return rows[0] ?? { snapshot, memberIds: [] };
+}
+
+export const saveMaxKm = (db: Db, memberId: string, maxKm: number) =>
+  db
+    .insertInto('swap_settings')
+    .values({ member_id: memberId, max_km: maxKm })
+    .onConflict((conflict) => conflict.column('member_id').doUpdateSet({ max_km: maxKm }))
+    .execute();
+
+/** What shapes one member's search besides their ads. */
+export async function searchContext(db: Db, memberId: string) {
+  const { rows } = await sql<{ maxKm: number | null; blocked: string[]; settled: string[] }>`
+    select
+      (select max_km from swap_settings where member_id = ${memberId}) as "maxKm",
+      array(
+        select blocked_id::text from blocks where blocker_id = ${memberId}
+        union select blocker_id::text from blocks where blocked_id = ${memberId}
+      ) as blocked,
+      array(
+        select ring_key from swap_legs join swap_proposals on id = proposal_id
+        where giver_id = ${memberId} and (status = 'proposed' or reason = 'declined')
+      ) as settled`.execute(db);
+  const { maxKm, blocked = [], settled = [] } = rows[0] ?? {};
+  return { maxKm: maxKm ?? DEFAULT_SWAP_KM, blocked, settled: new Set(settled) };
+}
+
+export const blocksAmong = (db: Db, memberIds: string[]) =>
+  db
+    .selectFrom('blocks')
+    .select(['blocker_id', 'blocked_id'])
+    .where('blocker_id', '=', sql<string>`any(${memberIds}::uuid[])`)
+    .where('blocked_id', '=', sql<string>`any(${memberIds}::uuid[])`)
+    .execute();
