@@ -1,0 +1,63 @@
+import { EARTH_RADIUS_KM } from '@swapshelf/contracts/distance';
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import { NEARBY_KM, type PriceRange } from '@swapshelf/contracts/prices';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database.ts';
+import type { Sale } from './price-statistics.ts';
+
+export interface Release {
+  gameId: string;
+  platformId?: PlatformId;
+}
+
+const MAX_SALES = 200;
+
+export async function askingPrices(db: Db, { gameId, platformId }: Release) {
+  const range: PriceRange = await db
+    .selectFrom('ads')
+    .select([
+      sql<number>`count(*)::int`.as('count'),
+      sql<number>`min(price_cents)`.as('lowCents'),
+      sql<number>`round(percentile_cont(0.5) within group (order by price_cents))::int`.as(
+        'medianCents',
+      ),
+      sql<number>`max(price_cents)`.as('highCents'),
+    ])
+    .where('game_id', '=', gameId)
+    .where((eb) => eb.and(platformId ? { platform_id: platformId } : {}))
+    .where('status', '=', 'active')
+    .where('price_cents', 'is not', null)
+    .executeTakeFirstOrThrow();
+  return range.count > 0 ? range : null;
+}
+
+export const recentSales = (db: Db, { gameId, platformId }: Release, since: Date) =>
+  db
+    .selectFrom('deal_legs')
+    .innerJoin('deals', 'deals.id', 'deal_id')
+    .select(['giver_id as sellerId', 'receiver_id as buyerId', 'price_cents as priceCents'])
+    .where('game_id', '=', gameId)
+    .where((eb) => eb.and(platformId ? { platform_id: platformId } : {}))
+    .where('deal_status', '=', 'completed')
+    .where('price_cents', 'is not', null)
+    .where('ended_at', '>=', since)
+    .orderBy('ended_at', 'desc')
+    .orderBy('deals.id')
+    .limit(MAX_SALES)
+    .$castTo<Sale>()
+    .execute();
+
+const NEARBY_RADIANS = (NEARBY_KM + 0.5) / EARTH_RADIUS_KM;
+
+/** How many other members near this one wish for the game. */
+export async function wishersNear(db: Db, { gameId, platformId }: Release, memberId: string) {
+  const { rows } = await sql<{ count: number }>`
+    select count(distinct other.id)::int as count
+    from members me, wishlist_items wish join members other on other.id = wish.member_id
+    where me.id = ${memberId} and other.id <> me.id and other.status = 'active'
+      and wish.game_id = ${gameId}
+      and coalesce(wish.platform_id = ${platformId ?? null}, true)
+      and sind(me.lat) * sind(other.lat) + cosd(me.lat) * cosd(other.lat) * cosd(me.lng - other.lng)
+        > ${Math.cos(NEARBY_RADIANS)}`.execute(db);
+  return rows[0]?.count ?? 0;
+}

@@ -1,0 +1,129 @@
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import type { ShelfInput, ShelfItem } from '@swapshelf/contracts/shelf';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database.ts';
+
+interface Selection {
+  id?: string;
+  gameIds?: string[];
+  after?: { title: string; id: string };
+  limit?: number;
+}
+
+const SORT_TITLE = sql<string>`lower(games.title) collate "C"`;
+
+export async function shelfItems(db: Db, memberId: string, selection: Selection = {}) {
+  const { id, gameIds, after, limit } = selection;
+  let page = db
+    .selectFrom('shelf_items as item')
+    .innerJoin('games', 'games.id', 'item.game_id')
+    .select(['item.id', 'game_id', 'platform_id', 'condition', 'edition', 'title', 'cover_url'])
+    .select(SORT_TITLE.as('sort_title'))
+    .where('member_id', '=', memberId)
+    .orderBy('sort_title')
+    .orderBy('item.id');
+  if (id) page = page.where('item.id', '=', id);
+  if (gameIds) page = page.where('game_id', '=', sql<string>`any(${gameIds}::text[])`);
+  if (after) {
+    page = page.where(sql<boolean>`(${SORT_TITLE}, item.id) > (${after.title}, ${after.id})`);
+  }
+  if (limit) page = page.limit(limit);
+
+  const rows = await db
+    .selectFrom(page.as('item'))
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('ads')
+        .select('ads.id')
+        .where('ads.seller_id', '=', memberId)
+        .whereRef('ads.game_id', '=', 'item.game_id')
+        .whereRef('ads.platform_id', '=', 'item.platform_id')
+        .where('ads.status', 'in', ['active', 'paused', 'held', 'hidden'])
+        .limit(1)
+        .as('ad_id'),
+    )
+    .orderBy('sort_title')
+    .orderBy('id')
+    .execute();
+  return rows.map((row): ShelfItem & { sortTitle: string } => ({
+    id: row.id,
+    game: { id: row.game_id, title: row.title, coverUrl: row.cover_url },
+    platformId: row.platform_id,
+    condition: row.condition,
+    edition: row.edition,
+    adId: row.ad_id,
+    sortTitle: row.sort_title,
+  }));
+}
+
+export async function shelfSize(db: Db, memberId: string) {
+  const { count } = await db
+    .selectFrom('shelf_items')
+    .select(sql<number>`count(*)::int`.as('count'))
+    .where('member_id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** One member's additions take turns, so that racing imports cannot pass the limit. */
+export const lockShelf = (db: Db, memberId: string) =>
+  sql`select pg_advisory_xact_lock(hashtextextended(${`shelf ${memberId}`}, 0))`.execute(db);
+
+/** Returns the ids of those that were not there yet. */
+export async function insertItems(db: Db, memberId: string, items: ShelfInput[], now: Date) {
+  const rows = await db
+    .insertInto('shelf_items')
+    .values(
+      items.map((item) => ({
+        member_id: memberId,
+        game_id: item.gameId,
+        platform_id: item.platformId,
+        condition: item.condition ?? null,
+        edition: item.edition || null,
+        created_at: now,
+      })),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export const updateItem = (
+  db: Db,
+  memberId: string,
+  id: string,
+  { condition, edition }: Pick<ShelfInput, 'condition' | 'edition'>,
+) =>
+  db
+    .updateTable('shelf_items')
+    .set({ member_id: memberId, condition, edition: edition === '' ? null : edition })
+    .where('id', '=', id)
+    .where('member_id', '=', memberId)
+    .execute();
+
+export async function deleteItems(
+  db: Db,
+  memberId: string,
+  which: { id?: string; game_id?: string; platform_id?: PlatformId } = {},
+) {
+  const { numDeletedRows } = await db
+    .deleteFrom('shelf_items')
+    .where((eb) => eb.and({ ...which, member_id: memberId }))
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
+}
+
+/** Who had both games on one platform keeps the one that stays. */
+export async function moveItemsToGame(db: Db, fromId: string, intoId: string) {
+  await sql`
+    delete from shelf_items gone using shelf_items kept
+    where gone.game_id = ${fromId} and kept.game_id = ${intoId}
+      and kept.member_id = gone.member_id and kept.platform_id = gone.platform_id`.execute(db);
+  await db
+    .updateTable('shelf_items')
+    .set({ game_id: intoId })
+    .where('game_id', '=', fromId)
+    .execute();
+}

@@ -1,0 +1,137 @@
+import type { DissolveReason, ProposalStatus } from '@swapshelf/contracts/swaps';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database.ts';
+import type { LegRow, ProposalRow } from './swaps.tables.ts';
+
+export interface Proposal extends ProposalRow {
+  legs: LegRow[];
+}
+
+const OPEN: ProposalStatus[] = ['proposed', 'agreed'];
+
+export async function insertProposal(db: Db, { legs, ...proposal }: Proposal) {
+  await db.insertInto('swap_proposals').values(proposal).execute();
+  await db.insertInto('swap_legs').values(legs).execute();
+}
+
+async function withLegs(db: Db, rows: ProposalRow[]): Promise<Proposal[]> {
+  const legs = await db
+    .selectFrom('swap_legs')
+    .selectAll()
+    .where('proposal_id', '=', sql<string>`any(${rows.map((row) => row.id)}::uuid[])`)
+    .orderBy('position')
+    .execute();
+  const byProposal = Map.groupBy(legs, (leg) => leg.proposal_id);
+  return rows.map((row) => ({ ...row, legs: byProposal.get(row.id) ?? [] }));
+}
+
+const proposals = (db: Db) => db.selectFrom('swap_proposals').selectAll('swap_proposals');
+
+export async function findProposal(db: Db, id: string, { lock = false } = {}) {
+  const rows = await proposals(db)
+    .where('id', '=', id)
+    // A weaker lock than FOR UPDATE, which would also hold up writes to the legs.
+    .$if(lock, (query) => query.forNoKeyUpdate())
+    .execute();
+  return (await withLegs(db, rows)).at(0);
+}
+
+export const proposalsOfRing = (db: Db, ringKey: string, adId: string) =>
+  proposals(db)
+    .innerJoin('swap_legs', 'proposal_id', 'id')
+    .where('ad_id', '=', adId)
+    .where('ring_key', '=', ringKey)
+    .execute();
+
+interface ListOptions {
+  open: boolean;
+  now: Date;
+  before?: { createdAt: Date; id: string };
+  limit: number;
+}
+
+export async function proposalsOf(db: Db, memberId: string, options: ListOptions) {
+  const { open, now, before, limit } = options;
+  const isOpen = sql<boolean>`(status = 'agreed' or status = 'proposed' and expires_at > ${now}
+    and not exists (select from swap_legs l where l.proposal_id = id and l.lapse is not null))`;
+  const rows = await proposals(db)
+    .innerJoin('swap_legs', 'proposal_id', 'id')
+    .where('giver_id', '=', memberId)
+    .where(isOpen, '=', open)
+    .$if(before !== undefined, (query) =>
+      query.where(sql<boolean>`(created_at, id) < (${before?.createdAt}, ${before?.id})`),
+    )
+    .orderBy('created_at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+  return withLegs(db, rows);
+}
+
+export async function everyProposalOf(db: Db, memberId: string) {
+  const rows = await proposals(db)
+    .innerJoin('swap_legs', 'proposal_id', 'id')
+    .where('giver_id', '=', memberId)
+    .orderBy('created_at')
+    .execute();
+  return withLegs(db, rows);
+}
+
+export const acceptLeg = (db: Db, proposalId: string, memberId: string) =>
+  db
+    .updateTable('swap_legs')
+    .set({ accepted: true })
+    .where('proposal_id', '=', proposalId)
+    .where('giver_id', '=', memberId)
+    .execute();
+
+export const updateProposal = (
+  db: Db,
+  id: string,
+  changes: Pick<ProposalRow, 'status'> & Partial<Pick<ProposalRow, 'reason' | 'deal_id'>>,
+) => db.updateTable('swap_proposals').set(changes).where('id', '=', id).execute();
+
+/** Marks the ad's legs in waiting proposals, and returns those proposals. */
+export async function lapseLegs(db: Db, adId: string, lapse: DissolveReason) {
+  const legs = await db
+    .updateTable('swap_legs')
+    .from('swap_proposals')
+    .set({ lapse })
+    .whereRef('swap_proposals.id', '=', 'proposal_id')
+    .where('ad_id', '=', adId)
+    .where('lapse', 'is', null)
+    .where('status', '=', 'proposed')
+    .returning('proposal_id')
+    .execute();
+  return legs.map((leg) => leg.proposal_id);
+}
+
+/** The waiting proposals that all these members are in. */
+export async function waitingProposalIds(db: Db, memberIds: string[]) {
+  const rows = await db
+    .selectFrom('swap_legs')
+    .innerJoin('swap_proposals', 'id', 'proposal_id')
+    .select('id')
+    .where('giver_id', 'in', memberIds)
+    .where('status', '=', 'proposed')
+    .groupBy('id')
+    .having(sql`count(*)`, '=', memberIds.length)
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export async function overdueProposalIds(db: Db, now: Date) {
+  const rows = await db
+    .selectFrom('swap_proposals')
+    .select('id')
+    .where('status', '=', 'proposed')
+    .where('expires_at', '<=', now)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export const isOpenStatus = (status: ProposalStatus) => OPEN.includes(status);
+
+export const moveLegsToGame = (db: Db, fromId: string, intoId: string) =>
+  db.updateTable('swap_legs').set({ game_id: intoId }).where('game_id', '=', fromId).execute();

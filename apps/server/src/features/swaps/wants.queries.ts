@@ -1,0 +1,66 @@
+import type { Condition } from '@swapshelf/contracts/ad-input';
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database.ts';
+
+/** What a member could give: their free ads, and the games on their shelf that are not promised. */
+const copiesOf = (memberId: string) => sql`
+  select own.game_id, own.platform_id, own.condition,
+    case own.status when 'active' then own.id end as ad_id
+  from ads own
+  where own.seller_id = ${memberId} and own.status in ('active', 'paused') and not own.reserved
+  union all
+  select item.game_id, item.platform_id, item.condition, null from shelf_items item
+  where item.member_id = ${memberId} and not exists (
+    select from ads promised
+    where promised.seller_id = ${memberId} and promised.reserved
+      and promised.game_id = item.game_id and promised.platform_id = item.platform_id
+  )`;
+
+/** A condition on `ads`: the seller says that they want a game which this member has. */
+export const wantsACopyOf = (memberId: string) => sql<boolean>`(not ads.reserved and (
+  (ads.exchange_game_id is not null and (ads.exchange_game_id, ads.exchange_platform_id) in (
+    select game_id, platform_id from (${copiesOf(memberId)}) copy
+  )) or (ads.show_wishlist and exists (
+    select from wishlist_items wish join (${copiesOf(memberId)}) copy
+      on copy.game_id = wish.game_id and copy.platform_id = coalesce(wish.platform_id, copy.platform_id)
+    where wish.member_id = ads.seller_id
+  ))
+))`;
+
+interface WantRow {
+  gameId: string;
+  title: string;
+  coverUrl: string | null;
+  platformId: PlatformId | null;
+  ownedPlatformId: PlatformId | null;
+  ownedCondition: Condition | null;
+  ownedAdId: string | null;
+}
+
+/** What an ad's seller would take, with the games that the reader has first. */
+export async function wantsOfAd(db: Db, adId: string, readerId: string | null) {
+  const { rows } = await sql<WantRow>`
+    with wants as (
+      select exchange_game_id as game_id, exchange_platform_id as platform_id from ads
+      where id = ${adId} and exchange_game_id is not null
+      union all
+      select wish.game_id, wish.platform_id
+      from ads join wishlist_items wish on wish.member_id = ads.seller_id
+      where ads.id = ${adId} and ads.show_wishlist
+    )
+    select games.id as "gameId", games.title, games.cover_url as "coverUrl",
+      wants.platform_id as "platformId", owned.platform_id as "ownedPlatformId",
+      owned.condition as "ownedCondition", owned.ad_id as "ownedAdId"
+    from wants join games on games.id = wants.game_id
+    left join lateral (
+      select * from (${copiesOf(readerId ?? NOBODY)}) copy
+      where copy.game_id = wants.game_id
+        and copy.platform_id = coalesce(wants.platform_id, copy.platform_id)
+      order by copy.ad_id nulls last limit 1
+    ) owned on true
+    order by owned.game_id is null, games.title, wants.platform_id`.execute(db);
+  return rows;
+}
+
+const NOBODY = '00000000-0000-0000-0000-000000000000';
