@@ -29,6 +29,14 @@ export type SwapLeg = z.infer<typeof swapLeg>;
 
 const LEG_ORDER = 'From the reader’s own game on. Each game goes to the giver of the next';
 
+/** The reader's own leg, the one that comes to them, and that of the member they give to. */
+export function sidesOf<Leg extends SwapLeg>(legs: Leg[]) {
+  const [given, next] = legs;
+  const received = legs.at(-1);
+  if (!given || !next || !received) throw new Error('A swap has at least two legs');
+  return { given, received, next };
+}
+
 const swapMatch = z.object({
   key: z.string().describe('The same for every member of the ring'),
   legs: z.array(swapLeg).describe(LEG_ORDER),

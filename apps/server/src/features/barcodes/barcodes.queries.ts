@@ -26,10 +26,6 @@ export const deleteVotes = (db: Db, which: Partial<BarcodeVote>) =>
     .where((eb) => eb.and(which))
     .execute();
 
-/** Two members who agree at the same moment must see each other. */
-export const lockBarcode = (db: Db, barcode: string) =>
-  sql`select pg_advisory_xact_lock(hashtextextended(${`barcode ${barcode}`}, 0))`.execute(db);
-
 export const saveVote = (db: Db, vote: BarcodeVote) =>
   db
     .insertInto('barcode_votes')

@@ -66,10 +66,6 @@ export async function shelfSize(db: Db, memberId: string) {
   return count;
 }
 
-/** One member's additions take turns, so that racing imports cannot pass the limit. */
-export const lockShelf = (db: Db, memberId: string) =>
-  sql`select pg_advisory_xact_lock(hashtextextended(${`shelf ${memberId}`}, 0))`.execute(db);
-
 /** Returns the ids of those that were not there yet. */
 export async function insertItems(db: Db, memberId: string, items: ShelfInput[], now: Date) {
   const rows = await db

@@ -31,13 +31,13 @@ const swapAdRows = (db: Db) =>
       'show_wishlist as showsWishlist',
     ]);
 
-export interface SwapAdRow extends Listing {
+interface SwapAdRow extends Listing {
   wantedGameId: string | null;
   wantedPlatformId: string | null;
   showsWishlist: boolean;
 }
 
-export async function wishlistsOf(db: Db, memberIds: string[]): Promise<Map<string, Want[]>> {
+async function wishlistsOf(db: Db, memberIds: string[]): Promise<Map<string, Want[]>> {
   const wishes = await db
     .selectFrom('wishlist_items')
     .select(['member_id as memberId', 'game_id as gameId', 'platform_id as platformId'])
@@ -73,15 +73,20 @@ export async function swapAdsById(db: Db, adIds: string[], readerId: string) {
   return withWants(db, await swapAdRows(db).where('ads.id', 'in', adIds).execute(), readerId);
 }
 
-export async function swapSellerIds(db: Db, after: string | undefined, limit: number) {
-  const rows = await swappableAds(db)
-    .select('seller_id')
-    .distinct()
-    .$if(after !== undefined, (query) => query.where('seller_id', '>', after ?? ''))
-    .orderBy('seller_id')
-    .limit(limit)
-    .execute();
+export async function swapSellerIds(db: Db) {
+  const rows = await swappableAds(db).select('seller_id').distinct().execute();
   return rows.map((row) => row.seller_id);
+}
+
+/** The members who have something to swap and have agreed to alerts. */
+export async function digestReaderIds(db: Db) {
+  const rows = await db
+    .selectFrom('members')
+    .select('id')
+    .where('email_alerts', '=', true)
+    .where('id', 'in', swappableAds(db).select('seller_id'))
+    .execute();
+  return rows.map((row) => row.id);
 }
 
 export const recordChange = (db: Db, memberId: string, now: Date) =>
@@ -136,3 +141,20 @@ export const blocksAmong = (db: Db, memberIds: string[]) =>
     .where('blocker_id', '=', sql<string>`any(${memberIds}::uuid[])`)
     .where('blocked_id', '=', sql<string>`any(${memberIds}::uuid[])`)
     .execute();
+
+/** What a leg shows of each ad. One that has just gone is left out. */
+export async function legDetails(db: Db, adIds: string[]) {
+  const rows = await swappableAds(db)
+    .innerJoin('games', 'games.id', 'ads.game_id')
+    .innerJoin('members', 'members.id', 'ads.seller_id')
+    .select(['ads.id', 'game_id', 'platform_id', 'condition', 'delivery_cost_cents', 'ads.town'])
+    .select(['title', 'cover_url', 'display_name'])
+    .where('ads.id', '=', sql<string>`any(${adIds}::uuid[])`)
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export type LegDetails = Awaited<ReturnType<typeof legDetails>>;
+
+export const deleteSettings = (db: Db, memberId: string) =>
+  db.deleteFrom('swap_settings').where('member_id', '=', memberId).execute();

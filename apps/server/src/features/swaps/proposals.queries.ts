@@ -1,4 +1,4 @@
-import type { DissolveReason, ProposalStatus } from '@swapshelf/contracts/swaps';
+import type { DissolveReason } from '@swapshelf/contracts/swaps';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 import type { LegRow, ProposalRow } from './swaps.tables.ts';
@@ -6,8 +6,6 @@ import type { LegRow, ProposalRow } from './swaps.tables.ts';
 export interface Proposal extends ProposalRow {
   legs: LegRow[];
 }
-
-const OPEN: ProposalStatus[] = ['proposed', 'agreed'];
 
 export async function insertProposal(db: Db, { legs, ...proposal }: Proposal) {
   await db.insertInto('swap_proposals').values(proposal).execute();
@@ -36,10 +34,10 @@ export async function findProposal(db: Db, id: string, { lock = false } = {}) {
   return (await withLegs(db, rows)).at(0);
 }
 
-export const proposalsOfRing = (db: Db, ringKey: string, adId: string) =>
+export const proposalsOfRing = (db: Db, ringKey: string, memberId: string) =>
   proposals(db)
     .innerJoin('swap_legs', 'proposal_id', 'id')
-    .where('ad_id', '=', adId)
+    .where('giver_id', '=', memberId)
     .where('ring_key', '=', ringKey)
     .execute();
 
@@ -130,8 +128,6 @@ export async function overdueProposalIds(db: Db, now: Date) {
     .execute();
   return rows.map((row) => row.id);
 }
-
-export const isOpenStatus = (status: ProposalStatus) => OPEN.includes(status);
 
 export const moveLegsToGame = (db: Db, fromId: string, intoId: string) =>
   db.updateTable('swap_legs').set({ game_id: intoId }).where('game_id', '=', fromId).execute();

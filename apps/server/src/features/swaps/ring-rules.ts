@@ -1,5 +1,5 @@
 import { distanceKm } from '@swapshelf/contracts/distance';
-import type { Listing } from './want-graph.ts';
+import type { Listing, SellerAd, Want } from './want-graph.ts';
 
 export const IMPOSSIBLE = -1;
 
@@ -65,3 +65,19 @@ export interface Rank {
 
 export const compareRanks = (a: Rank, b: Rank) =>
   a.size - b.size || a.km - b.km || a.gap - b.gap || Number(a.key > b.key) - Number(a.key < b.key);
+
+const takes = (wants: Want[], { gameId, platformId }: Listing) =>
+  wants.some((want) => want.gameId === gameId && (want.platformId ?? platformId) === platformId);
+
+/** Whether the finder would suggest these ads in this order, blocks aside. */
+export function isPossibleRing(ring: SellerAd[]): boolean {
+  if (new Set(ring.map(({ listing }) => listing.sellerId)).size < ring.length) return false;
+  return ring.every(({ listing, wants }, position) => {
+    const received = ring.at(position - 1)?.listing ?? listing;
+    return (
+      takes(wants, received) &&
+      handoverKm(received, listing) !== IMPOSSIBLE &&
+      (ring.length === 2 || listing.topUpCents === 0)
+    );
+  });
+}

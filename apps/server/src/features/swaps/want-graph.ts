@@ -53,19 +53,26 @@ export class WantGraph {
   /** Replaces everything that is known about one seller. */
   setSeller(sellerId: string, ads: SellerAd[]) {
     this.#removeSeller(sellerId);
-    if (ads.length === 0) return;
+    const added = this.resolve(ads.filter(({ wants }) => wants.length > 0));
+    if (added.length > 0) this.#sellers.set(sellerId, added);
+    for (const ad of added) {
+      for (const slot of ad.offers) slot.offeredBy.push(ad);
+      for (const slot of ad.wants) slot.wantedBy.push(ad);
+    }
+  }
 
+  /** Ads that a search can start from, without others being able to find them. */
+  resolve(ads: SellerAd[]): GraphAd[] {
     const lists = new Map<Want[], Slot[]>();
-    const added = ads.map(({ listing, wants }) => {
-      const slots = lists.get(wants) ?? this.slotsOf(wants);
+    return ads.map(({ listing, wants }) => {
+      const slots = lists.get(wants) ?? this.#slotsOf(wants);
       lists.set(wants, slots);
-      return this.#link(listing, slots);
+      return this.#toGraphAd(listing, slots);
     });
-    this.#sellers.set(sellerId, added);
   }
 
   /** No ad fills two of the slots returned, so no ring is found twice. */
-  slotsOf(wants: Want[]): Slot[] {
+  #slotsOf(wants: Want[]): Slot[] {
     const onAnyPlatform = new Set(wants.filter((want) => !want.platformId).map((w) => w.gameId));
     const slots = wants.map(({ gameId, platformId }) =>
       this.#slot(gameId, onAnyPlatform.has(gameId) ? null : platformId),
@@ -73,10 +80,10 @@ export class WantGraph {
     return [...new Set(slots)];
   }
 
-  #link(listing: Listing, wants: Slot[]): GraphAd {
+  #toGraphAd(listing: Listing, wants: Slot[]): GraphAd {
     const { id, sellerId, gameId, platformId, lat, lng, maxKm, meets, posts } = listing;
     // Spelled out because spread copies get a slower layout, which the search's loops feel.
-    const ad: GraphAd = {
+    return {
       id,
       sellerId,
       gameId,
@@ -91,9 +98,6 @@ export class WantGraph {
       offers: [this.#slot(gameId, null), this.#slot(gameId, platformId)],
       wants,
     };
-    for (const slot of ad.offers) slot.offeredBy.push(ad);
-    for (const slot of ad.wants) slot.wantedBy.push(ad);
-    return ad;
   }
 
   #removeSeller(sellerId: string) {

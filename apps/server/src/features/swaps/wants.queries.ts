@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 
 /** What a member could give: their free ads, and the games on their shelf that are not promised. */
-const copiesOf = (memberId: string) => sql`
+const copiesOf = (memberId: string | null) => sql`
   select own.game_id, own.platform_id, own.condition,
     case own.status when 'active' then own.id end as ad_id
   from ads own
@@ -54,7 +54,7 @@ export async function wantsOfAd(db: Db, adId: string, readerId: string | null) {
       owned.condition as "ownedCondition", owned.ad_id as "ownedAdId"
     from wants join games on games.id = wants.game_id
     left join lateral (
-      select * from (${copiesOf(readerId ?? NOBODY)}) copy
+      select * from (${copiesOf(readerId)}) copy
       where copy.game_id = wants.game_id
         and copy.platform_id = coalesce(wants.platform_id, copy.platform_id)
       order by copy.ad_id nulls last limit 1
@@ -62,5 +62,3 @@ export async function wantsOfAd(db: Db, adId: string, readerId: string | null) {
     order by owned.game_id is null, games.title, wants.platform_id`.execute(db);
   return rows;
 }
-
-const NOBODY = '00000000-0000-0000-0000-000000000000';

@@ -1,0 +1,122 @@
+import type { DissolveReason } from '@swapshelf/contracts/swaps';
+import type { Trx } from '../../platform/db/database.ts';
+import { defineJob } from '../../platform/jobs/job.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { AdRecord } from '../ads/ads.tables.ts';
+import type { LiveService } from '../live/live.service.ts';
+import type { MailService } from '../mail/mail.service.ts';
+import { lapseOf, proposalViewer } from './proposal-view.ts';
+import * as queries from './proposals.queries.ts';
+import { proposalLetter } from './swap-letters.ts';
+
+export const settleProposalJob = defineJob<{ id: string }>('swaps.settle');
+
+/** What the others accepted. A new price, text or photo leaves a proposal standing. */
+const AGREED_TERMS = [
+  'gameId',
+  'platformId',
+  'condition',
+  'edition',
+  'region',
+  'boxIncluded',
+  'manualIncluded',
+  'exchangeMode',
+  'exchangeGameId',
+  'exchangePlatformId',
+  'topUpAmountCents',
+  'topUpPayer',
+  'inPerson',
+  'codEnabled',
+  'deliveryCostCents',
+  'lat',
+  'lng',
+] as const;
+
+interface AdChange {
+  before: AdRecord | null;
+  after: AdRecord;
+  reason: string;
+}
+
+function lapseFrom({ before, after, reason }: AdChange): DissolveReason | undefined {
+  if (before?.status !== 'active' || before.reserved || before.exchangeMode === 'off') return;
+  if (after.status !== 'active' || after.reserved) return 'ad_gone';
+  if (reason !== 'merge' && AGREED_TERMS.some((term) => before[term] !== after[term])) {
+    return 'ad_changed';
+  }
+}
+
+type Needs = Pick<Platform, 'db' | 'clock' | 'jobs'> & { mail: MailService; live: LiveService };
+
+export type ProposalEndings = ReturnType<typeof createProposalEndings>;
+
+/** The ways in which a proposal ends without being answered, and telling its members. */
+export function createProposalEndings({ db, clock, jobs, mail, live }: Needs) {
+  const membersOf = (proposal: queries.Proposal) => proposal.legs.map((leg) => leg.giver_id);
+
+  async function announce(trx: Trx, proposal: queries.Proposal, { except = '' } = {}) {
+    const members = membersOf(proposal);
+    const view = await proposalViewer(trx, [proposal], clock.now());
+    for (const memberId of members.filter((id) => id !== except)) {
+      await mail.notify(trx, {
+        memberId,
+        kind: `swap-${proposal.status}`,
+        about: members.filter((id) => id !== memberId),
+        push: true,
+        write: (reader) => proposalLetter(view(proposal, memberId), reader),
+      });
+    }
+    await live.notify(trx, members);
+  }
+
+  async function dissolve(trx: Trx, proposal: queries.Proposal, reason: DissolveReason) {
+    const ended = { status: 'dissolved' as const, reason };
+    await queries.updateProposal(trx, proposal.id, ended);
+    await announce(trx, { ...proposal, ...ended });
+  }
+
+  async function settle(trx: Trx, id: string, otherwise?: DissolveReason) {
+    const proposal = await queries.findProposal(trx, id, { lock: true });
+    if (proposal?.status !== 'proposed') return;
+    const reason = lapseOf(proposal, clock.now()) ?? otherwise;
+    if (reason) await dissolve(trx, proposal, reason);
+  }
+
+  const settleAlone = (id: string) => db.transaction().execute((trx) => settle(trx, id));
+
+  return {
+    announce,
+    dissolve,
+    settle,
+    settleAlone,
+
+    async expireOverdue() {
+      for (const id of await queries.overdueProposalIds(db, clock.now())) await settleAlone(id);
+    },
+
+    /**
+     * Only marks the ad's legs, and leaves the rest to a job. Two transactions that hold different
+     * ads would otherwise lock the proposals they share in different orders.
+     */
+    async adChanged(trx: Trx, change: AdChange) {
+      const lapse = lapseFrom(change);
+      const ids = lapse ? await queries.lapseLegs(trx, change.after.id, lapse) : [];
+      const entries = ids.map((id) => ({ data: { id } }));
+      await jobs.enqueueMany(trx, settleProposalJob, entries);
+    },
+
+    /** After a block between two members. The reason given does not reveal it. */
+    async separate(trx: Trx, memberIds: string[]) {
+      for (const id of await queries.waitingProposalIds(trx, memberIds)) {
+        await settle(trx, id, 'unavailable');
+      }
+    },
+
+    async dealEnded(trx: Trx, dealId: string, reason: DissolveReason | null) {
+      const proposal = await queries.findProposal(trx, dealId, { lock: true });
+      if (proposal?.status !== 'agreed') return;
+      if (reason) await dissolve(trx, proposal, reason);
+      else await queries.updateProposal(trx, dealId, { status: 'completed' });
+    },
+  };
+}

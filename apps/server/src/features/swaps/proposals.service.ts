@@ -1,0 +1,219 @@
+import { id as uuid } from '@swapshelf/contracts/fields';
+import {
+  PROPOSAL_DAYS,
+  proposalActions,
+  type ProposalAction,
+  type SwapLeg,
+} from '@swapshelf/contracts/swaps';
+import * as z from 'zod';
+import { decodeCursor, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
+import type { Db, Trx } from '../../platform/db/database.ts';
+import { createHook } from '../../platform/hooks.ts';
+import { newId } from '../../platform/ids.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { notFound, Problem } from '../../platform/problem.ts';
+import type { AccountsService } from '../accounts/accounts.service.ts';
+import type { AdsService } from '../ads/ads.service.ts';
+import type { DealsService } from '../deals/deals.service.ts';
+import type { LiveService } from '../live/live.service.ts';
+import { blocksAmong, legDetails, swapAdsById } from './market.queries.ts';
+import { describeRing } from './match-view.ts';
+import type { ProposalEndings } from './proposal-endings.ts';
+import { lapseOf, proposalViewer } from './proposal-view.ts';
+import * as queries from './proposals.queries.ts';
+import { isPossibleRing, ringKey } from './ring-rules.ts';
+
+const DAY_MS = 86_400_000;
+const PROPOSALS_A_DAY = {
+  name: 'swap-proposals',
+  max: 30,
+  windowMs: DAY_MS,
+  code: 'swaps.errors.tooMany',
+};
+
+const listCursor = z.object({ createdAt: z.int().min(0).max(1e13), id: uuid });
+
+const noLongerPossible = () => new Problem(409, 'swaps.errors.notPossible', { field: 'adIds' });
+
+const toLegRow = (proposalId: string) => (leg: SwapLeg, position: number) => ({
+  proposal_id: proposalId,
+  position,
+  ad_id: leg.adId,
+  game_id: leg.game.id,
+  platform_id: leg.platformId,
+  condition: leg.condition,
+  value_cents: leg.valueCents,
+  giver_id: leg.giver.id,
+  receiver_id: leg.receiverId,
+  handover: leg.handover,
+  distance_km: leg.distanceKm,
+  delivery_cost_cents: leg.deliveryCostCents,
+  top_up_cents: leg.topUpCents,
+  accepted: false,
+  lapse: null,
+});
+
+interface Needs extends Pick<Platform, 'db' | 'clock' | 'limits'> {
+  accounts: AccountsService;
+  ads: AdsService;
+  deals: DealsService;
+  live: LiveService;
+  endings: ProposalEndings;
+}
+
+export type ProposalsService = ReturnType<typeof createProposalsService>;
+
+/** Every write locks the ads first, in the order of their ids, and the proposal last. */
+export function createProposalsService(needs: Needs) {
+  const { db, clock, limits, accounts, ads, deals, live, endings } = needs;
+  const hooks = { proposed: createHook<[trx: Trx, proposalId: string]>() };
+
+  async function find(within: Db, memberId: string, id: string, { lock = false } = {}) {
+    const proposal = await queries.findProposal(within, id, { lock });
+    if (!proposal?.legs.some((leg) => leg.giver_id === memberId)) throw notFound();
+    return proposal;
+  }
+
+  async function get(memberId: string, id: string) {
+    const proposal = await find(db, memberId, id);
+    return (await proposalViewer(db, [proposal], clock.now()))(proposal, memberId);
+  }
+
+  async function lockAds(trx: Trx, memberId: string, id: string) {
+    const { legs } = await find(trx, memberId, id);
+    const adIds = legs.flatMap((leg) => leg.ad_id ?? []);
+    await ads.lock(trx, adIds);
+  }
+
+  function allowedActions(proposal: queries.Proposal, memberId: string): ProposalAction[] {
+    const hasAccepted = proposal.legs.some((leg) => leg.giver_id === memberId && leg.accepted);
+    const status = lapseOf(proposal, clock.now()) ? 'dissolved' : proposal.status;
+    const actions = proposalActions(status, hasAccepted);
+    if (actions.length === 0) throw new Problem(409, 'swaps.errors.ended');
+    return actions;
+  }
+
+  async function acceptLocked(trx: Trx, memberId: string, id: string) {
+    const proposal = await find(trx, memberId, id, { lock: true });
+    // Accepting again, as after a lost reply, changes nothing.
+    if (!allowedActions(proposal, memberId).includes('accept')) return;
+    const members = proposal.legs.map((leg) => leg.giver_id);
+    if ((await blocksAmong(trx, members)).length > 0) throw noLongerPossible();
+    await queries.acceptLeg(trx, id, memberId);
+    if (proposal.legs.some((leg) => !leg.accepted && leg.giver_id !== memberId)) {
+      return live.notify(trx, members);
+    }
+
+    // First, so that reserving the ads dissolves their other proposals but not this one.
+    await queries.updateProposal(trx, id, { status: 'agreed' });
+    const legs = proposal.legs.map((leg) => {
+      if (!leg.ad_id) throw noLongerPossible();
+      const { receiver_id: receiverId, handover, top_up_cents: topUpCents } = leg;
+      return { adId: leg.ad_id, receiverId, handover, topUpCents };
+    });
+    await deals.open(trx, { id, kind: 'ring', legs });
+    await queries.updateProposal(trx, id, { status: 'agreed', deal_id: id });
+    await endings.announce(trx, { ...proposal, status: 'agreed' });
+  }
+
+  async function possibleLegs(trx: Trx, memberId: string, adIds: string[]) {
+    const found = await swapAdsById(trx, adIds, memberId);
+    const ring = adIds.flatMap((adId) => found.filter(({ listing }) => listing.id === adId));
+    const listings = ring.map(({ listing }) => listing);
+    const members = listings.map((listing) => listing.sellerId);
+    // One answer for every cause, so that trying rings reveals no private wish and no block.
+    const isPossible =
+      ring.length === adIds.length &&
+      members.includes(memberId) &&
+      isPossibleRing(ring) &&
+      (await blocksAmong(trx, members)).length === 0;
+    const legs = isPossible && describeRing(listings, await legDetails(trx, adIds));
+    if (!legs) throw noLongerPossible();
+    return legs;
+  }
+
+  async function create(trx: Trx, memberId: string, key: string, legs: SwapLeg[]) {
+    await limits.consume(PROPOSALS_A_DAY, memberId, trx);
+    const [id, now] = [newId(), clock.now()];
+    const proposal: queries.Proposal = {
+      id,
+      ring_key: key,
+      proposer_id: memberId,
+      status: 'proposed',
+      reason: null,
+      deal_id: null,
+      created_at: now,
+      expires_at: new Date(now.getTime() + PROPOSAL_DAYS * DAY_MS),
+      legs: legs.map(toLegRow(id)),
+    };
+    await queries.insertProposal(trx, proposal);
+    await endings.announce(trx, proposal, { except: memberId });
+    await hooks.proposed.run(trx, id);
+    return id;
+  }
+
+  return {
+    hooks,
+    get,
+
+    async list(memberId: string, open: boolean, cursor?: string) {
+      const position = decodeCursor(listCursor, cursor);
+      const before = position && { id: position.id, createdAt: new Date(position.createdAt) };
+      const now = clock.now();
+      const options = { open, now, before, limit: PAGE_LOOKAHEAD };
+      const rows = await queries.proposalsOf(db, memberId, options);
+      const page = toPage(rows, (row) => ({ createdAt: row.created_at.getTime(), id: row.id }));
+      const view = await proposalViewer(db, page.items, now);
+      return { ...page, items: page.items.map((proposal) => view(proposal, memberId)) };
+    },
+
+    async propose(memberId: string, adIds: string[]) {
+      const id = await db.transaction().execute(async (trx) => {
+        await accounts.requireTerms(trx, memberId);
+        await ads.lock(trx, adIds);
+        const legs = await possibleLegs(trx, memberId, adIds);
+        const key = ringKey(adIds);
+        const earlier = () => queries.proposalsOfRing(trx, key, memberId);
+        for (const proposal of await earlier()) await endings.settle(trx, proposal.id);
+
+        const standing = await earlier();
+        if (standing.some((proposal) => proposal.reason === 'declined')) {
+          throw new Problem(409, 'swaps.errors.declinedBefore', { field: 'adIds' });
+        }
+        const waiting = standing.find((proposal) => proposal.status === 'proposed');
+        const proposalId = waiting?.id ?? (await create(trx, memberId, key, legs));
+        await acceptLocked(trx, memberId, proposalId);
+        return proposalId;
+      });
+      return get(memberId, id);
+    },
+
+    async accept(memberId: string, id: string) {
+      await db.transaction().execute(async (trx) => {
+        await accounts.requireTerms(trx, memberId);
+        await lockAds(trx, memberId, id);
+        await acceptLocked(trx, memberId, id);
+      });
+      return get(memberId, id);
+    },
+
+    async decline(memberId: string, id: string) {
+      await db.transaction().execute(async (trx) => {
+        await lockAds(trx, memberId, id);
+        const proposal = await find(trx, memberId, id, { lock: true });
+        const reason = allowedActions(proposal, memberId).includes('decline')
+          ? 'declined'
+          : 'backed_out';
+        if (proposal.status === 'proposed') await endings.dissolve(trx, proposal, reason);
+        else await deals.callOff(trx, id, { by: memberId, reason: 'called_off' });
+      });
+      return get(memberId, id);
+    },
+
+    async exported(memberId: string) {
+      const all = await queries.everyProposalOf(db, memberId);
+      const view = await proposalViewer(db, all, clock.now());
+      return all.map((proposal) => view(proposal, memberId));
+    },
+  };
+}

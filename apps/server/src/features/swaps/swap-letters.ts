@@ -1,0 +1,65 @@
+import { formatCents } from '@swapshelf/contracts/money';
+import { platforms } from '@swapshelf/contracts/platforms';
+import { sidesOf, type SwapLeg, type SwapMatch, type SwapProposal } from '@swapshelf/contracts/swaps';
+import type { AdRow, Letter, Reader, Section } from '../mail/letter.ts';
+
+const nameOf = (leg: SwapLeg, { t }: Reader) => leg.giver.displayName ?? t('accounts.deletedUser');
+
+function legRow(leg: SwapLeg, role: string, path: string, { t, locale }: Reader): AdRow {
+  const amount = formatCents(leg.topUpCents, locale);
+  return {
+    title: leg.game.title,
+    coverUrl: leg.game.coverUrl,
+    path,
+    details: [
+      role,
+      platforms[leg.platformId].shortName,
+      t(`swaps.handover.${leg.handover}`, { km: leg.distanceKm }),
+      ...(leg.topUpCents > 0 ? [t('swaps.withTopUp', { amount })] : []),
+    ],
+  };
+}
+
+/** Tells one member where a proposal stands. It never holds an address: the app shows those. */
+export function proposalLetter(proposal: SwapProposal, reader: Reader): Letter {
+  const { t } = reader;
+  const { status, reason, legs } = proposal;
+  const { given, received, next } = sidesOf(legs);
+  const path = `/swaps/${proposal.id}`;
+  const proposer = legs.find((leg) => leg.giver.id === proposal.proposerId) ?? next;
+  const values = {
+    name: nameOf(proposer, reader),
+    given: given.game.title,
+    received: received.game.title,
+    members: legs.length,
+  };
+  const kind = legs.length === 2 ? 'swap' : 'ring';
+  return {
+    subject: t(`mail.swaps.${status}.subject`, values),
+    paragraphs: [
+      t(`mail.swaps.${status}.${kind}`, values),
+      ...(reason ? [t(`swaps.reasons.${reason}`)] : []),
+    ],
+    ads: [
+      legRow(given, t('swaps.giveTo', { name: nameOf(next, reader) }), path, reader),
+      legRow(received, t('swaps.getFrom', { name: nameOf(received, reader) }), path, reader),
+    ],
+    after: [t(`mail.swaps.${status}.next`)],
+    button: { label: t(`mail.swaps.${status}.button`), path: reason ? '/swaps' : path },
+  };
+}
+
+export function matchesSection(matches: SwapMatch[], reader: Reader): Section {
+  const { t } = reader;
+  return {
+    heading: t('mail.swaps.digest.heading'),
+    paragraphs: [t('mail.swaps.digest.intro')],
+    ads: matches.map(({ legs }) => {
+      const { given, received } = sidesOf(legs);
+      const values = { given: given.game.title, members: legs.length };
+      const role = t(`mail.swaps.digest.${legs.length === 2 ? 'swap' : 'ring'}`, values);
+      return legRow(received, role, '/swaps', reader);
+    }),
+    button: { label: t('mail.swaps.digest.button'), path: '/swaps' },
+  };
+}

@@ -1,0 +1,110 @@
+import type { WantedGame } from '@swapshelf/contracts/swaps';
+import * as z from 'zod';
+import { decodeCursor, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
+import type { Db } from '../../platform/db/database.ts';
+import type { Viewer } from '../../platform/http/api.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { AdsService } from '../ads/ads.service.ts';
+import * as queries from './market.queries.ts';
+import type { Market } from './market.ts';
+import { describeRing } from './match-view.ts';
+import { findRings } from './ring-finder.ts';
+import type { Rank } from './ring-rules.ts';
+import type { WantGraph } from './want-graph.ts';
+import { wantsOfAd } from './wants.queries.ts';
+
+/** Keeps one search from holding up the process. The benchmark reports how often it bites. */
+export const MAX_SEARCH_STEPS = 500_000;
+
+const rankCursor = z.object({
+  size: z.int().min(2).max(4),
+  km: z.int(),
+  gap: z.int(),
+  key: z.string(),
+});
+
+const pairKey = (a: string, b: string) => (a < b ? a + b : b + a);
+
+type Needs = Pick<Platform, 'db' | 'clock'> & { ads: AdsService; market: Market };
+
+export type SwapsService = ReturnType<typeof createSwapsService>;
+
+export function createSwapsService({ db, clock, ads, market }: Needs) {
+  /** `graph` is passed in so that a caller in a transaction can fetch it beforehand. */
+  async function search(within: Db, graph: Promise<WantGraph>, memberId: string, after?: Rank) {
+    const [wantGraph, own, context] = await Promise.all([
+      graph,
+      queries.swapAdsOfSellers(within, [memberId], memberId),
+      queries.searchContext(within, memberId),
+    ]);
+    const blocked = new Set(context.blocked.map((other) => pairKey(memberId, other)));
+    const selection = {
+      limit: PAGE_LOOKAHEAD,
+      after,
+      skip: context.settled,
+      isBlocked: (a: string, b: string) => blocked.size > 0 && blocked.has(pairKey(a, b)),
+      maxSteps: MAX_SEARCH_STEPS,
+    };
+
+    // Blocks between the other members are rare, so they are looked up only among those found.
+    for (;;) {
+      const rings = findRings(wantGraph.resolve(own), selection);
+      const found = [...new Set(rings.flatMap((ring) => ring.ads))];
+      if (found.length === 0) return { own, context, rings: [] };
+      const [details, blocks] = await Promise.all([
+        queries.legDetails(within, [...new Set(found.map((ad) => ad.id))]),
+        queries.blocksAmong(within, [...new Set(found.map((ad) => ad.sellerId))]),
+      ]);
+      const known = blocked.size;
+      for (const block of blocks) blocked.add(pairKey(block.blocker_id, block.blocked_id));
+      if (blocked.size > known) continue;
+      const described = rings.map((ring) => ({ ...ring, legs: describeRing(ring.ads, details) }));
+      return { own, context, rings: described };
+    }
+  }
+
+  async function matches(within: Db, graph: Promise<WantGraph>, memberId: string, after?: Rank) {
+    const { own, context, rings } = await search(within, graph, memberId, after);
+    const page = toPage(rings, ({ size, km, gap, key }) => ({ size, km, gap, key }));
+    const wantsNothing = own.every((ad) => ad.wants.length === 0);
+    return {
+      items: page.items.flatMap(({ key, km, legs }) => (legs ? { key, legs, totalKm: km } : [])),
+      nextCursor: page.nextCursor,
+      maxKm: context.maxKm,
+      missing: wantsNothing ? (own.length === 0 ? ('ads' as const) : ('wishes' as const)) : null,
+    };
+  }
+
+  return {
+    matches,
+
+    list: (memberId: string, cursor?: string) => {
+      const after = decodeCursor(rankCursor, cursor);
+      return matches(db, market.current(), memberId, after);
+    },
+
+    async setMaxKm(memberId: string, maxKm: number) {
+      await db.transaction().execute(async (trx) => {
+        await queries.saveMaxKm(trx, memberId, maxKm);
+        await queries.recordChange(trx, memberId, clock.now());
+      });
+      return { maxKm };
+    },
+
+    async wantsOf(adId: string, viewer: Viewer | undefined): Promise<WantedGame[]> {
+      // Whoever may not see the ad is refused here.
+      const { isOwn, status } = await ads.view(adId, viewer);
+      if (status !== 'active' && !isOwn) return [];
+      const rows = await wantsOfAd(db, adId, viewer && !isOwn ? viewer.id : null);
+      return rows.map((row) => ({
+        game: { id: row.gameId, title: row.title, coverUrl: row.coverUrl },
+        platformId: row.platformId,
+        owned: row.ownedPlatformId && {
+          platformId: row.ownedPlatformId,
+          condition: row.ownedCondition,
+          adId: row.ownedAdId,
+        },
+      }));
+    },
+  };
+}
