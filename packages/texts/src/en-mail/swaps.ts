@@ -1,1 +1,30 @@
-export const swaps = {};
+export const swaps = {
+  proposed: {
+    subject: 'A swap for you: {{received}} for your {{given}}',
+    swap: '{{name}} proposes a direct swap.',
+    ring: '{{name}} proposes a ring of {{members, number}}: everyone gives one game and gets one that they want.',
+    next: 'You have seven days to answer. Nothing is reserved until everyone has accepted.',
+    button: 'Accept or decline',
+  },
+  agreed: {
+    subject: 'Agreed: you get {{received}}',
+    swap: 'You have both accepted, and both games are reserved.',
+    ring: 'All {{members, number}} of you have accepted, and the games are reserved.',
+    next: 'Get in touch to arrange the handover, and confirm it in Swapshelf afterwards.',
+    button: 'See whom to contact',
+  },
+  dissolved: {
+    subject: 'The swap for {{received}} is off',
+    swap: 'This swap will not take place.',
+    ring: 'This ring has dissolved.',
+    next: 'Nothing is reserved for it. Do not hand over or send your game.',
+    button: 'See other matches',
+  },
+  digest: {
+    heading: 'New swaps for you',
+    intro: 'You could get these games for one of yours.',
+    swap: 'For your {{given}}, in a direct swap',
+    ring: 'For your {{given}}, in a ring of {{members, number}}',
+    button: 'See your swaps',
+  },
+};

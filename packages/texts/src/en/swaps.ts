@@ -1,1 +1,117 @@
-export const swaps = {};
+export const swaps = {
+  title: 'Swaps',
+  tabs: { matches: 'Matches', open: 'Proposed', past: 'Past' },
+  direct: 'Direct swap',
+  ringOf: 'Ring of {{members, number}}',
+  km: '{{km, number}} km',
+  you: 'You',
+  youGive: 'You give',
+  youGet: 'You get',
+  to: 'to {{name}}',
+  from: 'from {{name}}',
+  giveTo: 'You give this to {{name}}',
+  getFrom: 'You get this from {{name}}',
+  youPay: 'You pay {{amount}}',
+  youReceive: 'You receive {{amount}}',
+  withTopUp: 'With a top-up of {{amount}}',
+  listedAt: 'Listed at {{amount}}',
+  delivery: 'You pay {{amount}} for delivery',
+  handover: { in_person: 'In person, {{km, number}} km', cod: 'By post, {{km, number}} km' },
+  legs: {
+    given: 'You give {{title}} to {{to}}.',
+    received: '{{from}} gives you {{title}}.',
+    other: '{{from}} gives {{title}} to {{to}}.',
+  },
+  propose: { swap: 'Propose this swap', ring: 'Propose this ring' },
+  forYour: '{{kind}}, for your {{title}}',
+  waitingForYou_one: '{{count, number}} proposal is waiting for your answer.',
+  waitingForYou_other: '{{count, number}} proposals are waiting for your answer.',
+  show: 'Show',
+  distance: {
+    chip: 'Meet within {{km, number}} km',
+    title: 'Swap distance',
+    label: 'How far would you go to meet?',
+    hint: 'You meet only if the way is within both your distances. Where both ads offer delivery, games go by post from anywhere.',
+  },
+  empty: {
+    ads: {
+      title: 'Swaps find themselves',
+      message:
+        'List a game with exchange on and say what you want. If you want Ben’s game, Ben wants Cem’s and Cem wants yours, the ring shows up here.',
+      action: 'List from my shelf',
+    },
+    wishes: {
+      title: 'What would you take?',
+      message: 'Your ads are open to any game. Put the ones you want on your wishlist.',
+      action: 'Open my wishlist',
+    },
+    none: {
+      title: 'No match yet',
+      message:
+        'More wishes, a longer distance and offering delivery all help. So does showing your wishlist on your ads: others can then find you.',
+      action: 'Add wishes',
+    },
+    open: {
+      title: 'Nothing proposed',
+      message: 'Propose one of your matches, and follow the answers here.',
+    },
+    past: { title: 'Nothing here yet', message: 'Completed and dissolved swaps are kept here.' },
+  },
+  demo: {
+    title: 'A swap and a ring are waiting for you',
+    message:
+      'The demo lists two games in your name. Its invented members want them, and answer at once.',
+    action: 'Show me',
+  },
+  status: {
+    proposed: 'Waiting for the others',
+    yourTurn: 'Your answer is needed',
+    agreed: 'Agreed',
+    completed: 'Completed',
+    dissolved: 'Dissolved',
+  },
+  reasons: {
+    declined: 'A member declined.',
+    backed_out: 'A member backed out.',
+    expired: 'Not everyone answered within seven days.',
+    ad_gone: 'One of the games is no longer available.',
+    ad_changed: 'One of the ads was changed.',
+    unavailable: 'A member can no longer take part.',
+  },
+  proposal: {
+    title: 'Swap',
+    members: 'Who is in',
+    accepted: 'Accepted',
+    undecided: 'No answer',
+    deadline:
+      'Everyone must accept by {{date}}. The last acceptance reserves all the games and shows you whom to contact.',
+    agreed: 'Everyone has accepted, and the games are reserved. Your contacts are below.',
+    completed: 'Every game has changed hands.',
+    released: '{{reason}} Nothing is reserved for it.',
+    accept: 'Accept',
+    decline: 'Decline',
+    back_out: 'Back out',
+    confirm: {
+      decline: {
+        title: 'Decline this swap?',
+        message: 'It dissolves for everyone and is not suggested again.',
+      },
+      back_out: { title: 'Back out of this swap?', message: 'It dissolves and everyone is told.' },
+    },
+    findOthers: 'See other matches',
+  },
+  wants: {
+    title: 'Would swap for',
+    owned: 'You have this',
+    propose: 'Offer it',
+    proposeNamed: 'Offer {{title}}',
+    anyPlatform: 'Any platform',
+    showAll: 'Show all {{total, number}}',
+  },
+  errors: {
+    notPossible: 'This swap is no longer possible. An ad has changed or gone',
+    ended: 'This proposal has ended',
+    declinedBefore: 'This swap has been declined before',
+    tooMany: 'You can propose {{limit, number}} swaps a day. Try again tomorrow',
+  },
+};

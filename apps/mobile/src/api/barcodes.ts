@@ -1,0 +1,42 @@
+import {
+  confirmBarcode,
+  dismissBarcode,
+  listBarcodeQuestions,
+  lookUpBarcode,
+  nameBarcode,
+} from '@swapshelf/contracts/barcodes';
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { call } from './client';
+import { byCursor } from './paging';
+import { queryClient } from './query-client';
+
+interface Release {
+  gameId: string;
+  platformId: PlatformId;
+}
+
+export const useBarcodeLookup = () =>
+  useMutation({ mutationFn: (barcode: string) => call(lookUpBarcode, { params: { barcode } }) });
+
+/** A favour to later scanners, which must never get in the way of this one. */
+export function teachBarcode({ barcode, ...body }: Release & { barcode: string }) {
+  call(nameBarcode, { params: { barcode }, body }).catch(() => undefined);
+}
+
+export const useBarcodeQuestions = () =>
+  useInfiniteQuery({
+    queryKey: ['barcodes'],
+    queryFn: ({ pageParam: cursor }) => call(listBarcodeQuestions, { query: { cursor } }),
+    ...byCursor,
+  });
+
+/** With a release it confirms, and without one it dismisses. */
+export const useSettleBarcode = (barcode: string) =>
+  useMutation({
+    mutationFn: (body: Release | null) =>
+      body
+        ? call(confirmBarcode, { params: { barcode }, body })
+        : call(dismissBarcode, { params: { barcode } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['barcodes'] }),
+  });

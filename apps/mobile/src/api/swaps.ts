@@ -1,0 +1,68 @@
+import {
+  acceptSwapProposal,
+  declineSwapProposal,
+  getSwapProposal,
+  listSwapProposals,
+  listSwaps,
+  proposeSwap,
+  setSwapSettings,
+  startSwapDemo,
+  type ProposalAction,
+} from '@swapshelf/contracts/swaps';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { call } from './client';
+import { byCursor } from './paging';
+import { queryClient } from './query-client';
+
+/** Also after a refusal, which means that what is on screen is out of date. */
+function refresh() {
+  void queryClient.invalidateQueries({ queryKey: ['ads'] });
+  return queryClient.invalidateQueries({ queryKey: ['swaps'] });
+}
+
+export const useSwapMatches = () =>
+  useInfiniteQuery({
+    queryKey: ['swaps', 'matches'],
+    queryFn: ({ pageParam: cursor, signal }) => call(listSwaps, { query: { cursor }, signal }),
+    ...byCursor,
+    meta: { live: true },
+  });
+
+export const useSwapProposals = (state: 'open' | 'past') =>
+  useInfiniteQuery({
+    queryKey: ['swaps', 'proposals', state],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      call(listSwapProposals, { query: { state, cursor }, signal }),
+    ...byCursor,
+    meta: { live: true },
+  });
+
+export const useSwapProposal = (id: string) =>
+  useQuery({
+    queryKey: ['swaps', 'proposal', id],
+    queryFn: ({ signal }) => call(getSwapProposal, { params: { id }, signal }),
+    meta: { live: true },
+  });
+
+export const useProposeSwap = () =>
+  useMutation({
+    mutationFn: (adIds: string[]) => call(proposeSwap, { body: { adIds } }),
+    onSuccess: (proposal) => queryClient.setQueryData(['swaps', 'proposal', proposal.id], proposal),
+    onSettled: () => void refresh(),
+  });
+
+export const useAnswerSwap = (id: string) =>
+  useMutation({
+    mutationFn: (action: ProposalAction) =>
+      call(action === 'accept' ? acceptSwapProposal : declineSwapProposal, { params: { id } }),
+    onSettled: refresh,
+  });
+
+export const useSetSwapDistance = () =>
+  useMutation({
+    mutationFn: (maxKm: number) => call(setSwapSettings, { body: { maxKm } }),
+    onSuccess: refresh,
+  });
+
+export const useStartSwapDemo = () =>
+  useMutation({ mutationFn: () => call(startSwapDemo), onSuccess: refresh });

@@ -1,0 +1,2 @@
+/** Scanning is for phones. */
+export const ScanButton = () => null;

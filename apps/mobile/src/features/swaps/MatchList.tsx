@@ -1,0 +1,80 @@
+import type { SwapMatch } from '@swapshelf/contracts/swaps';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSiteConfig } from '../../api/site-config';
+import { useProposeSwap, useStartSwapDemo, useSwapMatches } from '../../api/swaps';
+import { go } from '../../navigation/go';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { PagedList } from '../../ui/PagedList';
+import { DistanceChip } from './DistanceChip';
+import { SwapCard } from './SwapCard';
+
+export function MatchList({ notice }: { notice: ReactNode }) {
+  const matches = useSwapMatches();
+  const firstPage = matches.data?.pages[0];
+  return (
+    <PagedList
+      query={matches}
+      keyOf={(match) => match.key}
+      renderItem={(match) => <Match match={match} />}
+      header={
+        <>
+          {notice}
+          {firstPage && firstPage.missing !== 'ads' && <DistanceChip maxKm={firstPage.maxKm} />}
+        </>
+      }
+      empty={<NoMatch cause={firstPage?.missing ?? 'none'} />}
+    />
+  );
+}
+
+function Match({ match: { legs } }: { match: SwapMatch }) {
+  const { t } = useTranslation();
+  const propose = useProposeSwap();
+  const adIds = legs.flatMap((leg) => leg.adId ?? []);
+  // A proposed match leaves the list, and a callback given to `mutate` would go with its row.
+  const send = () =>
+    propose.mutateAsync(adIds).then(
+      ({ id }) => go('SwapProposal', { id }),
+      () => undefined,
+    );
+  return (
+    <SwapCard legs={legs} linksAds>
+      <Button
+        label={t(legs.length === 2 ? 'swaps.propose.swap' : 'swaps.propose.ring')}
+        loading={propose.isPending}
+        onPress={() => void send()}
+      />
+    </SwapCard>
+  );
+}
+
+function NoMatch({ cause }: { cause: 'ads' | 'wishes' | 'none' }) {
+  const { t } = useTranslation();
+  const isDemo = useSiteConfig()?.demo;
+  const demo = useStartSwapDemo();
+  const remedy = {
+    label: t(`swaps.empty.${cause}.action`),
+    onPress: () => (cause === 'ads' ? go('Shelf') : go('Wishlist')),
+  };
+  if (!isDemo) {
+    const [title, message] = [t(`swaps.empty.${cause}.title`), t(`swaps.empty.${cause}.message`)];
+    return <EmptyState icon={RefreshCw} title={title} message={message} action={remedy} />;
+  }
+  return (
+    <EmptyState
+      icon={RefreshCw}
+      title={t('swaps.demo.title')}
+      message={t('swaps.demo.message')}
+      action={{
+        label: t('swaps.demo.action'),
+        loading: demo.isPending,
+        onPress: () => demo.mutate(),
+      }}
+    >
+      <Button variant="plain" {...remedy} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,18 @@
+import type { SwapProposal } from '@swapshelf/contracts/swaps';
+import type { Tone } from '../../ui/theme';
+
+export const needsMyAnswer = ({ status, legs }: SwapProposal) =>
+  status === 'proposed' && !legs[0]?.accepted;
+
+const TONES = {
+  proposed: 'accent',
+  yourTurn: 'warning',
+  agreed: 'success',
+  completed: 'success',
+  dissolved: 'neutral',
+} satisfies Record<string, Tone>;
+
+export function standingOf(proposal: SwapProposal) {
+  const standing = needsMyAnswer(proposal) ? 'yourTurn' : proposal.status;
+  return { text: `swaps.status.${standing}`, tone: TONES[standing] } as const;
+}

@@ -1,0 +1,72 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** The drawing is laid out at this width and then scaled. */
+export const RING_WIDTH = 328;
+export const STATION = { width: 104, height: 126, coverWidth: 72 };
+
+const RADIUS_X = 112;
+const MARGIN = 14;
+const CLEARANCE = 7;
+const STEPS = 90;
+
+/** Four cases need a taller ring, to leave room for the arrows between them. */
+const SHAPES: Record<number, { radiusX: number; radiusY: number }> = {
+  2: { radiusX: 104, radiusY: 104 },
+  3: { radiusX: RADIUS_X + 6, radiusY: 124 },
+  4: { radiusX: 130, radiusY: 152 },
+};
+
+function arrowHead(from: Point, tip: Point) {
+  const angle = Math.atan2(tip.y - from.y, tip.x - from.x);
+  const corner = (turn: number, length: number) =>
+    `${tip.x + Math.cos(angle + turn) * length},${tip.y + Math.sin(angle + turn) * length}`;
+  return [corner(0, 5), corner(2.35, 13), corner(-2.35, 13)].join(' ');
+}
+
+/**
+ * Members stand clockwise on an ellipse. The reader is at the bottom left and the game that they
+ * get at the bottom right, whatever the size, so that both are always found in the same place.
+ */
+export function ringLayout(size: number) {
+  const { radiusX = RADIUS_X, radiusY = RADIUS_X } = SHAPES[size] ?? {};
+  const angleOf = (position: number) => Math.PI / 2 + (Math.PI * (2 * position + 1)) / size;
+  const positions = Array.from({ length: size }, (_, position) => position);
+  const heights = positions.map((position) => Math.sin(angleOf(position)) * radiusY);
+  const above = Math.max(radiusY + MARGIN, STATION.height / 2 - Math.min(...heights)) + MARGIN;
+  const below = Math.max(radiusY + MARGIN, STATION.height / 2 + Math.max(...heights)) + MARGIN;
+  const centre = { x: RING_WIDTH / 2, y: above };
+
+  const pointAt = (position: number): Point => ({
+    x: centre.x + Math.cos(angleOf(position)) * radiusX,
+    y: centre.y + Math.sin(angleOf(position)) * radiusY,
+  });
+  const stations = positions.map(pointAt);
+  const isFree = ({ x, y }: Point) =>
+    stations.every((station) => {
+      const isBesidePlate = y - station.y > STATION.height / 2 - 40;
+      const halfWidth = (isBesidePlate ? STATION.width : STATION.coverWidth + CLEARANCE) / 2;
+      return (
+        Math.abs(x - station.x) > halfWidth + CLEARANCE ||
+        Math.abs(y - station.y) > STATION.height / 2 + CLEARANCE
+      );
+    });
+
+  const arrows = positions.map((position) => {
+    const way = Array.from({ length: STEPS }, (_, step) => pointAt(position + step / STEPS));
+    const points = way.filter(isFree);
+    const [beforeTip = centre, , tip = centre] = points.slice(-3);
+    return {
+      line: points
+        .slice(0, -1)
+        .map(({ x, y }) => `${x},${y}`)
+        .join(' '),
+      head: arrowHead(beforeTip, tip),
+      middle: points[Math.floor(points.length * 0.46)] ?? centre,
+    };
+  });
+
+  return { height: above + below, centre, stations, arrows };
+}
