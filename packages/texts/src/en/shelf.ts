@@ -73,7 +73,11 @@ export const shelf = {
     },
     done_one: '{{count, number}} game added to your shelf',
     done_other: '{{count, number}} games added to your shelf',
-    discard: { title: 'Discard this import?', message: 'Nothing has been added.', confirm: 'Discard' },
+    discard: {
+      title: 'Discard this import?',
+      message: 'Nothing has been added.',
+      confirm: 'Discard',
+    },
   },
   errors: {
     alreadyThere: 'This game is already on your shelf',

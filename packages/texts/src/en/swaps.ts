@@ -104,7 +104,7 @@ export const swaps = {
     title: 'Would swap for',
     owned: 'You have this',
     propose: 'Offer it',
-    proposeNamed: 'Offer {{title}}',
+    proposeNamed: 'Offer it: {{title}}',
     anyPlatform: 'Any platform',
     showAll: 'Show all {{total, number}}',
   },

@@ -23,7 +23,10 @@ export function RingDrawing({ legs }: { legs: (SwapLeg & { accepted?: boolean })
   const colors = useColors();
   const styles = useStyles();
   const { nameOf, sentences, kind } = useLegWords(legs);
-  const { height, centre, stations, arrows } = useMemo(() => ringLayout(legs.length), [legs.length]);
+  const { height, centre, stations, arrows } = useMemo(
+    () => ringLayout(legs.length),
+    [legs.length],
+  );
   const [scale, setScale] = useState(1);
 
   const sideOf = (position: number) =>

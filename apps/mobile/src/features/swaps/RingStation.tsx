@@ -25,7 +25,12 @@ export function RingStation({ leg, name, at, side }: Props) {
   return (
     <View style={[styles.station, place]}>
       <View style={[styles.frame, side && styles[side]]}>
-        <Cover title={title} url={coverUrl} platformId={leg.platformId} width={STATION.coverWidth} />
+        <Cover
+          title={title}
+          url={coverUrl}
+          platformId={leg.platformId}
+          width={STATION.coverWidth}
+        />
       </View>
       <View style={[styles.plate, side && styles[side]]}>
         {leg.accepted && (
@@ -43,7 +48,9 @@ export function RingStation({ leg, name, at, side }: Props) {
         </Text>
       </View>
       {side && (
-        <View style={[styles.sticker, styles[side], side === 'youGet' ? styles.right : styles.left]}>
+        <View
+          style={[styles.sticker, styles[side], side === 'youGet' ? styles.right : styles.left]}
+        >
           <Text
             variant="sign"
             color="onTicket"

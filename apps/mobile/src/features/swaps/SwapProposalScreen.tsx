@@ -1,4 +1,8 @@
-import { proposalActions, type ProposalAction, type SwapProposal } from '@swapshelf/contracts/swaps';
+import {
+  proposalActions,
+  type ProposalAction,
+  type SwapProposal,
+} from '@swapshelf/contracts/swaps';
 import { useTranslation } from 'react-i18next';
 import { useAnswerSwap, useSwapProposal } from '../../api/swaps';
 import { DealPanel } from '../../components/DealPanel';

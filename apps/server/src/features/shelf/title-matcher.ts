@@ -43,7 +43,10 @@ const gamesWhere = (attempt: Attempt, test: (match: TitleMatch) => boolean) =>
 /** From the strictest to the loosest. The first that yields any game decides. */
 const TESTS: ((attempt: Attempt) => GameListing[])[] = [
   (attempt) => {
-    const same = gamesWhere(attempt, ({ game }) => looseKey(game.title) === looseKey(attempt.title));
+    const same = gamesWhere(
+      attempt,
+      ({ game }) => looseKey(game.title) === looseKey(attempt.title),
+    );
     // "Mega Man X" and "Mega Man 10" share a key. A dropped "The" settles nothing, though.
     const spelling = keyWords(attempt.title).join('');
     const literal = same.filter((game) => keyWords(game.title).join('') === spelling);
