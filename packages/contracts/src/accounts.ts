@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
 import { email, id, idParams, line, locales, pageOf, pageQuery, timestamp } from './fields.ts';
+import { country } from './places.ts';
 
 /** What anyone may know about a member. A deleted one has no name, and reads "Deleted user". */
 export const memberSummary = z.object({
@@ -51,8 +52,8 @@ export const profileChanges = z
   .object({
     displayName,
     /** Sent with a postcode or a town. Null removes the place. */
-    country: line(2, 2).toUpperCase().nullable(),
-    postcode: line(16).nullable(),
+    country: country.nullable(),
+    postcode: line(20).nullable(),
     town: line(100).nullable(),
     locale: z.enum(locales),
     timeZone: line(64, 1).refine(isTimeZone, 'accounts.errors.timeZone'),

@@ -1,1 +1,49 @@
-export const moderation = {};
+export const moderation = {
+  hiddenAd: {
+    subject: 'Your ad for {{title}} was hidden',
+    body: 'A moderator has hidden your ad for {{title}}, so nobody else can see it. This is the reason:',
+  },
+  hiddenMessage: {
+    subject: 'One of your messages was removed',
+    body: 'A moderator has removed a message that you sent. This is the reason:',
+  },
+  restoredAd: {
+    subject: 'Your ad for {{title}} is back',
+    body: 'A moderator has restored your ad for {{title}}. This is the reason:',
+  },
+  restoredMessage: {
+    subject: 'Your message is back',
+    body: 'A moderator has restored a message of yours. This is the reason:',
+  },
+  approved: {
+    subject: 'Your ad for {{title}} was approved',
+    body: 'A moderator has reviewed and approved your ad for {{title}}, with this note:',
+  },
+  suspended: {
+    subject: 'Your Swapshelf account is suspended',
+    body: 'A moderator has suspended your account. You cannot sign in, and your ads are not listed. This is the reason:',
+  },
+  reinstated: {
+    subject: 'Your Swapshelf account is open again',
+    body: 'A moderator has lifted your suspension. Your ads stay paused until you resume them. This is the reason:',
+  },
+  afterReport: 'A person made this decision, following a report.',
+  afterWordList: 'A person made this decision, after an automatic word filter held the ad.',
+  appeal: 'If you think that it is wrong, contact us and it will be looked at again.',
+  contact: 'Contact us',
+  openAd: 'Open the ad',
+  open: 'Open Swapshelf',
+  outcome: {
+    subject: 'The outcome of your report',
+    thanks: {
+      ad: 'Thank you for reporting an ad for {{title}}.',
+      member: 'Thank you for reporting a member.',
+      message: 'Thank you for reporting a message.',
+    },
+    hide: 'A moderator has hidden it, for this reason:',
+    suspend: 'A moderator has suspended the member, for this reason:',
+    dismiss: 'A moderator has looked at it and taken no action, for this reason:',
+    gone: 'The member has deleted their account, and what you reported has gone with it.',
+  },
+  heldReason: 'A word in this ad needs a moderator’s review',
+};

@@ -23,6 +23,8 @@ interface MembersTable {
 }
 export type MemberRow = Selectable<MembersTable>;
 
+export const NO_PLACE = { country: null, postcode: null, town: null, lat: null, lng: null };
+
 declare module '../../platform/db/database.ts' {
   interface Tables {
     members: MembersTable;

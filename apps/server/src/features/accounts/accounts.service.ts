@@ -1,0 +1,117 @@
+import type { Place } from '@swapshelf/contracts/places';
+import type { Db, Trx } from '../../platform/db/database.ts';
+import { createHook } from '../../platform/hooks.ts';
+import { newId } from '../../platform/ids.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { Problem } from '../../platform/problem.ts';
+import * as queries from './accounts.queries.ts';
+import type { MemberRow } from './accounts.tables.ts';
+import { toMemberSummary } from './member-summary.ts';
+
+interface About {
+  memberId: string;
+}
+
+interface Registration {
+  email: string;
+  displayName: string;
+  place?: Place;
+  createdAt?: Date;
+  emailAlerts?: boolean;
+}
+
+export function requireActive<Member extends Pick<MemberRow, 'status'>>(member?: Member) {
+  if (member?.status === 'active') return member;
+  throw member?.status === 'suspended'
+    ? new Problem(403, 'accounts.errors.suspended')
+    : new Problem(401, 'accounts.errors.deleted');
+}
+
+export type AccountsService = ReturnType<typeof createAccountsService>;
+
+/** What the other features ask about members, and the moments at which they take part. */
+export function createAccountsService({ clock }: Platform) {
+  const hooks = {
+    closed: createHook<[Trx, About & { cause: 'deleted' | 'suspended' }], unknown>(),
+    reinstated: createHook<[Trx, About], unknown>(),
+    /** `addresses` are the member's own, except one that has since joined again. */
+    purging: createHook<[Trx, About & { addresses: string[] }], unknown>(),
+    /** Each listener returns its sections of the export, by name. */
+    exporting: createHook<[About], Record<string, unknown>>(),
+    blocked: createHook<[Trx, { blockerId: string; blockedId: string }], unknown>(),
+  };
+
+  const isBlocked = async (db: Db, one: string, other: string) =>
+    (await queries.findBlockBetween(db, one, other)) !== undefined;
+
+  return {
+    hooks,
+    isBlocked,
+
+    /** Call it first in a transaction: a racing deletion or suspension then waits for the write. */
+    async requireTerms(db: Db, memberId: string) {
+      const member = requireActive(await queries.holdMember(db, memberId));
+      if (!member.terms_accepted_at) throw new Problem(403, 'accounts.errors.termsRequired');
+    },
+
+    async requireNotBlocked(db: Db, one: string, other: string) {
+      if (await isBlocked(db, one, other)) throw new Problem(403, 'accounts.errors.blocked');
+    },
+
+    /** Everybody whom this member has blocked or is blocked by. */
+    blockedWith: async (db: Db, memberId: string) =>
+      (await queries.findBlockedWith(db, memberId)).map(({ id }) => id),
+
+    async contactAddress(db: Db, memberId: string) {
+      const member = await queries.findMember(db, memberId);
+      return !member || member.status === 'deleted' ? null : (member.contact_email ?? member.email);
+    },
+
+    async placeOf(db: Db, memberId: string): Promise<Place | null> {
+      const member = await queries.findMember(db, memberId);
+      if (!member?.country || !member.town || member.lat === null || member.lng === null)
+        return null;
+      const { country, postcode, town, lat, lng } = member;
+      return { country, postcode, town, lat, lng };
+    },
+
+    async summaries(db: Db, ids: string[]) {
+      const members = await queries.findSummaries(db, ids);
+      return new Map(members.map((member) => [member.id, toMemberSummary(member)]));
+    },
+
+    async setEmailAlerts(db: Db, memberId: string, on: boolean) {
+      await queries.updateMember(db, memberId, { email_alerts: on });
+    },
+
+    /** Makes a member who has accepted the terms. Signing in with the address joins them. */
+    register: (db: Db, { email, displayName, place, createdAt, emailAlerts }: Registration) =>
+      queries.ensureMember(db, {
+        id: newId(),
+        email,
+        display_name: displayName,
+        ...place,
+        email_alerts: emailAlerts,
+        created_at: createdAt ?? clock.now(),
+        terms_accepted_at: createdAt ?? clock.now(),
+      }),
+
+    /** Gives the member's status, which nothing else can change until the transaction ends. */
+    lockStatus: async (trx: Trx, memberId: string) =>
+      (await queries.lockMember(trx, memberId))?.status,
+
+    async suspend(trx: Trx, memberId: string) {
+      await queries.updateMember(trx, memberId, { status: 'suspended' });
+      await hooks.closed.run(trx, { memberId, cause: 'suspended' });
+    },
+
+    async reinstate(trx: Trx, memberId: string) {
+      await queries.updateMember(trx, memberId, { status: 'active' });
+      await hooks.reinstated.run(trx, { memberId });
+    },
+
+    /** Both say whether anything changed. */
+    addModerator: async (db: Db, email: string) => !!(await queries.insertModerator(db, email)),
+    removeModerator: async (db: Db, email: string) => !!(await queries.deleteModerator(db, email)),
+  };
+}

@@ -1,0 +1,43 @@
+import { id } from '@swapshelf/contracts/fields';
+import { decodeCursor, toPage } from '../../platform/cursor.ts';
+import { lockUntilCommit } from '../../platform/db/database.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { notFound, Problem } from '../../platform/problem.ts';
+import * as queries from './accounts.queries.ts';
+import type { AccountsService } from './accounts.service.ts';
+import { toMemberSummary } from './member-summary.ts';
+
+const MAX_BLOCKS = 1000;
+
+export type BlocksService = ReturnType<typeof createBlocksService>;
+
+export function createBlocksService({ db }: Platform, { hooks }: AccountsService) {
+  return {
+    async list(blockerId: string, cursor?: string) {
+      const members = await queries.pageOfBlocked(db, blockerId, decodeCursor(id, cursor));
+      return toPage(members.map(toMemberSummary), (member) => member.id);
+    },
+
+    has: async (blockerId: string, blockedId: string) =>
+      (await queries.findBlock(db, blockerId, blockedId)) !== undefined,
+
+    block: (blockerId: string, blockedId: string) =>
+      db.transaction().execute(async (trx) => {
+        if (blockerId === blockedId) throw new Problem(422, 'accounts.errors.blockSelf');
+        const member = await queries.findMember(trx, blockedId);
+        if (!member || member.status === 'deleted') throw notFound();
+        await lockUntilCommit(trx, `blocks ${blockerId}`);
+        const blocked = await queries.findBlockedBy(trx, blockerId);
+        if (blocked.some((each) => each.id === blockedId)) return;
+        if (blocked.length >= MAX_BLOCKS)
+          throw new Problem(409, 'accounts.errors.tooManyBlocks', {
+            values: { limit: MAX_BLOCKS },
+          });
+        await queries.insertBlock(trx, blockerId, blockedId);
+        await hooks.blocked.run(trx, { blockerId, blockedId });
+      }),
+
+    unblock: (blockerId: string, blockedId: string) =>
+      queries.deleteBlock(db, blockerId, blockedId),
+  };
+}

@@ -1,0 +1,120 @@
+import type { Me, ProfileChanges } from '@swapshelf/contracts/accounts';
+import type { Locale } from '@swapshelf/contracts/fields';
+import { DAY, MINUTE } from '../../adapters/clock.ts';
+import type { Trx } from '../../platform/db/database.ts';
+import type { Viewer } from '../../platform/http/api.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { Problem } from '../../platform/problem.ts';
+import type { PlacesService } from '../places/places.service.ts';
+import type { CodeMail } from '../sign-in/code-mail.ts';
+import {
+  CODE_ATTEMPTS,
+  CODE_MINUTES,
+  randomCode,
+  type Digests,
+} from '../sign-in/one-time-codes.ts';
+import * as queries from './accounts.queries.ts';
+import { requireActive } from './accounts.service.ts';
+import { NO_PLACE, type MemberRow } from './accounts.tables.ts';
+
+const CONTACT_CODES = {
+  name: 'contact-codes',
+  max: 10,
+  windowMs: DAY,
+  code: 'accounts.errors.tooManyCodes',
+};
+
+const toMe = (member: MemberRow, { role }: Viewer): Me => ({
+  id: member.id,
+  email: member.email,
+  contactEmail: member.contact_email ?? member.email,
+  displayName: member.display_name,
+  needsName: member.needs_name,
+  country: member.country,
+  postcode: member.postcode,
+  town: member.town,
+  lat: member.lat,
+  lng: member.lng,
+  locale: member.locale,
+  timeZone: member.time_zone,
+  emailAlerts: member.email_alerts,
+  termsAccepted: member.terms_accepted_at !== null,
+  role,
+  createdAt: member.created_at.toISOString(),
+});
+
+export type ProfileService = ReturnType<typeof createProfileService>;
+
+export function createProfileService(
+  { db, clock, limits }: Platform,
+  { places, codeMail, digests }: { places: PlacesService; codeMail: CodeMail; digests: Digests },
+) {
+  type Columns = Parameters<typeof queries.updateMember>[2];
+
+  /** Under the member's lock, so that nothing is written into an account that was just deleted. */
+  const change = (viewer: Viewer, columnsOf: (member: MemberRow, trx: Trx) => Promise<Columns>) =>
+    db.transaction().execute(async (trx) => {
+      const member = requireActive(await queries.lockMember(trx, viewer.id));
+      const columns = { id: member.id, ...(await columnsOf(member, trx)) };
+      return toMe(await queries.updateMember(trx, member.id, columns), viewer);
+    });
+
+  async function newPlace(trx: Trx, member: MemberRow, changes: ProfileChanges) {
+    const { country = member.country, postcode, town } = changes;
+    if (!postcode && !town) {
+      if (changes.country === null) return NO_PLACE;
+      if (country === member.country && postcode === undefined && town === undefined) return {};
+      throw new Problem(422, 'accounts.errors.placeRequired', { field: 'postcode' });
+    }
+    if (!country) throw new Problem(422, 'accounts.errors.countryRequired', { field: 'country' });
+    return places.resolve(trx, { country, postcode: postcode || null, town: town || null });
+  }
+
+  return {
+    get: async (viewer: Viewer) =>
+      toMe(requireActive(await queries.findMember(db, viewer.id)), viewer),
+
+    update: (viewer: Viewer, changes: ProfileChanges) =>
+      change(viewer, async (member, trx) => ({
+        ...(await newPlace(trx, member, changes)),
+        ...(changes.displayName && { display_name: changes.displayName, needs_name: false }),
+        ...(changes.acceptTerms && { terms_accepted_at: member.terms_accepted_at ?? clock.now() }),
+        locale: changes.locale,
+        time_zone: changes.timeZone,
+        email_alerts: changes.emailAlerts,
+      })),
+
+    async requestContactAddress({ id }: Viewer, email: string, locale: Locale) {
+      await limits.consume(CONTACT_CODES, id);
+      const deliver = await codeMail(email, 'contactCode', locale);
+      const code = randomCode(6);
+      await queries.saveContactCode(db, {
+        member_id: id,
+        email,
+        code_hash: digests.of(`${id} ${code}`),
+        attempts: 0,
+        expires_at: new Date(clock.now().getTime() + CODE_MINUTES * MINUTE),
+      });
+      await deliver(code);
+    },
+
+    async verifyContactAddress(viewer: Viewer, code: string) {
+      // Outside the transaction, so that a wrong guess stays counted.
+      const sent = await queries.attemptContactCode(db, viewer.id);
+      if (sent && sent.attempts > CODE_ATTEMPTS)
+        throw new Problem(429, 'accounts.errors.tooManyCodes', { field: 'code' });
+      const isCurrent = sent && sent.expires_at > clock.now();
+      if (!isCurrent || !digests.matches(`${viewer.id} ${code}`, sent.code_hash))
+        throw new Problem(422, 'accounts.errors.wrongCode', { field: 'code' });
+      return change(viewer, async (member, trx) => {
+        await queries.deleteContactCode(trx, member.id);
+        return { contact_email: sent.email === member.email ? null : sent.email };
+      });
+    },
+
+    resetContactAddress: (viewer: Viewer) =>
+      change(viewer, () => Promise.resolve({ contact_email: null })),
+
+    sweep: () => queries.deleteExpiredContactCodes(db, clock.now()),
+  };
+}

@@ -1,0 +1,118 @@
+import { DAY, HOUR } from '../../adapters/clock.ts';
+import type { IdentityProvider } from '../../adapters/identity/identity.ts';
+import type { Db } from '../../platform/db/database.ts';
+import type { Viewer } from '../../platform/http/api.ts';
+import { defineJob } from '../../platform/jobs/job.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { SignInService } from '../sign-in/sign-in.service.ts';
+import * as queries from './accounts.queries.ts';
+import { requireActive, type AccountsService } from './accounts.service.ts';
+import { NO_PLACE } from './accounts.tables.ts';
+import type { ProfileService } from './profile.service.ts';
+
+// Long enough for open reports to be read, and short enough to leave weeks for retries.
+const PURGE_AFTER_MS = 7 * DAY;
+
+const EXPORTS = { name: 'exports', max: 10, windowMs: HOUR, code: 'common.errors.tooManyRequests' };
+
+export const deleteProviderUserJob = defineJob<{ memberId: string }>('accounts.delete-user');
+export const purgeJob = defineJob<{ memberId: string }>('accounts.purge', { policy: 'stately' });
+
+interface Services {
+  accounts: AccountsService;
+  profile: ProfileService;
+  signIn: SignInService;
+  provider: IdentityProvider;
+}
+
+export type RightsService = ReturnType<typeof createRightsService>;
+
+/** A member's right to a copy of their data, and to have it erased. */
+export function createRightsService(
+  { db, clock, jobs, limits, log }: Platform,
+  { accounts: { hooks }, profile, signIn, provider }: Services,
+) {
+  const isInUse = async (within: Db, email: string) => !!(await queries.findByEmail(within, email));
+
+  async function deleteProviderUser(memberId: string) {
+    const member = await queries.findMember(db, memberId);
+    // Somebody who has joined again needs that user for their new account.
+    if (!member?.email || (await isInUse(db, member.email))) return;
+    for (const { issuer, subject } of await queries.findIdentities(db, memberId)) {
+      if (issuer === provider.id) await provider.deleteUser?.(subject);
+    }
+  }
+
+  return {
+    async export(viewer: Viewer) {
+      await limits.consume(EXPORTS, viewer.id);
+      const member = await queries.findMember(db, viewer.id);
+      const sections = await hooks.exporting.run({ memberId: viewer.id });
+      return {
+        exportedAt: clock.now(),
+        profile: { ...(await profile.get(viewer)), termsAcceptedAt: member?.terms_accepted_at },
+        signIns: await queries.findIdentities(db, viewer.id),
+        blockedMembers: (await queries.findBlockedBy(db, viewer.id)).map(({ id }) => id),
+        ...Object.fromEntries(sections.flatMap(Object.entries)),
+      };
+    },
+
+    deleteAccount: (memberId: string) =>
+      db.transaction().execute(async (trx) => {
+        const { email } = requireActive(await queries.lockMember(trx, memberId));
+        // The addresses stay until the purge, which looks for them in mail and jobs.
+        await queries.updateMember(trx, memberId, {
+          status: 'deleted',
+          deleted_at: clock.now(),
+          display_name: '',
+          email_alerts: false,
+          ...NO_PLACE,
+        });
+        await queries.deleteContactCode(trx, memberId);
+        await queries.deleteModerator(trx, email);
+        await signIn.deleteUser(trx, email);
+        await hooks.closed.run(trx, { memberId, cause: 'deleted' });
+        if (provider.deleteUser) await jobs.enqueue(trx, deleteProviderUserJob, { memberId });
+      }),
+
+    deleteProviderUser,
+
+    /** Goes by the table and not by a delayed job, which a restored backup would not have. */
+    async enqueueDuePurges() {
+      const deletedBefore = new Date(clock.now().getTime() - PURGE_AFTER_MS);
+      const due = await queries.findDueForPurge(db, deletedBefore);
+      const entries = due.map(({ id }) => ({ data: { memberId: id }, singletonKey: id }));
+      await jobs.enqueueMany(db, purgeJob, entries);
+    },
+
+    async purge(memberId: string) {
+      // A provider that refuses for good must not keep the member's data here as well.
+      await deleteProviderUser(memberId).catch((err: unknown) =>
+        log.error({ err, memberId }, 'A deleted member’s user is still in the user pool'),
+      );
+      await db.transaction().execute(async (trx) => {
+        const member = await queries.lockMember(trx, memberId);
+        if (member?.status !== 'deleted' || member.purged_at) return;
+        const addresses = [];
+        for (const address of [member.email, member.contact_email]) {
+          if (address && !(await isInUse(trx, address))) addresses.push(address);
+        }
+        // As whole JSON strings, so that ann@example.com does not match joann@example.com.
+        await jobs.forget(
+          trx,
+          addresses.map((address) => JSON.stringify(address)),
+        );
+        await hooks.purging.run(trx, { memberId, addresses });
+        await queries.deleteMemberRecords(trx, memberId);
+        await queries.updateMember(trx, memberId, {
+          email: '',
+          contact_email: null,
+          locale: 'en',
+          time_zone: 'UTC',
+          terms_accepted_at: null,
+          purged_at: clock.now(),
+        });
+      });
+    },
+  };
+}

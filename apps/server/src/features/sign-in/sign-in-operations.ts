@@ -1,0 +1,83 @@
+import { email } from '@swapshelf/contracts/fields';
+import { ProviderRefusal } from '@swapshelf/contracts/sign-in';
+import * as z from 'zod';
+import { CLIENT_ID } from '../../adapters/identity/built-in.ts';
+import type { Courier, SignInService } from './sign-in.service.ts';
+
+type Operation = (input: unknown, courier: Courier) => Promise<object>;
+
+const secret = z.string().max(2048);
+const client = z.object({ ClientId: z.string() });
+
+function parse<Input>(schema: z.ZodType<Input>, input: unknown) {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const fields = error.issues.map((issue) => issue.path.join('.') || 'the request');
+  throw new ProviderRefusal('InvalidParameterException', `Invalid value for ${fields.join(', ')}`);
+}
+
+const operation =
+  <Input>(
+    schema: z.ZodType<Input>,
+    run: (input: Input, courier: Courier) => Promise<object>,
+  ): Operation =>
+  (input, courier) => {
+    if (parse(client, input).ClientId !== CLIENT_ID)
+      throw new ProviderRefusal('ResourceNotFoundException', 'No such app client');
+    return run(parse(schema, input), courier);
+  };
+
+const initiation = z.object({
+  AuthFlow: z.literal('USER_AUTH'),
+  Session: secret.nullish(),
+  AuthParameters: z.object({ USERNAME: email, PREFERRED_CHALLENGE: z.string().optional() }),
+});
+
+const challengeAnswer = z.discriminatedUnion('ChallengeName', [
+  z.object({
+    ChallengeName: z.literal('SELECT_CHALLENGE'),
+    Session: secret,
+    ChallengeResponses: z.object({ USERNAME: email, ANSWER: z.literal('EMAIL_OTP') }),
+  }),
+  z.object({
+    ChallengeName: z.literal('EMAIL_OTP'),
+    Session: secret,
+    ChallengeResponses: z.object({ USERNAME: email, EMAIL_OTP_CODE: secret }),
+  }),
+]);
+
+/** The part of Cognito's API that sign-in by e-mail code needs, by operation name. */
+export const signInOperations = (signIn: SignInService) =>
+  new Map(
+    Object.entries({
+      SignUp: operation(z.object({ Username: email }), ({ Username }, courier) =>
+        signIn.signUp(Username, courier),
+      ),
+      ResendConfirmationCode: operation(z.object({ Username: email }), ({ Username }, courier) =>
+        signIn.resendSignUpCode(Username, courier),
+      ),
+      ConfirmSignUp: operation(z.object({ Username: email, ConfirmationCode: secret }), (input) =>
+        signIn.confirmSignUp(input.Username, input.ConfirmationCode),
+      ),
+      InitiateAuth: operation(initiation, ({ Session, AuthParameters }, courier) => {
+        const { USERNAME, PREFERRED_CHALLENGE } = AuthParameters;
+        if (Session) return signIn.signInAfterConfirming(USERNAME, Session);
+        return PREFERRED_CHALLENGE === 'EMAIL_OTP'
+          ? signIn.sendCode(USERNAME, courier)
+          : signIn.offerChallenges(USERNAME);
+      }),
+      RespondToAuthChallenge: operation(challengeAnswer, (input, courier) => {
+        const { USERNAME } = input.ChallengeResponses;
+        return input.ChallengeName === 'EMAIL_OTP'
+          ? signIn.answerCode(USERNAME, input.Session, input.ChallengeResponses.EMAIL_OTP_CODE)
+          : signIn.selectCode(USERNAME, input.Session, courier);
+      }),
+      GetTokensFromRefreshToken: operation(z.object({ RefreshToken: secret }), (input) =>
+        signIn.refresh(input.RefreshToken),
+      ),
+      RevokeToken: operation(z.object({ Token: secret }), async ({ Token }) => {
+        await signIn.revoke(Token);
+        return {};
+      }),
+    }),
+  );
