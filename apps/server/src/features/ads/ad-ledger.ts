@@ -4,6 +4,7 @@ import {
   adLifecycle,
   type AdAction,
 } from '@swapshelf/contracts/ad-lifecycle';
+import { sql } from 'kysely';
 import { DAY, type Clock } from '../../adapters/clock.ts';
 import type { Db, Trx } from '../../platform/db/database.ts';
 import { createHook } from '../../platform/hooks.ts';
@@ -84,11 +85,18 @@ export function createAdLedger({ clock, photos }: { clock: Clock; photos: Photos
     admitting: createHook<[Db, { adId: string; memberId: string }], boolean>(),
   };
 
-  async function lock(trx: Trx, adIds: string[]) {
-    const entangled = await hooks.locking.run(trx, { adIds });
-    const locked = await lockAds(trx, [...adIds, ...entangled.flat()]);
+  /** Locks the ads together with those that listeners tie to them, and returns the former. */
+  async function lock(trx: Trx, adIds: string[]): Promise<AdRecord[]> {
+    const entangled = async () => (await hooks.locking.run(trx, { adIds })).flat();
+    const wanted = new Set([...adIds, ...(await entangled())]);
+    await sql`savepoint ad_locks`.execute(trx);
+    const locked = await lockAds(trx, [...wanted]);
+    // A deal made while we waited may tie in an ad that sorts earlier: let go and start again.
+    const isComplete = (await entangled()).every((id) => wanted.has(id));
+    if (!isComplete) await sql`rollback to savepoint ad_locks`.execute(trx);
+    await sql`release savepoint ad_locks`.execute(trx);
     const asked = new Set(adIds);
-    return locked.filter((ad) => asked.has(ad.id));
+    return isComplete ? locked.filter((ad) => asked.has(ad.id)) : lock(trx, adIds);
   }
 
   async function lockOne(trx: Trx, adId: string) {
