@@ -1,4 +1,5 @@
 import type { Locale } from '@swapshelf/contracts/fields';
+import { formatCents } from '@swapshelf/contracts/money';
 import dayjs from 'dayjs';
 import { useMemo } from 'react';
 import { i18n } from './i18n';
@@ -16,6 +17,7 @@ function createFormat(locale: Locale) {
   return {
     locale,
     number: (value: number) => value.toLocaleString(tag),
+    money: (cents: number) => formatCents(cents, locale),
     date,
     time: dateAs({ hour: '2-digit', minute: '2-digit' }),
     dateTime: dateAs({ day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' }),
@@ -32,7 +34,7 @@ function createFormat(locale: Locale) {
   };
 }
 
-/** Numbers and dates in the reader's language. */
+/** Money, numbers and dates in the reader's language. */
 export function useFormat() {
   const language = useLanguage((state) => state.language);
   return useMemo(() => createFormat(language), [language]);

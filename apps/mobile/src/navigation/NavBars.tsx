@@ -9,6 +9,7 @@ import { open } from './go';
 import { NavItem } from './NavItem';
 
 const tabBarItems = ['Browse', 'Wishlist', 'Sell', 'Offers', 'Account'] as const;
+const shortcutItems = ['Swaps', 'Shelf', 'MyAds'] as const;
 const siteBarItems = [
   'Browse',
   'Wishlist',
@@ -45,6 +46,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           isCurrent={state.routes[state.index]?.name === name}
           onPress={() => press(name)}
         />
+      ))}
+    </Row>
+  );
+}
+
+/** On a phone, the places that have no room in the tab bar. */
+export function Shortcuts() {
+  return (
+    <Row gap="none">
+      {shortcutItems.map((name) => (
+        <NavItem key={name} name={name} />
       ))}
     </Row>
   );

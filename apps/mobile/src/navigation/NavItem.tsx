@@ -31,7 +31,7 @@ const useNoBadge = () => undefined;
 
 interface Props {
   name: keyof typeof icons;
-  isCurrent: boolean;
+  isCurrent?: boolean;
   /** Icon beside label, as in the site bar. */
   inline?: boolean;
   onPress?: () => void;
@@ -87,7 +87,7 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
-  stacked: { flexGrow: 1, flexShrink: 1, flexBasis: 60, paddingTop: space.xs },
+  stacked: { flexGrow: 1, flexShrink: 1, paddingTop: space.xs, paddingHorizontal: space.xs },
   inline: { flexDirection: 'row', gap: 6, paddingHorizontal: space.sm },
   current: { borderColor: colors.ticket },
   ticket: {

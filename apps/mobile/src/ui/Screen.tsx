@@ -11,6 +11,8 @@ export const InTab = createContext(false);
 
 interface Props {
   title: string;
+  /** For the browser's tab, where it differs from the title. */
+  pageTitle?: string;
   children: ReactNode;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
@@ -45,7 +47,8 @@ export function Screen({
   const { bottom, left, right } = useSafeAreaInsets();
   const maxWidth = columnWidth[width];
   const column = [styles.column, { maxWidth }];
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const pageTitle = props.pageTitle ?? title;
+  useEffect(() => navigation.setOptions({ title: pageTitle }), [navigation, pageTitle]);
 
   return (
     <View

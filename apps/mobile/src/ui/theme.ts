@@ -26,6 +26,7 @@ const light = {
   warningSoft: '#FFF1B8',
   shelf: '#10249A',
   shelfTop: '#8E9FE8',
+  night: '#040824',
   scrim: 'rgba(4, 8, 36, 0.66)',
 };
 

@@ -48,7 +48,11 @@ export const ui = {
     day_one: '{{count, number}} day ago',
     day_other: '{{count, number}} days ago',
   },
-  language: { label: 'Language', device: 'Same as this device', name: 'English' },
+  language: {
+    label: 'Language',
+    device: 'Same as this device',
+    names: { en: 'English', de: 'Deutsch' },
+  },
   linkCopied: 'Link copied',
   banner: { label: 'Advertisement', privacy: 'Advertising privacy choices' },
 };

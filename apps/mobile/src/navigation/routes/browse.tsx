@@ -1,8 +1,9 @@
+import type { FilterName } from '../../api/browse';
 import type { Routes } from '../screens';
 
 declare module '../screens' {
   interface Screens {
-    Browse: undefined;
+    Browse: Partial<Record<FilterName, string>> | undefined;
     Ad: { id: string };
   }
 }
@@ -11,6 +12,10 @@ export const browseRoutes: Routes = {
   Browse: {
     path: '',
     load: async () => (await import('../../features/browse/BrowseScreen')).BrowseScreen,
+  },
+  Ad: {
+    path: 'ads/:id',
+    load: async () => (await import('../../features/ad-detail/AdScreen')).AdScreen,
   },
   NotFound: {
     path: '*',

@@ -1,0 +1,35 @@
+import { roundPosition, type Position } from '@swapshelf/contracts/distance';
+import type { Place } from '@swapshelf/contracts/places';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { devicePosition } from '../platform/location';
+import { storage } from '../platform/storage';
+
+interface Origins {
+  /** Held in memory alone. */
+  device: Position | null;
+  /** A postcode or town that the viewer typed, which is remembered on this device. */
+  place: Place | null;
+}
+
+export const useOrigins = create<Origins>()(
+  persist((): Origins => ({ device: null, place: null }), {
+    name: 'origin',
+    storage: createJSONStorage(() => storage),
+    partialize: ({ place }) => ({ place }),
+  }),
+);
+
+/** Resolves to whether the device told its position. */
+export async function locateDevice({ ask }: { ask: boolean }) {
+  const device = await devicePosition({ ask }).catch(() => null);
+  useOrigins.setState(ask && device ? { device, place: null } : { device });
+  return device !== null;
+}
+
+/** The position that distances are measured from, if there is one. */
+export function useOrigin(): Position | undefined {
+  const { device, place } = useOrigins();
+  const origin = place ?? device;
+  return origin ? roundPosition(origin) : undefined;
+}

@@ -1,0 +1,74 @@
+import type { AdCard as Ad } from '@swapshelf/contracts/ads';
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../i18n/format';
+import { go } from '../navigation/go';
+import { Badge } from '../ui/Badge';
+import { PLANK_HEIGHT } from '../ui/Plank';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+import { dotted, useAdLabels } from './ad-labels';
+import { Cover } from './Cover';
+import { PriceSticker } from './PriceSticker';
+
+export type ShelvedAd = Ad & { payableWithShelf?: boolean };
+
+/** A case with its sticker, and its label below a gap in which the row draws the shelf. */
+export const AdCard = memo(function AdCard({ ad, width }: { ad: ShelvedAd; width: number }) {
+  const { t } = useTranslation();
+  const labels = useAdLabels();
+  const age = useFormat().age(ad.createdAt);
+  const delivery = labels.delivery(ad);
+  return (
+    <Touchable
+      href={`/ads/${ad.id}`}
+      testID="ad-card"
+      onPress={() => go('Ad', { id: ad.id })}
+      style={{ width }}
+    >
+      <Cover
+        title={ad.title}
+        platformId={ad.platformId}
+        url={ad.coverUrl ?? ad.thumbnailUrl}
+        width={width}
+      />
+      <View style={styles.sticker}>
+        <PriceSticker ad={ad} />
+      </View>
+      <View style={styles.label}>
+        <Text variant="strong" numberOfLines={2} style={styles.title}>
+          {ad.title}
+        </Text>
+        <Text variant="label" color="accent">
+          {labels.price(ad)}
+          {!!delivery && (
+            <Text variant="caption" color="muted" style={styles.delivery}>{` ${delivery}`}</Text>
+          )}
+        </Text>
+        <Text variant="caption">{labels.copy(ad)}</Text>
+        <Text variant="caption" color="muted">
+          {dotted(labels.place(ad), age)}
+        </Text>
+        <Row wrap gap="xs" style={styles.badges}>
+          {ad.reserved && <Badge tone="warning" label={t('ads.reserved')} />}
+          {ad.exchangeMode !== 'off' && (
+            <Badge tone="accent" icon={Repeat2} label={t('browse.card.exchange')} />
+          )}
+          {ad.payableWithShelf && <Badge tone="success" label={t('shelf.payWith.badge')} />}
+        </Row>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  sticker: { position: 'absolute', top: -space.sm, right: -6 },
+  label: { marginTop: PLANK_HEIGHT + space.sm, gap: 1 },
+  title: { fontSize: 15, lineHeight: 19 },
+  delivery: { fontWeight: '400' },
+  badges: { marginTop: 3 },
+});

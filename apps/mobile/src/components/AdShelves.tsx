@@ -1,0 +1,108 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { itemsOf, loadMore, PagingFooter, type PagedQuery } from '../ui/PagedList';
+import { PullToRefresh } from '../ui/PullToRefresh';
+import { QueryState } from '../ui/QueryState';
+import { Skeleton } from '../ui/Skeleton';
+import { Stack } from '../ui/Stack';
+import { space } from '../ui/theme';
+import { AdCard, type ShelvedAd } from './AdCard';
+import { Banner } from './Banner';
+import { COVER_RATIO } from './Cover';
+import { inRows, ShelfRow, useShelfLayout } from './ShelfRow';
+
+const CARDS_BETWEEN_BANNERS = 8;
+
+interface Props {
+  query: PagedQuery<ShelvedAd>;
+  empty: ReactNode;
+  header?: ReactNode;
+  banners?: boolean;
+  /** When it changes, the list holds another search and starts from its top. */
+  listKey?: string;
+  /** The width to draw at before the first measurement, if it is not the window's. */
+  expectedWidth?: number;
+}
+
+/** Any number of ads on shelves, of which only those near the viewport are mounted. */
+export function AdShelves({ query, empty, header, banners, listKey, expectedWidth }: Props) {
+  const { width, columns, cardWidth, onLayout } = useShelfLayout(expectedWidth);
+  const list = useRef<FlashListRef<ShelvedAd[]>>(null);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToTop(), [listKey]);
+
+  const isBannerAfter = (row: ShelvedAd[], index: number) =>
+    banners && (index * columns + row.length) % CARDS_BETWEEN_BANNERS === 0;
+
+  return (
+    <View onLayout={onLayout} style={styles.fill}>
+      <FlashList
+        ref={list}
+        testID="shelves"
+        data={inRows(itemsOf(query), columns)}
+        keyExtractor={(row) => row[0]?.id ?? ''}
+        getItemType={(row, index) => (isBannerAfter(row, index) ? 'banner' : 'plain')}
+        renderItem={({ item: row, index }) => (
+          <>
+            <ShelfRow cardWidth={cardWidth}>
+              {row.map((ad, column) => (
+                <AdCard key={column} ad={ad} width={cardWidth} />
+              ))}
+            </ShelfRow>
+            {isBannerAfter(row, index) && <Banner width={width - 2 * space.lg} />}
+          </>
+        )}
+        ListHeaderComponent={
+          <Stack gap="sm" style={styles.header}>
+            {header}
+          </Stack>
+        }
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <QueryState
+              query={query}
+              skeleton={<EmptyShelves columns={columns} cardWidth={cardWidth} />}
+            >
+              {() => empty}
+            </QueryState>
+          </View>
+        }
+        ListFooterComponent={<PagingFooter query={query} />}
+        onEndReached={() => loadMore(query)}
+        onEndReachedThreshold={1.5}
+        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+    </View>
+  );
+}
+
+function EmptyShelves({ columns, cardWidth }: { columns: number; cardWidth: number }) {
+  const { t } = useTranslation();
+  const cards = Array.from({ length: columns }, (_, column) => (
+    <Stack key={column} gap="sm">
+      <Skeleton width={cardWidth} aspectRatio={COVER_RATIO} />
+      <View style={styles.plankGap} />
+      <Skeleton width={cardWidth * 0.8} height={16} />
+      <Skeleton width={cardWidth * 0.5} height={12} />
+    </Stack>
+  ));
+  return (
+    <View role="progressbar" aria-label={t('ui.loading')} style={styles.edgeToEdge}>
+      <ShelfRow cardWidth={cardWidth}>{cards}</ShelfRow>
+      <ShelfRow cardWidth={cardWidth}>{cards}</ShelfRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
+  empty: { paddingHorizontal: space.lg },
+  edgeToEdge: { marginHorizontal: -space.lg },
+  plankGap: { height: space.sm },
+});

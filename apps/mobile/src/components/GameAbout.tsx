@@ -1,0 +1,44 @@
+import type { Game } from '@swapshelf/contracts/games';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Panel';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Videos } from './ad-presentation/Videos';
+
+const COLLAPSED_LINES = 4;
+/** About what four lines hold on a phone. */
+const LONG_FROM = 160;
+
+/** What the catalogue knows about a game, with the credit that its sources ask for. */
+export function GameAbout({ game }: { game: Game }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const { description, videoUrls, credits } = game;
+  const isLong = description.length > LONG_FROM;
+  if (!description && videoUrls.length === 0 && credits.length === 0) return null;
+  return (
+    <Panel title={t('adDetail.about')}>
+      {!!description && (
+        <Stack gap="none" align="flex-start">
+          <Text numberOfLines={isLong && !isOpen ? COLLAPSED_LINES : undefined}>{description}</Text>
+          {isLong && (
+            <Button
+              variant="plain"
+              aria-expanded={isOpen}
+              label={t(isOpen ? 'adDetail.readLess' : 'adDetail.readMore')}
+              onPress={() => setOpen(!isOpen)}
+            />
+          )}
+        </Stack>
+      )}
+      {videoUrls.length > 0 && <Videos game={game} />}
+      {credits.map((credit) => (
+        <Text key={credit} variant="caption" color="muted">
+          {credit}
+        </Text>
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { Plank } from '../ui/Plank';
+import { space } from '../ui/theme';
+import { COVER_RATIO } from './Cover';
+
+const FOUR_COLUMNS_FROM = 600;
+
+/** Two or four columns, so that eight cards always fill their rows before a banner. */
+export function useShelfLayout(expectedWidth?: number) {
+  const windowWidth = useWindowDimensions().width;
+  const [measured, setMeasured] = useState<number>();
+  const width = measured ?? expectedWidth ?? windowWidth;
+  const columns = width < FOUR_COLUMNS_FROM ? 2 : 4;
+  return {
+    width,
+    columns,
+    cardWidth: Math.floor((width - (columns + 1) * space.lg) / columns),
+    onLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+      // On the web a screen in the background measures zero.
+      if (layout.width > 0) setMeasured(layout.width);
+    },
+  };
+}
+
+export const inRows = <Item,>(items: Item[], columns: number) =>
+  Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
+  );
+
+export function ShelfRow({ cardWidth, children }: { cardWidth: number; children: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      <Plank top={space.md + cardWidth / COVER_RATIO} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.lg, padding: space.lg, paddingTop: space.md },
+});

@@ -1,0 +1,73 @@
+import { useRef, useState, type ComponentRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Picture } from '../../ui/Picture';
+import { makeStyles, radius } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { GalleryControls, type GalleryPicture } from './GalleryControls';
+import { PictureViewer } from './PictureViewer';
+
+export function Gallery({ pictures }: { pictures: GalleryPicture[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const strip = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [width, setWidth] = useState(0);
+  const [index, setIndex] = useState(0);
+  const [isEnlarged, setEnlarged] = useState(false);
+
+  function step(direction: 1 | -1) {
+    const next = (index + direction + pictures.length) % pictures.length;
+    setIndex(next);
+    strip.current?.scrollTo({ x: next * width, animated: false });
+  }
+
+  return (
+    <View style={styles.gallery}>
+      <View
+        style={styles.stage}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      >
+        <ScrollView
+          ref={strip}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
+          style={StyleSheet.absoluteFill}
+        >
+          {pictures.map(({ url, label }, position) => (
+            <Touchable
+              key={position}
+              aria-label={t('adDetail.gallery.enlarge', { name: label })}
+              tabIndex={position === index ? 0 : -1}
+              onPress={() => setEnlarged(true)}
+              style={{ width, height: width / STAGE_RATIO }}
+            >
+              {/* Only the neighbours are fetched ahead of a swipe. */}
+              {Math.abs(position - index) <= 1 && (
+                <Picture url={url} label={label} fit="contain" style={StyleSheet.absoluteFill} />
+              )}
+            </Touchable>
+          ))}
+        </ScrollView>
+      </View>
+      <GalleryControls pictures={pictures} index={index} onStep={step} />
+      {isEnlarged && (
+        <PictureViewer
+          pictures={pictures}
+          index={index}
+          onStep={step}
+          onClose={() => setEnlarged(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const STAGE_RATIO = 4 / 3;
+
+const useStyles = makeStyles((colors) => ({
+  gallery: { backgroundColor: colors.sign, borderRadius: radius.sm, overflow: 'hidden' },
+  stage: { aspectRatio: STAGE_RATIO, backgroundColor: colors.night },
+}));

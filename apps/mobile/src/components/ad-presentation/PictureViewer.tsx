@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../ui/IconButton';
+import { Picture } from '../../ui/Picture';
+import { Row } from '../../ui/Stack';
+import { makeStyles, space } from '../../ui/theme';
+import { GalleryControls, type GalleryPicture } from './GalleryControls';
+import { useZoom } from './use-zoom';
+
+interface Props {
+  pictures: GalleryPicture[];
+  index: number;
+  onStep: (direction: 1 | -1) => void;
+  onClose: () => void;
+}
+
+/** One picture on the whole screen, close enough to judge a scratch. */
+export function PictureViewer({ pictures, index, onStep, onClose }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const zoom = useZoom(onStep);
+  const picture = pictures[index];
+  if (!picture) return null;
+
+  function step(direction: 1 | -1) {
+    zoom.reset();
+    onStep(direction);
+  }
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={picture.label}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+        <Row justify="space-between" style={styles.bar}>
+          <IconButton icon={X} color="onSign" label={t('ui.close')} onPress={onClose} />
+          <IconButton
+            icon={zoom.isZoomed ? ZoomOut : ZoomIn}
+            color="onSign"
+            label={t(zoom.isZoomed ? 'adDetail.gallery.zoomOut' : 'adDetail.gallery.zoomIn')}
+            onPress={zoom.toggle}
+          />
+        </Row>
+        <View style={[styles.stage, browserKeepsOff]} {...zoom.handlers}>
+          <Picture
+            url={picture.url}
+            label={picture.label}
+            fit="contain"
+            style={[StyleSheet.absoluteFill, zoom.style]}
+          />
+        </View>
+        <GalleryControls pictures={pictures} index={index} onStep={step} />
+      </View>
+    </Modal>
+  );
+}
+
+/** Without it a browser would take the pinch for itself. Phones ignore it. */
+const browserKeepsOff: object = { touchAction: 'none' };
+
+const useStyles = makeStyles((colors) => ({
+  viewer: { flex: 1, backgroundColor: colors.night },
+  bar: { padding: space.xs },
+  stage: { flex: 1, overflow: 'hidden' },
+}));

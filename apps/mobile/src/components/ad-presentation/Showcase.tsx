@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { Plank, PLANK_HEIGHT } from '../../ui/Plank';
+import { makeStyles, radius, space } from '../../ui/theme';
+import { Cover, COVER_RATIO } from '../Cover';
+import { PriceSticker } from '../PriceSticker';
+import type { PresentedAd } from './presented-ad';
+
+/** The case alone on a shelf, for an ad without pictures. */
+export function Showcase({ ad, large }: { ad: PresentedAd; large?: boolean }) {
+  const styles = useStyles();
+  const width = large ? 270 : 168;
+  return (
+    <View style={styles.stage}>
+      <Plank top={space.xl + width / COVER_RATIO} />
+      <View>
+        <Cover
+          title={ad.game.title}
+          platformId={ad.platformId}
+          url={ad.game.coverUrl}
+          width={width}
+        />
+        <View style={styles.sticker}>
+          <PriceSticker ad={ad} size={width * 0.44} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  stage: {
+    alignItems: 'center',
+    paddingTop: space.xl,
+    paddingBottom: PLANK_HEIGHT,
+    backgroundColor: colors.sunken,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+  },
+  sticker: { position: 'absolute', top: -space.md, right: -space.xxl },
+}));

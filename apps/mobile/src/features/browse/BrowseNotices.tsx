@@ -1,0 +1,54 @@
+import type { BrowsePage } from '@swapshelf/contracts/browse';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { needsOrigin, type Filters } from '../../api/browse';
+import { useOrigin } from '../../api/origin';
+import { useSession } from '../../api/session';
+import { useSiteConfig } from '../../api/site-config';
+import { useOnline } from '../../platform/use-online';
+import { Notice } from '../../ui/Notice';
+import { StaleNotice, type QueryLike } from '../../ui/QueryState';
+import { Text } from '../../ui/Text';
+
+interface Props {
+  query: QueryLike<{ pages: BrowsePage[] }>;
+  filters: Filters;
+  onOpenFilters?: () => void;
+}
+
+/** Everything that makes the list differ from what was asked for. */
+export function BrowseNotices({ query, filters, onOpenFilters }: Props) {
+  const { t } = useTranslation();
+  const isDemo = useSiteConfig()?.demo;
+  const isVisitor = useSession(({ status }) => status === 'signedOut');
+  const origin = useOrigin();
+  if (!useOnline()) {
+    return query.data && <Notice tone="warning" icon={WifiOff} message={t('browse.offline')} />;
+  }
+  return (
+    <>
+      {isDemo && (
+        <Text variant="caption" color="muted">
+          {t('browse.demo')}
+        </Text>
+      )}
+      <StaleNotice query={query} />
+      {query.data?.pages.some((page) => page.degraded) && (
+        <Notice
+          tone="warning"
+          title={t('browse.degraded.title')}
+          message={t('browse.degraded.message')}
+        />
+      )}
+      {needsOrigin(filters) && !origin && (
+        <Notice
+          icon={MapPin}
+          message={t('browse.needsPlace')}
+          action={onOpenFilters && { label: t('browse.choosePlace'), onPress: onOpenFilters }}
+        />
+      )}
+      {filters.payWithShelf && isVisitor && <Notice message={t('browse.needsSignIn')} />}
+    </>
+  );
+}

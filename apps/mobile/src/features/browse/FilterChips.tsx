@@ -1,0 +1,59 @@
+import { platforms, type PlatformId } from '@swapshelf/contracts/platforms';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Filters } from '../../api/browse';
+import { Chip } from '../../ui/Chip';
+import { space } from '../../ui/theme';
+import { useActiveFilters } from './active-filters';
+
+export const commonPlatforms: PlatformId[] = [
+  'ps5',
+  'switch',
+  'ps4',
+  'xsx',
+  'switch2',
+  'xone',
+  'ps3',
+  'ps2',
+];
+
+interface Props {
+  filters: Filters;
+  onChange: (filters: Filters) => void;
+  disabled: boolean;
+}
+
+/** The filters in force, each removable, followed by the platforms that most people look for. */
+export function FilterChips({ filters, onChange, disabled }: Props) {
+  const active = useActiveFilters(filters);
+  const suggested = filters.platform || disabled ? [] : commonPlatforms;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {active.map(({ label, without }) => (
+        <Chip
+          key={label}
+          label={label}
+          removable
+          disabled={disabled}
+          onPress={() => onChange(without)}
+        />
+      ))}
+      {suggested.map((id) => (
+        <Chip
+          key={id}
+          label={platforms[id].shortName}
+          onPress={() => onChange({ ...filters, platform: [id] })}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.lg },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
+});

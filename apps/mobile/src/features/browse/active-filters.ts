@@ -1,0 +1,45 @@
+import { platforms } from '@swapshelf/contracts/platforms';
+import { useTranslation } from 'react-i18next';
+import type { FilterName, Filters } from '../../api/browse';
+import { useFormat } from '../../i18n/format';
+import { toggled } from './filter-params';
+
+export interface ActiveFilter {
+  label: string;
+  /** The filters that remain when this one is removed. */
+  without: Filters;
+}
+
+/** Every filter in force, apart from the search text, which has its own box. */
+export function useActiveFilters(filters: Filters): ActiveFilter[] {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+
+  function one<Name extends FilterName>(
+    name: Name,
+    label: (value: NonNullable<Filters[Name]>) => string,
+  ) {
+    const value = filters[name];
+    return value == null
+      ? []
+      : [{ label: label(value), without: { ...filters, [name]: undefined } }];
+  }
+
+  const each = <Item>(name: FilterName, items: Item[] = [], label: (item: Item) => string) =>
+    items.map((item) => ({
+      label: label(item),
+      without: { ...filters, [name]: toggled(items, item) },
+    }));
+
+  return [
+    ...each('platform', filters.platform, (id) => platforms[id].shortName),
+    ...one('minPriceCents', (cents) => t('browse.chips.from', { amount: money(cents) })),
+    ...one('maxPriceCents', (cents) => t('browse.chips.to', { amount: money(cents) })),
+    ...one('maxKm', (km) => t('browse.chips.within', { km })),
+    ...one('postedWithin', (period) => t(`browse.filters.postedWithin.${period}`)),
+    ...each('method', filters.method, (method) => t(`browse.filters.methods.${method}`)),
+    ...each('region', filters.region, (region) => region),
+    ...one('payWithShelf', () => t('shelf.payWith.filter')),
+    ...one('sort', (sort) => t(`browse.filters.sorts.${sort}`)),
+  ];
+}

@@ -1,0 +1,63 @@
+import { centsToInput, parseMoney } from '@swapshelf/contracts/money';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { withoutDistance, type Filters } from '../../api/browse';
+import { useOrigin } from '../../api/origin';
+import { useFormat } from '../../i18n/format';
+import { translateCode } from '../../i18n/i18n';
+
+type Bounds = Record<'from' | 'to', string>;
+
+export type FilterDraft = ReturnType<typeof useFilterDraft>;
+
+/** The filters while they are being edited, with the prices still as typed. */
+export function useFilterDraft(applied: Filters) {
+  const { t } = useTranslation();
+  const { locale } = useFormat();
+  const origin = useOrigin();
+  const [filters, setFilters] = useState(applied);
+  const [prices, setPrices] = useState<Bounds>({
+    from: centsToInput(applied.minPriceCents, locale),
+    to: centsToInput(applied.maxPriceCents, locale),
+  });
+  const [errors, setErrors] = useState<Partial<Bounds>>({});
+
+  /** The filters to apply, or nothing while a price cannot be used. */
+  function finish(): Filters | undefined {
+    const [from, to] = [parseMoney(prices.from), parseMoney(prices.to)];
+    if (!from.ok || !to.ok) {
+      setErrors({
+        from: from.ok ? undefined : translateCode(from.code),
+        to: to.ok ? undefined : translateCode(to.code),
+      });
+      return undefined;
+    }
+    if ((from.cents ?? 0) > (to.cents ?? Infinity)) {
+      setErrors({ to: t('browse.filters.priceOrder') });
+      return undefined;
+    }
+    return {
+      ...(origin ? filters : withoutDistance(filters)),
+      minPriceCents: from.cents ?? undefined,
+      maxPriceCents: to.cents ?? undefined,
+    };
+  }
+
+  function typePrices(typed: Partial<Bounds>) {
+    setPrices((current) => ({ ...current, ...typed }));
+    setErrors({});
+  }
+
+  return {
+    filters,
+    prices,
+    errors,
+    finish,
+    typePrices,
+    change: (changes: Filters) => setFilters((current) => ({ ...current, ...changes })),
+    reset() {
+      setFilters({ q: applied.q });
+      typePrices({ from: '', to: '' });
+    },
+  };
+}

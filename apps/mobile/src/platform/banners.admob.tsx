@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import mobileAds, {
+  AdsConsent,
+  AdsConsentPrivacyOptionsRequirementStatus,
+  BannerAd,
+  BannerAdSize,
+  TestIds,
+  type AdsConsentInfo,
+} from 'react-native-google-mobile-ads';
+import { create } from 'zustand';
+import type { BannerNetwork } from './banners';
+
+const unitId =
+  Platform.select({
+    ios: process.env.EXPO_PUBLIC_ADMOB_IOS_UNIT_ID,
+    android: process.env.EXPO_PUBLIC_ADMOB_ANDROID_UNIT_ID,
+  }) ?? TestIds.ADAPTIVE_BANNER;
+
+const useConsent = create(() => ({ isAsked: false, mayShow: false, offersChoices: false }));
+
+async function follow({ canRequestAds, privacyOptionsRequirementStatus }: AdsConsentInfo) {
+  useConsent.setState({
+    offersChoices:
+      privacyOptionsRequirementStatus === AdsConsentPrivacyOptionsRequirementStatus.REQUIRED,
+  });
+  // In the EEA even banners that are not personalised need consent, so the SDK waits for it.
+  if (canRequestAds) await mobileAds().initialize();
+  useConsent.setState({ mayShow: canRequestAds });
+}
+
+async function gatherConsent() {
+  if (useConsent.getState().isAsked) return;
+  useConsent.setState({ isAsked: true });
+  // When the form cannot be loaded, the answer from an earlier launch still stands.
+  await follow(await AdsConsent.gatherConsent().catch(() => AdsConsent.getConsentInfo()));
+}
+
+/** Asks once a launch. If that fails there are no banners, and the app goes on. */
+function useGatheredConsent() {
+  useEffect(() => void Promise.allSettled([gatherConsent()]), []);
+  return useConsent();
+}
+
+function Creative({ width, height }: { width: number; height: number }) {
+  if (!useGatheredConsent().mayShow) return null;
+  return (
+    <BannerAd
+      unitId={unitId}
+      size={BannerAdSize.INLINE_ADAPTIVE_BANNER}
+      width={width}
+      maxHeight={height}
+    />
+  );
+}
+
+const showChoices = async () => follow(await AdsConsent.showPrivacyOptionsForm());
+
+function usePrivacyChoices() {
+  return useGatheredConsent().offersChoices ? showChoices : undefined;
+}
+
+export const bannerNetwork: BannerNetwork = { Creative, usePrivacyChoices };
