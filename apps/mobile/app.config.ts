@@ -1,11 +1,120 @@
 import type { ExpoConfig } from 'expo/config';
 
+const { env } = process;
+const BLUE = '#10249A';
+const appId = env.APP_ID ?? 'app.swapshelf';
+const site = env.EXPO_PUBLIC_SERVER_URL ? new URL(env.EXPO_PUBLIC_SERVER_URL) : undefined;
+/** Phones hand a site's links to an app only over https. */
+const linkedHost = site?.protocol === 'https:' ? site.hostname : undefined;
+const linkedPaths = ['ads', 'games', 'members', 'offers', 'threads', 'wishlist', 'swaps', 'my-ads'];
+
+const reasons = {
+  camera: 'Swapshelf uses the camera to photograph the games you list and to scan their barcodes.',
+  photos: 'Swapshelf uses the photos that you choose for your ads.',
+  location: 'Swapshelf uses your approximate location to show how far away each ad is.',
+};
+
+function required(name: string, purpose: string) {
+  const value = env[name];
+  if (!value) throw new Error(`${name} must be set ${purpose}. See docs/phones.md.`);
+  return value;
+}
+
+function bannerPlugins(): NonNullable<ExpoConfig['plugins']> {
+  if (!env.BANNERS || env.BANNERS === 'box') return [];
+  if (env.BANNERS !== 'admob') throw new Error('BANNERS must be "box" or "admob".');
+  const admob = {
+    androidAppId: required('ADMOB_ANDROID_APP_ID', 'when BANNERS is "admob"'),
+    iosAppId: required('ADMOB_IOS_APP_ID', 'when BANNERS is "admob"'),
+    // Nothing is measured before consent.
+    delayAppMeasurementInit: true,
+  };
+  const extraProguardRules = '-keep class com.google.android.gms.internal.consent_sdk.** { *; }';
+  return [
+    ['react-native-google-mobile-ads', admob],
+    ['expo-build-properties', { android: { extraProguardRules } }],
+  ];
+}
+
+if (env.EAS_BUILD && env.EAS_BUILD_PROFILE !== 'development') {
+  required('EXPO_PUBLIC_SERVER_URL', 'for a build that is installed on phones');
+}
+
 const config: ExpoConfig = {
   name: 'Swapshelf',
   slug: 'swapshelf',
+  version: '0.1.0',
   scheme: 'swapshelf',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: linkedHost ? [`applinks:${linkedHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BLUE,
+    },
+    // Libraries and the project template ask for these, and the app uses none of them.
+    blockedPermissions: [
+      'ACCESS_FINE_LOCATION',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
+    intentFilters: linkedHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: linkedPaths.map((path) => ({
+              scheme: 'https',
+              host: linkedHost,
+              pathPrefix: `/${path}`,
+            })),
+          },
+        ]
+      : undefined,
+  },
   web: { bundler: 'metro', output: 'single' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 260, backgroundColor: BLUE }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: reasons.camera,
+        photosPermission: reasons.photos,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-camera',
+      { cameraPermission: reasons.camera, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: reasons.location,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+        isIosReducedAccuracyByDefault: true,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification.png', color: BLUE }],
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    ...bannerPlugins(),
+  ],
+  extra: env.EAS_PROJECT_ID ? { eas: { projectId: env.EAS_PROJECT_ID } } : undefined,
 };
 
 export default config;

@@ -8,8 +8,12 @@ import { isTemporary } from './api-error';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `persist` keeps a reply on the device, for the next start and for offline use. */
-    queryMeta: { persist?: boolean };
+    queryMeta: {
+      /** Keeps the reply on the device, for the next start and for offline use. */
+      persist?: boolean;
+      /** Loads again when the server reports a change to the member's offers, threads or deals. */
+      live?: boolean;
+    };
     /** `silent` says that the screen shows this failure itself. */
     mutationMeta: { silent?: boolean };
   }

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { SIGN_FONT, useColors, type ColorName } from './theme';
+import { signFamily, useColors, type ColorName } from './theme';
 
-const sign = { fontFamily: SIGN_FONT, textTransform: 'uppercase', letterSpacing: 0.3 } as const;
+const sign = { fontFamily: signFamily, textTransform: 'uppercase', letterSpacing: 0.3 } as const;
 
 const variants = StyleSheet.create({
   title: { ...sign, fontSize: 28, lineHeight: 32 },

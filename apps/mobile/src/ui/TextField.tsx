@@ -1,6 +1,6 @@
 import { useId, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { FieldError } from './FieldError';
 import { Icon, type IconShape } from './Icon';
 import { IconButtonInk } from './IconButton';
@@ -12,6 +12,8 @@ export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, '
   label: string;
   /** For a search box, whose label is only spoken. */
   hideLabel?: boolean;
+  /** A multiline box that starts one line high. */
+  compact?: boolean;
   hint?: string;
   error?: string;
   icon?: IconShape;
@@ -22,6 +24,7 @@ export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, '
 export function TextField({
   label,
   hideLabel,
+  compact,
   hint,
   error,
   icon,
@@ -48,6 +51,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           {...{ 'aria-invalid': !!error, 'aria-describedby': error || hint ? noteId : undefined }}
+          {...(compact && Platform.OS === 'web' && { rows: Math.min(5, value.split('\n').length) })}
           placeholderTextColor={colors.muted}
           {...input}
           onFocus={(event) => {
@@ -58,7 +62,7 @@ export function TextField({
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, multiline && styles.multiline]}
+          style={[styles.input, multiline && styles.multiline, compact && styles.compact]}
         />
         {typeof suffix === 'string' ? (
           <Text color="muted" style={styles.unit}>
@@ -106,5 +110,6 @@ const useStyles = makeStyles((colors) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top' },
+  compact: { minHeight: MIN_TARGET, maxHeight: 140, paddingVertical: 10 },
   unit: { paddingRight: space.md, flexShrink: 0 },
 }));

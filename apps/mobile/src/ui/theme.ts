@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 const light = {
   sign: '#10249A',
@@ -63,6 +63,8 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { sm: 4, lg: 10, round: 999 };
 export const MIN_TARGET = 44;
 export const SIGN_FONT = 'BarlowCondensed-BoldItalic';
+/** A browser would show a serif while the font loads. */
+export const signFamily = Platform.OS === 'web' ? `${SIGN_FONT}, sans-serif` : SIGN_FONT;
 export const columnWidth = { narrow: 720, wide: 1240 };
 
 const WIDE_FROM = 900;

@@ -2,7 +2,7 @@ import { platforms, type PlatformId } from '@swapshelf/contracts/platforms';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { SIGN_FONT } from '../../ui/theme';
+import { signFamily } from '../../ui/theme';
 import { coverDesign } from './cover-design';
 
 const bands = { sony: '#0B57C9', microsoft: '#107C10', nintendo: '#D6101C', sega: '#15171F' };
@@ -68,7 +68,7 @@ export const DrawnCover = memo(function DrawnCover({ title, platformId, width }:
 });
 
 const styles = StyleSheet.create({
-  lettering: { fontFamily: SIGN_FONT, color: '#FFFFFF', textTransform: 'uppercase' },
+  lettering: { fontFamily: signFamily, color: '#FFFFFF', textTransform: 'uppercase' },
   band: { position: 'absolute', top: 0, letterSpacing: 0.6 },
   titleBox: { position: 'absolute', left: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });
