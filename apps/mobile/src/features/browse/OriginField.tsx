@@ -3,7 +3,6 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { locateDevice, useOrigin, useOrigins } from '../../api/origin';
-import { PlaceField } from '../../components/PlaceField';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Row, Stack } from '../../ui/Stack';
@@ -43,13 +42,6 @@ export function OriginField({ isNeeded }: { isNeeded: boolean }) {
       {isLocated === false && !place && (
         <Notice tone="warning" message={t('browse.origin.unavailable')} />
       )}
-      <PlaceField
-        value={place}
-        onChange={(typed) => {
-          setPrefersTyping(true);
-          useOrigins.setState({ place: typed });
-        }}
-      />
       {isMissing && <Notice message={t('browse.origin.missing')} />}
       <Row>
         <Button
