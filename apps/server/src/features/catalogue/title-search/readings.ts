@@ -1,0 +1,133 @@
+import { otherNumeral } from '@swapshelf/contracts/titles';
+import { exactly, isEmpty, oneTypoAway, startingWith } from './vocabulary.ts';
+import type { Span, Vocabulary } from './vocabulary.ts';
+
+/** Initials share the vocabulary with words, behind a mark that no word has. */
+export const INITIALS_MARK = '^';
+
+/** One thing that a typed word may mean. */
+export interface Reading {
+  /** Words that must follow each other in a title: one, or several for "spiderman". */
+  steps: Span[];
+  score: number;
+  /** How many words of the title it stands for. */
+  covers: number;
+  /** Whether it spells those words out to their end. */
+  complete: boolean;
+  /** Whether a match by it shows that the word was typed as meant. */
+  convincing: boolean;
+}
+
+/** What a reading is worth. A title's score starts from the mean over the typed words. */
+const SCORE = {
+  word: 10,
+  runTogether: 9.7,
+  prefix: 8.5,
+  initials: 8.5,
+  initialsPrefix: 7.5,
+  runTogetherPrefix: 7,
+  numberPrefix: 6,
+  typo: 6,
+  typoPrefix: 5,
+} as const;
+type Kind = keyof typeof SCORE;
+
+const COMPLETE = new Set<Kind>(['word', 'runTogether', 'initials', 'typo']);
+const CONVINCING = new Set<Kind>(['word', 'runTogether', 'initials', 'prefix', 'numberPrefix']);
+
+const MIN_TYPO_LENGTH = 5;
+const MIN_RUN_TOGETHER_PREFIX = 4;
+const MAX_WORD_LENGTH = 40;
+const MAX_SPLITS = 40;
+
+const reading = (kind: Kind, steps: Span[], covers = steps.length): Reading => ({
+  steps,
+  covers,
+  score: SCORE[kind],
+  complete: COMPLETE.has(kind),
+  convincing: CONVINCING.has(kind),
+});
+
+/** `text` as a whole word and as the beginning of longer ones, after the words in `before`. */
+function endings(words: Vocabulary, text: string, before: Span[], whole: Kind, begun: Kind) {
+  const span = startingWith(words, text);
+  const afterWhole = span.from + (words[span.from] === text ? 1 : 0);
+  return [
+    reading(whole, [...before, { from: span.from, to: afterWhole }]),
+    reading(begun, [...before, { from: afterWhole, to: span.to }]),
+  ].filter(({ steps }) => !steps.some(isEmpty));
+}
+
+/** "mariokart" as "mario kart". Longer first words come first, as they are the likelier ones. */
+function splits(words: Vocabulary, typed: string): Reading[] {
+  const found: Reading[] = [];
+  const queue = [{ before: [] as Span[], rest: typed }];
+  for (const { before, rest } of queue) {
+    // A single letter may open a title ("fzero"); allowed anywhere, it would fit every word.
+    const shortest = before.length === 0 || rest.startsWith('a') ? 1 : 2;
+    for (let length = rest.length - 1; length >= shortest && queue.length < MAX_SPLITS; length--) {
+      const head = exactly(words, rest.slice(0, length));
+      if (!head) continue;
+      const next = { before: [...before, head], rest: rest.slice(length) };
+      queue.push(next);
+      found.push(...endings(words, next.rest, next.before, 'runTogether', 'runTogetherPrefix'));
+    }
+  }
+  return found.filter(({ complete }) => complete || typed.length >= MIN_RUN_TOGETHER_PREFIX);
+}
+
+export function readingsAsTyped(words: Vocabulary, typed: string): Reading[] {
+  if (typed.length > MAX_WORD_LENGTH) return endings(words, typed, [], 'word', 'prefix');
+  const isNumber = /^\d/.test(typed);
+  const numeral = exactly(words, otherNumeral(typed) ?? typed);
+  const plain = endings(words, typed, [], 'word', isNumber ? 'numberPrefix' : 'prefix');
+  if (numeral && otherNumeral(typed)) plain.push(reading('word', [numeral]));
+  if (isNumber || typed.length === 1) return plain;
+
+  const initials = endings(words, INITIALS_MARK + typed, [], 'initials', 'initialsPrefix');
+  const split = typed.length > 2 ? splits(words, typed) : [];
+  return [...plain, ...initials.map((found) => ({ ...found, covers: typed.length })), ...split];
+}
+
+const wordsOneTypoAway = (words: Vocabulary, typed: string) =>
+  [...oneTypoAway(words, typed)]
+    .filter(([spelling, span]) => words[span.from] === spelling)
+    .map(([, { from }]) => ({ from, to: from + 1 }));
+
+/** "spidermann": two words run together, one of them mistyped. */
+function splitsWithTypo(words: Vocabulary, typed: string): Reading[] {
+  const found: Span[][] = [];
+  for (let length = 3; length <= typed.length - 3; length++) {
+    const [head, tail] = [typed.slice(0, length), typed.slice(length)];
+    const [first, second] = [exactly(words, head), exactly(words, tail)];
+    if (first) found.push(...wordsOneTypoAway(words, tail).map((span) => [first, span]));
+    if (second) found.push(...wordsOneTypoAway(words, head).map((span) => [span, second]));
+  }
+  return found.map((steps) => reading('typo', steps));
+}
+
+export function readingsWithTypo(words: Vocabulary, typed: string): Reading[] {
+  if (typed.length < MIN_TYPO_LENGTH - 1 || typed.length > MAX_WORD_LENGTH) return [];
+  if (!/^[a-z]+$/.test(typed)) return [];
+  const near = [...oneTypoAway(words, typed).keys()].flatMap((spelling) =>
+    endings(words, spelling, [], 'typo', 'typoPrefix').filter(
+      // Four letters are a longer word only when one is missing from it.
+      ({ complete }) =>
+        typed.length >= MIN_TYPO_LENGTH || (complete && spelling.length >= MIN_TYPO_LENGTH),
+    ),
+  );
+  const unknown = isEmpty(startingWith(words, typed));
+  return unknown && typed.length > MIN_TYPO_LENGTH + 1
+    ? [...near, ...splitsWithTypo(words, typed)]
+    : near;
+}
+
+/** The search as typed, and with each pair of words joined that a title writes as one. */
+export function spacings(words: Vocabulary, typed: string[]): string[][] {
+  const joined = typed.slice(1).flatMap((word, index) => {
+    const together = typed[index] + word;
+    const known = !/\d/.test(together) && !isEmpty(startingWith(words, together));
+    return known ? [typed.toSpliced(index, 2, together)] : [];
+  });
+  return [typed, ...joined];
+}
