@@ -5,6 +5,8 @@ import { platformId } from './platforms.ts';
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TITLE_SEARCH_LENGTH = 200;
+export const MAX_ALIASES = 30;
+export const MAX_CREDITS = 10;
 
 export const gameId = z.string().regex(/^[\w-]{1,80}$/, 'catalogue.errors.gameNotFound');
 export const gameParams = z.object({ id: gameId });

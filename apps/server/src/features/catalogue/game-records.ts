@@ -49,3 +49,17 @@ export function toGame(record: GameRecord): Game {
   const { description, screenshotUrls, videoUrls, aliases, credits } = record;
   return { ...toListing(record), description, screenshotUrls, videoUrls, aliases, credits };
 }
+
+export const blankGame = (id: string, title: string, origin: Origin): GameRecord => ({
+  id,
+  title,
+  releases: {},
+  coverUrl: null,
+  description: '',
+  screenshotUrls: [],
+  videoUrls: [],
+  aliases: [],
+  credits: [],
+  fame: 0,
+  origins: { title: origin },
+});

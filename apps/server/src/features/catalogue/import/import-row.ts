@@ -1,0 +1,53 @@
+import { createHash } from 'node:crypto';
+import { titleKey } from '@swapshelf/contracts/titles';
+import { platformsOf, type GameRecord, type Origin } from '../game-records.ts';
+
+/** What a file's row or a source's record says about a game. What it leaves out stays as it is. */
+export interface ImportRow
+  extends
+    Pick<GameRecord, 'title' | 'releases'>,
+    Partial<Omit<GameRecord, 'id' | 'title' | 'releases' | 'origins'>> {
+  origin: Origin;
+  /** The row's id at its source. The ids of the source `file` become game ids where they can. */
+  source?: { name: string; id: string };
+  barcodes?: string[];
+}
+
+export const FILE_SOURCE = 'file';
+
+export interface KeyedRow extends ImportRow {
+  key: string;
+  /** Names this row for good, so that it always goes to the game that it went to first. */
+  ref: string;
+  years: number[];
+}
+
+// Unicode can expand one character to many, and an index entry has a size limit.
+const MAX_KEY_LENGTH = 300;
+
+/** A title made only of symbols has no words, and is then its own key. */
+export const storedTitleKey = (title: string) => titleKey(title).slice(0, MAX_KEY_LENGTH) || title;
+
+export const digest = (text: string) => createHash('sha256').update(text).digest('hex');
+
+export const yearsOf = (releases: GameRecord['releases']) =>
+  Object.values(releases).filter((year) => typeof year === 'number');
+
+export function withKeys(row: ImportRow): KeyedRow {
+  const key = storedTitleKey(row.title);
+  const releases = platformsOf(row.releases).map((platform) => [platform, row.releases[platform]]);
+  const ref = row.source
+    ? `${row.source.name}:${row.source.id}`
+    : `:${digest([key, ...releases].join('|')).slice(0, 24)}`;
+  return { ...row, key, ref, years: yearsOf(row.releases) };
+}
+
+export const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
+
+/** An order that depends only on what rows say: those that say most about their game go first. */
+export const compareRows = (a: KeyedRow, b: KeyedRow) =>
+  Number(a.years.length === 0) - Number(b.years.length === 0) ||
+  Number(!a.source) - Number(!b.source) ||
+  Math.min(...a.years) - Math.min(...b.years) ||
+  compareText(JSON.stringify(a.releases), JSON.stringify(b.releases)) ||
+  compareText(JSON.stringify(a), JSON.stringify(b));
