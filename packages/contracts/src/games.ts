@@ -7,6 +7,16 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_TITLE_SEARCH_LENGTH = 200;
 export const MAX_ALIASES = 30;
 export const MAX_CREDITS = 10;
+export const MAX_DESCRIPTION_LENGTH = 10_000;
+export const MAX_SCREENSHOTS = 30;
+export const MAX_VIDEOS = 10;
+
+export const releaseYear = z.int().min(1970, 'catalogue.errors.year').max(2100, 'catalogue.errors.year');
+/** On the web, or a file that this site stores. */
+export const artUrl = line(2000).regex(
+  /^(https?:\/\/[^\s/]+|\/media)(\/\S*)?$/,
+  'catalogue.errors.address',
+);
 
 export const gameId = z.string().regex(/^[\w-]{1,80}$/, 'catalogue.errors.gameNotFound');
 export const gameParams = z.object({ id: gameId });
@@ -44,6 +54,8 @@ export type VideoSource = { kind: 'file'; url: string } | { kind: 'youtube'; id:
 
 const YOUTUBE_PAGE =
   /^https?:\/\/(?:(?:www|m)\.)?(?:youtu\.be\/|youtube(?:-nocookie)?\.com\/(?:embed\/|shorts\/|watch\?(?:[^#]*&)?v=))([\w-]{11})(?![\w-])/;
+
+export const youtubeUrl = (id: string) => `https://www.youtube.com/watch?v=${id}`;
 
 export function videoSource(url: string): VideoSource {
   const id = YOUTUBE_PAGE.exec(url)?.[1];

@@ -1,0 +1,67 @@
+import { describeIssue, type FieldError } from '@swapshelf/contracts/errors';
+import { inSlices } from '../../../platform/slices.ts';
+import { entryToRow } from './file-entry.ts';
+import { readRecords, type FileRecord, type FileRecords } from './file-records.ts';
+import { storedTitleKey, type ImportRow } from './import-row.ts';
+
+export interface BadRow extends FieldError {
+  position: number;
+}
+
+export interface CatalogueFile {
+  unit: FileRecords['unit'];
+  rows: ImportRow[];
+  /** The first of the bad rows, each with its first fault. */
+  badRows: BadRow[];
+  badRowCount: number;
+  ignoredColumns: string[];
+}
+
+const MAX_LISTED = 100;
+const SLICE = 200;
+
+/** An id or a barcode names one game, so two titles under one of them contradict each other. */
+function createClaims() {
+  const claims = new Map<string, { key: string; position: number }>();
+  return (row: ImportRow, position: number): FieldError | undefined => {
+    const names = [
+      ...(row.source ? [{ field: 'id', value: row.source.id, scope: row.source.name }] : []),
+      ...(row.barcodes ?? []).map((value) => ({ field: 'barcodes', value, scope: '' })),
+    ];
+    for (const { field, value, scope } of names) {
+      const key = storedTitleKey(row.title);
+      const first = claims.get(`${scope}:${value}`) ?? { key, position };
+      claims.set(`${scope}:${value}`, first);
+      if (first.key === key) continue;
+      return { field, code: 'catalogue.rows.taken', values: { value, other: first.position } };
+    }
+    return undefined;
+  };
+}
+
+/** Reads a whole file and reports its bad rows. It throws only when the file itself is unreadable. */
+export async function readCatalogueFile(bytes: Uint8Array, maxRows: number) {
+  const { unit, records, ignored } = await readRecords(bytes, maxRows);
+  const ignoredColumns = [...ignored].slice(0, 20).map((name) => name.slice(0, 60));
+  const file: CatalogueFile = { unit, rows: [], badRows: [], badRowCount: 0, ignoredColumns };
+  const claim = createClaims();
+
+  function take({ position, values, fault }: FileRecord): FieldError | undefined {
+    if (fault) return { field: '', code: fault };
+    const { data: row, error } = entryToRow.safeParse(values);
+    if (!row) return error.issues.map(describeIssue)[0];
+    const conflict = claim(row, position);
+    if (!conflict) file.rows.push(row);
+    return conflict;
+  }
+
+  for await (const slice of inSlices(records, SLICE)) {
+    for (const record of slice) {
+      const fault = take(record);
+      if (!fault || ++file.badRowCount > MAX_LISTED) continue;
+      const field = fault.field.replace(/\.\d+$/, '');
+      file.badRows.push({ ...fault, field, position: record.position });
+    }
+  }
+  return file;
+}

@@ -1,0 +1,32 @@
+import { Problem } from '../problem.ts';
+
+export interface SheetRow {
+  /** Where the row starts in the file, or its number in the sheet, counted from 1. */
+  line: number;
+  cells: string[];
+}
+
+export interface SheetOptions {
+  maxRows: number;
+  /** Recognises the header, which settles the delimiter of a CSV and the sheet of a workbook. */
+  isHeader?: (cells: string[]) => boolean;
+}
+
+/** How far down a header may stand, below titles and notes. */
+export const HEADER_SEARCH_ROWS = 30;
+export const MAX_COLUMNS = 200;
+
+export const tooManyRows = (limit: number) =>
+  new Problem(413, 'catalogue.files.tooManyRows', { values: { limit } });
+
+/** Adds a row unless it is blank. The header and the notes above it do not count as rows. */
+export function addRow(rows: SheetRow[], line: number, cells: string[], maxRows: number) {
+  if (cells.length > MAX_COLUMNS) {
+    throw new Problem(413, 'catalogue.files.tooManyColumns', {
+      values: { line, limit: MAX_COLUMNS },
+    });
+  }
+  const trimmed = cells.map((cell) => cell.trim());
+  if (trimmed.some(Boolean)) rows.push({ line, cells: trimmed });
+  if (rows.length > maxRows + HEADER_SEARCH_ROWS) throw tooManyRows(maxRows);
+}
