@@ -1,10 +1,3 @@
--- Every change to the catalogue first raises this one row. Writers therefore take turns, revisions
--- follow commit order, and a process catches up by reading what is newer than it has seen.
-CREATE TABLE catalogue_state (
-  singleton boolean PRIMARY KEY DEFAULT true CHECK (singleton),
-  revision integer NOT NULL
-);
-
 CREATE TABLE games (
   id text PRIMARY KEY,
   title text NOT NULL,
@@ -19,10 +12,12 @@ CREATE TABLE games (
   fame smallint NOT NULL DEFAULT 0,
   -- Who last wrote each field, so that an import never undoes a moderator's edit.
   origins jsonb NOT NULL DEFAULT '{}',
+  -- Writers take turns, so revisions follow commit order: a process catches up by reading the
+  -- games that are newer than those it has seen.
   revision integer NOT NULL
 );
 CREATE INDEX games_by_title_key ON games (title_key);
-CREATE INDEX games_by_revision ON games (revision, id);
+CREATE INDEX games_by_revision ON games (revision);
 
 CREATE TABLE game_platforms (
   game_id text NOT NULL REFERENCES games ON DELETE CASCADE,

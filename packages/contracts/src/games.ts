@@ -11,7 +11,10 @@ export const MAX_DESCRIPTION_LENGTH = 10_000;
 export const MAX_SCREENSHOTS = 30;
 export const MAX_VIDEOS = 10;
 
-export const releaseYear = z.int().min(1970, 'catalogue.errors.year').max(2100, 'catalogue.errors.year');
+export const releaseYear = z
+  .int()
+  .min(1970, 'catalogue.errors.year')
+  .max(2100, 'catalogue.errors.year');
 /** On the web, or a file that this site stores. */
 export const artUrl = line(2000).regex(
   /^(https?:\/\/[^\s/]+|\/media)(\/\S*)?$/,

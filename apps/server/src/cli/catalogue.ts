@@ -1,3 +1,76 @@
-import type { SiteCommand } from './site-command.ts';
+import { readFile, stat } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { readCatalogueFile } from '../features/catalogue/import/catalogue-file.ts';
+import type { CatalogueFile } from '../features/catalogue/import/catalogue-file.ts';
+import type { ImportOutcome } from '../features/catalogue/import/importer.ts';
+import { OperatorError } from '../platform/operator-error.ts';
+import { translator } from '../platform/translate.ts';
+import { explained } from './explained.ts';
+import type { Output, SiteCommand } from './site-command.ts';
 
-export const catalogueCommands: SiteCommand[] = [];
+const MAX_FILE_MB = 128;
+const MAX_ROWS = 500_000;
+const MAX_LISTED_RENAMES = 20;
+
+const t = translator('en');
+
+async function read(path: string) {
+  if ((await stat(path)).size > MAX_FILE_MB * 2 ** 20) {
+    throw new OperatorError(`The file is larger than ${MAX_FILE_MB} MB. Split it.`);
+  }
+  return readCatalogueFile(await readFile(path), MAX_ROWS);
+}
+
+function faultsOf(name: string, { unit, badRows, badRowCount }: CatalogueFile) {
+  const listed = badRows.map(({ position, field, code, values }) =>
+    [`${name}, ${unit} ${position}`, field, t(code, values)].filter(Boolean).join(': '),
+  );
+  const more = badRowCount - badRows.length;
+  return more > 0 ? [...listed, `${name}: ${more} more bad rows`] : listed;
+}
+
+function report({ added, updated, unchanged, renamed }: ImportOutcome, output: Output) {
+  for (const { from, to } of renamed.slice(0, MAX_LISTED_RENAMES)) {
+    output.line(`Renamed by its id: ${from} -> ${to}`);
+  }
+  output.line(`Games: ${added} added, ${updated} updated, ${unchanged} unchanged.`);
+}
+
+const importCommand: SiteCommand = {
+  name: 'catalogue import',
+  summary: 'Add games from CSV, Excel or JSON files: all of them, or none if a row is bad',
+  arguments: '<file...>',
+  options: {
+    '--dry-run': 'report what would change, and change nothing',
+    '--skip-bad-rows': 'import the good rows even if some are bad',
+  },
+  async run({ catalogue }, { args, options, cwd }, output) {
+    const files: CatalogueFile[] = [];
+    const faults: string[] = [];
+    for (const name of args) {
+      const file = await explained(name, read(resolve(cwd, name)));
+      files.push(file);
+      faults.push(...faultsOf(name, file));
+      if (file.ignoredColumns.length > 0) {
+        output.line(`${name}: ignoring ${file.ignoredColumns.join(', ')}`);
+      }
+    }
+    if (faults.length > 0 && !options.skipBadRows) {
+      const advice = 'Nothing was imported. Mend these rows, or pass --skip-bad-rows.';
+      throw new OperatorError([...faults, advice].join('\n'));
+    }
+    for (const fault of faults) output.line(`Skipped ${fault}`);
+
+    const dryRun = Boolean(options.dryRun);
+    const rows = files.flatMap((file) => file.rows);
+    const onProgress = output.progress.bind(output);
+    report(await catalogue.importRows(rows, { dryRun, onProgress }), output);
+    output.line(
+      dryRun
+        ? `Dry run of ${rows.length} rows: nothing was changed.`
+        : `Imported ${rows.length} rows.`,
+    );
+  },
+};
+
+export const catalogueCommands = [importCommand];

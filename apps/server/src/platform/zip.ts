@@ -5,8 +5,7 @@ import { Problem } from './problem.ts';
 // Deflate expands at most a thousandfold, so one step cannot overshoot the limit by much.
 const STEP_BYTES = 8 * 1024;
 
-export const isZip = (bytes: Uint8Array) =>
-  Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
+export const isZip = (bytes: Uint8Array) => Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
 
 /** The wanted files of a zip. Their size is counted as they unpack, since its own figures may lie. */
 export async function unzip(

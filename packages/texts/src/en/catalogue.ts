@@ -1,1 +1,35 @@
-export const catalogue = {};
+export const catalogue = {
+  errors: {
+    gameNotFound: 'This game is not in the catalogue. Choose it again',
+    notOnPlatform: '{{title}} is not available for {{platform}}',
+    year: 'Enter a year between 1970 and 2100',
+    address: 'Enter a web address that starts with https://',
+    exists: '“{{title}}” is already in the catalogue for this platform and year',
+    sameGame: 'Choose a different game to merge into',
+  },
+  files: {
+    damaged: 'The file is damaged or was cut off. Save or download it again',
+    notText: 'This file cannot be read as a table. Save it as CSV (UTF-8) or as .xlsx',
+    notXlsx: 'This is not an Excel workbook. Save it as .xlsx or as CSV',
+    severalSheets: 'The workbook has several sheets with data ({{sheets}}). Save one by itself',
+    quotes: 'A quotation mark in line {{line}} is not closed, or has text after it',
+    unzipsTooLarge: 'Unpacked, the file is larger than {{limit, number}} MB. Split it',
+    tooManyRows: 'The file has more than {{limit, number}} rows. Split it',
+    tooManyColumns: 'Line {{line}} has more than {{limit, number}} columns',
+    tooManyCells: 'The workbook spans more than {{limit, number}} cells. Save it as CSV',
+    noHeader: 'No header with the columns “title” and “platforms” was found',
+    columnTwice: 'Two columns stand for “{{field}}”. Remove or rename one',
+    json: 'This is not valid JSON: {{cause}}',
+    noGames: 'The file holds no games',
+  },
+  rows: {
+    platform: '“{{value}}” is not a known platform. Use ids such as ps5, switch or x360',
+    year: '“{{value}}” is not a year. Write it with four digits',
+    address: '“{{value}}” is not a web address that starts with https://',
+    barcode: '“{{value}}” is not a valid EAN or UPC. Format the column as text to keep its digits',
+    taken: '“{{value}}” already belongs to another title, at {{other}}',
+    extraCells: 'There are more cells than the header has. Put text with a comma in quotes',
+    notAGame: 'This is not an object with a title and platforms',
+    fieldTwice: 'One field is given under two names',
+  },
+};

@@ -19,12 +19,16 @@ const SHORTENED: Record<string, RegExp> = {
   NL: /^(\d{4})[A-Z]{1,2}$/,
   IE: /^([A-Z]\d[\dW])[A-Z\d]{1,4}$/,
   MT: /^([A-Z]{3})\d{1,4}$/,
-  FR: /^(\d{5})(?:CEDEX|SP|AIR|CITYSSIMO)\d*$/,
+  FR: /^(\d{5})SP\d*$/,
 };
+
+/** As in "10115 Berlin" and "75090 CEDEX 02". */
+const WORDS_AFTER = /(?<=\d(?: ?[a-z]{2})?)[\s,]+\p{L}{3}.*/u;
 
 /** One key for every way of typing a postcode: `D-01067`, `1012 ab`, `811 01`. */
 export function postcodeKey(country: string, typed: string): string {
   const compact = foldText(typed)
+    .replace(WORDS_AFTER, '')
     .toUpperCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
   const letters = /^[A-Z]+(?=\d)/.exec(compact)?.[0];
@@ -32,6 +36,10 @@ export function postcodeKey(country: string, typed: string): string {
   const code = isPrefix ? compact.slice(letters.length) : compact;
   return SHORTENED[country]?.exec(code)?.[1] ?? code;
 }
+
+/** The key of the area that a Portuguese street's postcode lies in. People often give only that. */
+export const areaKey = (country: string, key: string) =>
+  country === 'PT' && /^\d{7}$/.test(key) ? key.slice(0, 4) : undefined;
 
 /** Equal for München, Munchen and Muenchen. */
 export const townKey = (name: string) =>
@@ -50,3 +58,6 @@ export function townKeys(names: string[]): string[] {
     .flatMap((name) => [name, name.replace(SAINT, 'St$1')]);
   return [...new Set(spellings.map(townKey))].filter(Boolean);
 }
+
+/** Two places of one name are the same town when they are at most this far apart. */
+export const SAME_TOWN_KM = 20;

@@ -13,7 +13,10 @@ export const localNames: Record<string, Record<string, [string, ...string[]]>> =
     Ostend: ['Oostende', 'Ostende'],
   },
   BG: { Sofia: ['Sofia', 'София'], Plovdiv: ['Plovdiv', 'Пловдив'], Varna: ['Varna', 'Варна'] },
-  CY: { Nicosia: ['Nicosia', 'Lefkosia', 'Λευκωσία'], Limassol: ['Limassol', 'Lemesos', 'Λεμεσός'] },
+  CY: {
+    Nicosia: ['Nicosia', 'Lefkosia', 'Λευκωσία'],
+    Limassol: ['Limassol', 'Lemesos', 'Λεμεσός'],
+  },
   DE: {
     Munich: ['München'],
     Köln: ['Köln', 'Cologne'],

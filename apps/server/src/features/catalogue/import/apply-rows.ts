@@ -31,7 +31,8 @@ function applyReleases(game: GameRecord, rows: KeyedRow[]) {
       if (year) dated.add(platform);
       // A file gives one year for all its platforms; only IGDB is sure to know each port's.
       const corrects = row.source && (row.origin === owner || row.origin === 'igdb');
-      const isNews = year && year !== game.releases[platform] && (!game.releases[platform] || corrects);
+      const isNews =
+        year && year !== game.releases[platform] && (!game.releases[platform] || corrects);
       if (platform in game.releases && !isNews) continue;
       game.releases[platform] = year;
       game.origins[platform] = row.origin;

@@ -12,7 +12,10 @@ const NO_VALUE = /^(?:|-+|[–—?…]|\.\.\.|#?n\/?a|nan|null|none|\\N|tb[ad]|u
 /** Spreadsheets and JSON writers turn "1942" and barcodes into numbers. */
 const asText = (value: unknown) =>
   typeof value === 'number' || typeof value === 'string'
-    ? String(value).normalize().replace(/[\u200b\ufeff\u00ad]/g, '').trim()
+    ? String(value)
+        .normalize()
+        .replace(/[\u200b\ufeff\u00ad]/g, '')
+        .trim()
     : value;
 
 const isBlank = (value: unknown) =>
@@ -27,13 +30,19 @@ const optional = <Schema extends z.ZodType>(schema: Schema) =>
 
 /** A list is a JSON array, or text with separators, which may be an array pasted into a cell. */
 const list = <Item extends z.ZodType>(item: Item, separator: RegExp, max: number) =>
-  z.preprocess((given) => {
-    const value = asText(given);
-    if (isBlank(value)) return [];
-    if (typeof value !== 'string') return value;
-    const pasted = /^\[\s*["'](.*)["']\s*\]$/s.exec(value)?.[1]?.split(/["']\s*,\s*["']/);
-    return (pasted ?? value.split(separator)).filter((part) => part.trim());
-  }, z.array(optional(item)).max(max).transform((items) => items.filter((one) => one !== undefined)));
+  z.preprocess(
+    (given) => {
+      const value = asText(given);
+      if (isBlank(value)) return [];
+      if (typeof value !== 'string') return value;
+      const pasted = /^\[\s*["'](.*)["']\s*\]$/s.exec(value)?.[1]?.split(/["']\s*,\s*["']/);
+      return (pasted ?? value.split(separator)).filter((part) => part.trim());
+    },
+    z
+      .array(optional(item))
+      .max(max)
+      .transform((items) => items.filter((one) => one !== undefined)),
+  );
 
 /** Reads a value with `parse`, and quotes it in the error where that gives nothing. */
 const parsed = <Value>(parse: (value: string) => Value | null | undefined, message: string) =>
@@ -73,7 +82,12 @@ const BETWEEN_PLATFORMS = /[,;\n]|[|/](?!s\b)/i;
 
 const fileEntry = z.object({
   id: optional(line(200)),
-  source: optional(z.string().regex(/^[\w.-]{1,40}$/).toLowerCase()),
+  source: optional(
+    z
+      .string()
+      .regex(/^[\w.-]{1,40}$/)
+      .toLowerCase(),
+  ),
   title: z.preprocess(
     (value) => asText(value ?? ''),
     line(games.MAX_TITLE_LENGTH, 1).refine(

@@ -64,7 +64,11 @@ function fromTable(rows: SheetRow[]): FileRecords {
       const values: FileRecord['values'] = {};
       fields.forEach((field, column) => field && (values[field] = cells[column]));
       const spillsOver = cells.slice(header.length).some(Boolean);
-      return { position: line, values, fault: spillsOver ? 'catalogue.rows.extraCells' : undefined };
+      return {
+        position: line,
+        values,
+        fault: spillsOver ? 'catalogue.rows.extraCells' : undefined,
+      };
     });
   const ignored = new Set(header.filter((name, column) => name && !fields[column]));
   return { unit: 'line', records, ignored };

@@ -3,7 +3,7 @@ import { gameId } from '@swapshelf/contracts/games';
 import { titleWords } from '@swapshelf/contracts/titles';
 import type { Db } from '../../../platform/db/database.ts';
 import { inSlices } from '../../../platform/slices.ts';
-import type { BarcodeEntry } from '../barcodes.queries.ts';
+import type { BarcodeEntry } from '../catalogue-writes.queries.ts';
 import * as queries from '../catalogue.queries.ts';
 import { blankGame, platformsOf, type GameRecord } from '../game-records.ts';
 import { applyRows } from './apply-rows.ts';
@@ -52,8 +52,14 @@ async function loadKnown(db: Db, rows: KeyedRow[], advance: (rows: number) => vo
   const byRef = new Map<string, string>();
   const byOwnId = new Map<string, string>();
   for await (const slice of inSlices(rows, SLICE)) {
-    const refs = await queries.gameIdsByRef(db, slice.map((row) => row.ref));
-    const ownIds = await queries.currentIds(db, slice.flatMap((row) => ownId(row) ?? []));
+    const refs = await queries.gameIdsByRef(
+      db,
+      slice.map((row) => row.ref),
+    );
+    const ownIds = await queries.currentIds(
+      db,
+      slice.flatMap((row) => ownId(row) ?? []),
+    );
     refs.forEach((id, ref) => byRef.set(ref, id));
     ownIds.forEach((id, own) => byOwnId.set(own, id));
     const keys = slice.filter((row) => !refs.has(row.ref)).map((row) => row.key);

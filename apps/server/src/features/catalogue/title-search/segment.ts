@@ -42,6 +42,8 @@ export interface Segment {
 const MAX_TERMS = 30;
 const GAMES_PER_PAGE = 1024;
 const FAME_WEIGHT = 4 / 100;
+const PORT_WEIGHT = 0.1;
+const MAX_COUNTED_PORTS = 5;
 const RECENCY_WEIGHT = 0.01;
 const FIRST_CONSOLE_YEAR = 1980;
 
@@ -49,13 +51,15 @@ export const platformBit = (platform: PlatformId) => 1 << platformIds.indexOf(pl
 
 function standingOf({ fame, releases }: IndexedGame) {
   const latest = Math.max(FIRST_CONSOLE_YEAR, ...Object.values(releases).map((year) => year ?? 0));
-  return fame * FAME_WEIGHT + (latest - FIRST_CONSOLE_YEAR) * RECENCY_WEIGHT;
+  const ports = Math.min(Object.keys(releases).length, MAX_COUNTED_PORTS);
+  return fame * FAME_WEIGHT + ports * PORT_WEIGHT + (latest - FIRST_CONSOLE_YEAR) * RECENCY_WEIGHT;
 }
 
 function invert(terms: Int32Array, termStarts: Int32Array, vocabularySize: number) {
   const postingStarts = new Int32Array(vocabularySize + 1);
   for (const term of terms) postingStarts[term + 1]!++;
-  for (let term = 0; term < vocabularySize; term++) postingStarts[term + 1]! += postingStarts[term]!;
+  for (let term = 0; term < vocabularySize; term++)
+    postingStarts[term + 1]! += postingStarts[term]!;
   const next = postingStarts.slice();
   const postings = new Int32Array(terms.length);
   for (let name = 0; name < termStarts.length - 1; name++) {

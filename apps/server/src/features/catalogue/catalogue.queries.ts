@@ -1,0 +1,99 @@
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database.ts';
+import { anyOf } from '../../platform/db/json-rows.ts';
+import type { Releases } from './game-records.ts';
+
+const releases = sql<Releases>`(
+  select coalesce(jsonb_object_agg(platform_id, release_year), '{}')
+  from game_platforms where game_id = games.id
+)`.as('releases');
+
+const indexed = (db: Db) =>
+  db
+    .selectFrom('games')
+    .select(['id', 'title', 'aliases', 'cover_url as coverUrl', 'fame', releases]);
+
+const records = (db: Db) =>
+  indexed(db).select([
+    'description',
+    'screenshot_urls as screenshotUrls',
+    'video_urls as videoUrls',
+    'credits',
+    'origins',
+  ]);
+
+export const findRecord = (db: Db, id: string, { keep = false } = {}) =>
+  records(db)
+    .where(
+      'id',
+      '=',
+      sql<string>`coalesce((select game_id from game_redirects where old_id = ${id}), ${id})`,
+    )
+    .$if(keep, (query) => query.forKeyShare())
+    .executeTakeFirst();
+
+export const summaries = (db: Db, ids: string[]) =>
+  db
+    .selectFrom('games')
+    .select(['id', 'title', 'cover_url as coverUrl'])
+    .where('id', '=', anyOf(ids))
+    .execute();
+
+export async function latestRevision(db: Db) {
+  const row = await db
+    .selectFrom('games')
+    .select(({ fn }) => fn.max('revision').as('revision'))
+    .executeTakeFirst();
+  return row?.revision ?? 0;
+}
+
+export const indexedAfterId = (db: Db, id: string, limit: number) =>
+  indexed(db).where('id', '>', id).orderBy('id').limit(limit).execute();
+
+export const indexedAfterRevision = (db: Db, revision: number, limit: number) =>
+  indexed(db).where('revision', '>', revision).orderBy('revision').limit(limit).execute();
+
+export async function mergedAfterRevision(db: Db, revision: number) {
+  const rows = await db
+    .selectFrom('game_redirects')
+    .select('old_id')
+    .where('revision', '>', revision)
+    .execute();
+  return rows.map((row) => row.old_id);
+}
+
+export async function gameIdsByRef(db: Db, refs: string[]) {
+  const rows = await db
+    .selectFrom('game_sources')
+    .selectAll()
+    .where('ref', '=', anyOf(refs))
+    .execute();
+  return new Map(rows.map((row) => [row.ref, row.game_id]));
+}
+
+/** For each id that names a game or once did, that game's id today. */
+export async function currentIds(db: Db, ids: string[]) {
+  const rows = await db
+    .selectFrom('games')
+    .select(['id as old_id', 'id as game_id'])
+    .where('id', '=', anyOf(ids))
+    .unionAll(
+      db
+        .selectFrom('game_redirects')
+        .select(['old_id', 'game_id'])
+        .where('old_id', '=', anyOf(ids)),
+    )
+    .execute();
+  return new Map(rows.map((row) => [row.old_id, row.game_id]));
+}
+
+const sourceNames = sql<string[]>`(
+  select coalesce(jsonb_agg(split_part(ref, ':', 1)), '[]')
+  from game_sources where game_id = games.id
+)`.as('sources');
+
+export const importCandidates = (db: Db, ids: string[], titleKeys: string[]) =>
+  records(db)
+    .select(['title_key as key', sourceNames])
+    .where(({ or, eb }) => or([eb('id', '=', anyOf(ids)), eb('title_key', '=', anyOf(titleKeys))]))
+    .execute();

@@ -1,0 +1,110 @@
+import { PAGE_SIZE } from '@swapshelf/contracts/fields';
+import type { Game, GameListing, GameSummary } from '@swapshelf/contracts/games';
+import { platforms, type PlatformId } from '@swapshelf/contracts/platforms';
+import { titleWords } from '@swapshelf/contracts/titles';
+import type { Db } from '../../platform/db/database.ts';
+import type { Platform } from '../../platform/platform.ts';
+import { Problem } from '../../platform/problem.ts';
+import { catalogueChanged, createCatalogueChanges } from './catalogue-changes.ts';
+import * as queries from './catalogue.queries.ts';
+import { createGameEditor } from './game-editor.ts';
+import { toGame } from './game-records.ts';
+import { createImporter } from './import/importer.ts';
+import { createLiveIndex } from './title-search/live-index.ts';
+import { buildSegment, type IndexedGame } from './title-search/segment.ts';
+import { bestMatches } from './title-search/title-search.ts';
+
+interface Search {
+  q: string;
+  platform?: PlatformId | undefined;
+  limit?: number;
+}
+
+/** Another engine's games for a search, to be ranked here. Null while that engine is down. */
+type TitleCandidates = (search: Search) => Promise<IndexedGame[] | null>;
+
+export type CatalogueService = ReturnType<typeof createCatalogueService>;
+
+export function createCatalogueService({
+  db,
+  signals,
+  log,
+}: Pick<Platform, 'db' | 'signals' | 'log'>) {
+  const changes = createCatalogueChanges(signals);
+  const index = createLiveIndex(db);
+  let titleCandidates: TitleCandidates | undefined;
+
+  const follow = () =>
+    void index
+      .changed()
+      .catch((err: unknown) => log.warn({ err }, 'The titles were not refreshed'));
+  signals.subscribe(catalogueChanged, follow, follow);
+
+  const importer = createImporter(db, changes);
+  const matches = (search: Search) => index.bestMatches({ limit: PAGE_SIZE, ...search });
+  const search = async (query: Search) => (await matches(query)).map(({ game }) => game);
+
+  return {
+    hooks: changes.hooks,
+    editor: createGameEditor(changes),
+    loadTitles: index.upToDate,
+    close: index.settled,
+
+    /** These three wait for the database, so they must not be called inside a transaction. */
+    matches,
+    search,
+    matchingIds: index.matchingIds,
+
+    useTitleCandidates(source: TitleCandidates) {
+      titleCandidates = source;
+    },
+
+    async typeAhead(query: Search): Promise<GameListing[]> {
+      const found = titleWords(query.q).length > 0 ? await titleCandidates?.(query) : null;
+      if (!found) return search(query);
+      const ranked = bestMatches([buildSegment(found)], { limit: PAGE_SIZE, ...query });
+      return ranked.map(({ game }) => game);
+    },
+
+    /** Gives an empty catalogue the starter list. Processes that race here import it only once. */
+    async seed() {
+      if ((await queries.latestRevision(db)) > 0) return;
+      const { starterGames } = await import('./starter/starter-games.ts');
+      await importer(starterGames());
+    },
+
+    async importRows(...args: Parameters<typeof importer>) {
+      const outcome = await importer(...args);
+      await index.changed();
+      return outcome;
+    },
+
+    /** The id of a merged game gives the game that it became part of. */
+    async get(within: Db, id: string): Promise<Game | null> {
+      const record = await queries.findRecord(within, id);
+      return record ? toGame(record) : null;
+    },
+
+    /** The game to store a reference to. Until the transaction ends, it cannot be merged away. */
+    async requireRelease(
+      within: Db,
+      { gameId, platformId }: { gameId: string; platformId?: PlatformId | null | undefined },
+      { gameField = 'gameId', platformField = 'platformId' } = {},
+    ): Promise<Game> {
+      const find = () => queries.findRecord(within, gameId, { keep: true });
+      // After waiting for a merge, only a second look sees where the game went.
+      const record = (await find()) ?? (await find());
+      if (!record) throw new Problem(422, 'catalogue.errors.gameNotFound', { field: gameField });
+      if (platformId && !(platformId in record.releases)) {
+        const values = { title: record.title, platform: platforms[platformId].name };
+        throw new Problem(422, 'catalogue.errors.notOnPlatform', { field: platformField, values });
+      }
+      return toGame(record);
+    },
+
+    async summaries(within: Db, ids: Iterable<string>): Promise<Map<string, GameSummary>> {
+      const found = await queries.summaries(within, [...new Set(ids)]);
+      return new Map(found.map((game) => [game.id, game]));
+    },
+  };
+}

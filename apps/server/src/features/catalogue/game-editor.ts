@@ -1,0 +1,110 @@
+import { isDeepStrictEqual } from 'node:util';
+import { MAX_ALIASES, MAX_CREDITS } from '@swapshelf/contracts/games';
+import { platformIds } from '@swapshelf/contracts/platforms';
+import type { Trx } from '../../platform/db/database.ts';
+import { newId } from '../../platform/ids.ts';
+import { notFound, Problem } from '../../platform/problem.ts';
+import type { CatalogueChanges } from './catalogue-changes.ts';
+import * as writes from './catalogue-writes.queries.ts';
+import * as queries from './catalogue.queries.ts';
+import { blankGame, contentFields, platformsOf, toGame, type GameRecord } from './game-records.ts';
+import { union } from './import/apply-rows.ts';
+import { chooseGame } from './import/choose-game.ts';
+import { storedTitleKey, withKeys } from './import/import-row.ts';
+import { newGameId } from './import/plan-import.ts';
+
+export type GameEdit = Partial<Omit<GameRecord, 'id' | 'fame' | 'origins'>>;
+
+/** Marks what differs from `before` as the moderator's, which keeps imports away from it. */
+function asModerated(before: GameRecord, edit: GameEdit): GameRecord {
+  const game = { ...before, ...edit, origins: { ...before.origins } };
+  for (const field of ['title', 'aliases', ...contentFields] as const) {
+    if (!isDeepStrictEqual(game[field], before[field])) game.origins[field] = 'moderator';
+  }
+  for (const platform of platformIds) {
+    if (game.releases[platform] !== before.releases[platform]) game.origins[platform] = 'moderator';
+  }
+  return game;
+}
+
+/** `into` keeps what it has, and takes from `from` what it lacks. */
+function combine(from: GameRecord, into: GameRecord): GameRecord {
+  // The title is fixed, or the rows that came with `from` would rename the game.
+  const game = { ...into, origins: { ...into.origins, title: 'moderator' } } as GameRecord;
+  for (const field of contentFields) {
+    if (into[field]?.length || !from[field]?.length) continue;
+    Object.assign(game, { [field]: from[field] });
+    game.origins[field] = from.origins[field];
+  }
+  game.releases = { ...into.releases };
+  for (const platform of platformsOf(from.releases)) {
+    if (into.releases[platform]) continue;
+    game.releases[platform] = from.releases[platform];
+    game.origins[platform] = from.origins[platform];
+  }
+  const names = [from.title, ...from.aliases].filter(
+    (name) => storedTitleKey(name) !== storedTitleKey(into.title),
+  );
+  game.aliases = union([into.aliases, names], MAX_ALIASES);
+  game.credits = union([into.credits, from.credits], MAX_CREDITS);
+  game.fame = Math.max(from.fame, into.fame);
+  return game;
+}
+
+async function requireRecord(trx: Trx, id: string) {
+  const record = await queries.findRecord(trx, id);
+  if (!record) throw notFound();
+  return record;
+}
+
+/** A moderator's changes to single games. */
+export const createGameEditor = (changes: CatalogueChanges) => ({
+  async add(trx: Trx, content: GameEdit & Pick<GameRecord, 'title' | 'releases'>) {
+    const revision = await changes.begin(trx);
+    const row = withKeys({ ...content, origin: 'moderator' });
+    const namesakes = (await queries.importCandidates(trx, [], [row.key]))
+      .filter(({ releases }) => platformsOf(row.releases).some((id) => id in releases))
+      .map((game) => ({ ...game, sources: new Set(game.sources) }));
+    const same = chooseGame(row, namesakes);
+    if (same) {
+      throw new Problem(409, 'catalogue.errors.exists', {
+        field: 'title',
+        values: { title: same.title },
+      });
+    }
+    const id = newGameId(content.title, newId());
+    const game = asModerated(blankGame(id, content.title, 'moderator'), content);
+    await writes.saveGames(trx, [game], revision);
+    await changes.announce(trx, [id]);
+    return toGame(game);
+  },
+
+  async edit(trx: Trx, id: string, edit: GameEdit) {
+    const revision = await changes.begin(trx);
+    const before = await requireRecord(trx, id);
+    const game = asModerated(before, edit);
+    const removed = platformsOf(before.releases).filter((one) => !(one in game.releases));
+    if (removed.length > 0) {
+      await writes.lockGame(trx, game.id);
+      await changes.hooks.removingPlatforms.run(trx, { gameId: game.id, platformIds: removed });
+      await writes.removePlatforms(trx, game.id, removed);
+    }
+    await writes.saveGames(trx, [game], revision);
+    await changes.announce(trx, [game.id]);
+    return toGame(game);
+  },
+
+  async merge(trx: Trx, fromId: string, intoId: string) {
+    const revision = await changes.begin(trx);
+    const [from, into] = [await requireRecord(trx, fromId), await requireRecord(trx, intoId)];
+    if (from.id === into.id)
+      throw new Problem(409, 'catalogue.errors.sameGame', { field: 'intoId' });
+    await writes.lockGame(trx, from.id);
+    const game = combine(from, into);
+    await writes.saveGames(trx, [game], revision);
+    await changes.hooks.merging.run(trx, { fromId: from.id, intoId: into.id });
+    await writes.retireGame(trx, from.id, into.id, revision);
+    await changes.announce(trx, [from.id, into.id]);
+    return toGame(game);
+  },
+});

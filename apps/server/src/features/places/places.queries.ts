@@ -1,0 +1,87 @@
+import type { PostcodeCoverage } from '@swapshelf/contracts/places';
+import { sql } from 'kysely';
+import type { Db, Trx } from '../../platform/db/database.ts';
+import { jsonb } from '../../platform/db/json-rows.ts';
+import type { PostcodeRow, TownRow } from './places.tables.ts';
+
+const PLACE = ['country', 'postcode', 'town', 'lat', 'lng'] as const;
+const LAST_CHARACTER = '\u{10ffff}';
+
+export const countries = (db: Db) =>
+  db.selectFrom('place_countries').selectAll().orderBy('country').execute();
+
+export async function coverageOf(db: Db, country: string) {
+  const row = await db
+    .selectFrom('place_countries')
+    .select('postcodes')
+    .where('country', '=', country)
+    .executeTakeFirst();
+  return row?.postcodes;
+}
+
+const postcodesOf = (db: Db, country: string) =>
+  db.selectFrom('postcodes').select(PLACE).where('country', '=', country);
+
+export const findPostcode = (db: Db, country: string, key: string) =>
+  postcodesOf(db, country).where('key', '=', key).executeTakeFirst();
+
+export const postcodesStartingWith = (db: Db, country: string, key: string, limit: number) =>
+  postcodesOf(db, country)
+    .where('key', '>=', key)
+    .where('key', '<', key + LAST_CHARACTER)
+    .orderBy('key')
+    .limit(limit)
+    .execute();
+
+const townsOf = (db: Db, country: string) =>
+  db.selectFrom('towns').selectAll().where('country', '=', country);
+
+export const townsNamed = (db: Db, country: string, key: string) =>
+  townsOf(db, country)
+    .where('key', '=', key)
+    .orderBy('population', 'desc')
+    .orderBy('town')
+    .execute();
+
+export const townsStartingWith = (db: Db, country: string, key: string, limit: number) =>
+  townsOf(db, country)
+    .where('key', '>=', key)
+    .where('key', '<', key + LAST_CHARACTER)
+    // A name typed in full counts as a hundred times larger, so "Ber" is Berlin and "Berg" is Berg.
+    .orderBy(sql`(population + 1::bigint) * case when key = ${key} then 100 else 1 end`, 'desc')
+    .orderBy('key')
+    .orderBy('postcode')
+    .limit(limit)
+    .execute();
+
+export const builtInTowns = (db: Db, country: string) =>
+  townsOf(db, country).where('postcode', 'is', null).execute();
+
+export async function savePostcodes(trx: Trx, rows: PostcodeRow[]) {
+  await sql`
+    insert into postcodes select * from jsonb_populate_recordset(null::postcodes, ${jsonb(rows)})
+    on conflict (country, key) do update
+      set postcode = excluded.postcode, town = excluded.town, lat = excluded.lat, lng = excluded.lng
+      where postcodes is distinct from excluded
+  `.execute(trx);
+}
+
+export async function addTowns(trx: Trx, rows: TownRow[]) {
+  await sql`
+    insert into towns select * from jsonb_populate_recordset(null::towns, ${jsonb(rows)})
+  `.execute(trx);
+}
+
+export const removeImportedTowns = (trx: Trx, country: string, postcodes: string[]) =>
+  trx
+    .deleteFrom('towns')
+    .where('country', '=', country)
+    .where('postcode', 'in', sql<string>`(select jsonb_array_elements_text(${jsonb(postcodes)}))`)
+    .execute();
+
+export const setCoverage = (trx: Trx, country: string, postcodes: PostcodeCoverage) =>
+  trx
+    .insertInto('place_countries')
+    .values({ country, postcodes })
+    .onConflict((conflict) => conflict.column('country').doUpdateSet({ postcodes }))
+    .execute();
