@@ -1,25 +1,20 @@
-import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { readCatalogueFile } from '../features/catalogue/import/catalogue-file.ts';
 import type { CatalogueFile } from '../features/catalogue/import/catalogue-file.ts';
 import type { ImportOutcome } from '../features/catalogue/import/importer.ts';
 import { OperatorError } from '../platform/operator-error.ts';
 import { translator } from '../platform/translate.ts';
-import { explained } from './explained.ts';
+import { explained, readInput } from './input.ts';
 import type { Output, SiteCommand } from './site-command.ts';
 
-const MAX_FILE_MB = 128;
+const MAX_FILE_BYTES = 128 * 2 ** 20;
 const MAX_ROWS = 500_000;
 const MAX_LISTED_RENAMES = 20;
 
 const t = translator('en');
 
-async function read(path: string) {
-  if ((await stat(path)).size > MAX_FILE_MB * 2 ** 20) {
-    throw new OperatorError(`The file is larger than ${MAX_FILE_MB} MB. Split it.`);
-  }
-  return readCatalogueFile(await readFile(path), MAX_ROWS);
-}
+const read = async (path: string) =>
+  readCatalogueFile(await readInput(path, MAX_FILE_BYTES), MAX_ROWS);
 
 function faultsOf(name: string, { unit, badRows, badRowCount }: CatalogueFile) {
   const listed = badRows.map(({ position, field, code, values }) =>

@@ -1,3 +1,4 @@
+import { readFile, stat } from 'node:fs/promises';
 import { OperatorError } from '../platform/operator-error.ts';
 import { Problem } from '../platform/problem.ts';
 import { translator } from '../platform/translate.ts';
@@ -21,4 +22,11 @@ export async function explained<Result>(subject: string, work: Promise<Result>):
           : FILE_FAULTS[(error as NodeJS.ErrnoException).code ?? ''];
     throw cause ? new OperatorError(`${subject}: ${cause}`) : error;
   }
+}
+
+export async function readInput(path: string, maxBytes: number) {
+  if ((await stat(path)).size > maxBytes) {
+    throw new OperatorError(`The file is larger than ${maxBytes / 2 ** 20} MB. Split it`);
+  }
+  return readFile(path);
 }
