@@ -79,19 +79,17 @@ export type MyAd = z.infer<typeof myAd>;
 export const myAdTabs = ['active', 'paused', 'sold', 'review'] as const;
 export type MyAdTab = (typeof myAdTabs)[number];
 
-const idempotency = z.looseObject({
-  'idempotency-key': z
-    .string()
-    .regex(/^[ -~]{1,200}$/)
-    .optional(),
-});
+const idempotencyKey = z
+  .string()
+  .regex(/^[ -~]{1,200}$/)
+  .optional();
 
 export const publishAd = endpoint({
   method: 'POST',
   path: '/ads',
   access: 'member',
   summary: 'Publish an ad. Sending the same Idempotency-Key again returns the first ad',
-  headers: idempotency,
+  headers: z.looseObject({ 'idempotency-key': idempotencyKey }),
   body: adInput,
   response: adSchema,
   status: 201,
@@ -181,9 +179,10 @@ export const publishAds = endpoint({
   method: 'POST',
   path: '/me/ads',
   access: 'member',
-  summary: 'Publish several ads: all of them, or none',
-  headers: idempotency,
-  body: z.object({ ads: z.array(adInput).min(1).max(MAX_ADS_AT_ONCE) }),
+  summary: 'Publish several ads: all of them, or none. Each may carry its own idempotency key',
+  body: z.object({
+    ads: z.array(adInput.safeExtend({ idempotencyKey })).min(1).max(MAX_ADS_AT_ONCE),
+  }),
   response: z.object({ items: z.array(adCard) }),
   status: 201,
 });

@@ -20,6 +20,63 @@ export const ads = {
     deleted: 'Deleted',
   },
   reserved: 'Reserved',
+  owner: {
+    title: 'Your ad',
+    edit: 'Edit',
+    pause: 'Pause',
+    resume: 'Resume',
+    renew: 'Renew',
+    sold: 'Mark sold',
+    relist: 'List again',
+    delete: 'Delete',
+    deleteTitle: 'Delete this ad?',
+    deleteMessage:
+      'This cannot be undone. Pending offers are declined and an open deal is called off.',
+    done: {
+      pause: 'Ad paused',
+      resume: 'Ad listed again',
+      renew: 'Ad renewed for 60 days',
+      delete: 'Ad deleted',
+    },
+  },
+  standing: {
+    listedUntil: 'Listed until {{date}}',
+    paused: 'Paused. Buyers do not see it and cannot make offers.',
+    expired: 'Expired after 60 days. Renew it to return to the top of Browse.',
+    held: 'A moderator will look at this ad before it is listed.',
+    hidden: 'A moderator has hidden this ad. Only a moderator can bring it back.',
+    reason: 'Reason: {{reason}}',
+  },
+  mine: {
+    title: 'My ads',
+    tabs: { active: 'Active', paused: 'Paused', sold: 'Sold', review: 'Moderated' },
+    pendingOffers_one: '{{count}} pending offer',
+    pendingOffers_other: '{{count}} pending offers',
+    sell: 'Sell a game',
+    export: 'Export as a spreadsheet',
+    select: 'Select several',
+    selectAll: 'Select all',
+    selected: '{{number}} selected',
+    actOn: '{{action}}: {{title}}',
+    done: {
+      pause_one: '{{count}} ad paused',
+      pause_other: '{{count}} ads paused',
+      renew_one: '{{count}} ad listed for 60 days',
+      renew_other: '{{count}} ads listed for 60 days',
+    },
+    empty: {
+      active: {
+        title: 'Nothing listed',
+        message: 'Pick a game and it is on the shelf in a minute.',
+      },
+      paused: {
+        title: 'No paused ads',
+        message: 'Ads that you pause, or that expire after 60 days, wait here.',
+      },
+      sold: { title: 'Nothing sold yet', message: 'Ads that you mark as sold are kept here.' },
+      review: { title: 'All clear', message: 'None of your ads is hidden or waiting for review.' },
+    },
+  },
   money: {
     unreadable: 'Enter an amount such as 25 or 24.50',
     ambiguous:

@@ -1,8 +1,8 @@
 import { AD_LIFETIME_DAYS } from '@swapshelf/contracts/ad-lifecycle';
 import type { AdCard } from '@swapshelf/contracts/ads';
-import { platforms } from '@swapshelf/contracts/platforms';
 import type { Clock } from '../../adapters/clock.ts';
 import type { Db, Trx } from '../../platform/db/database.ts';
+import { adRow } from '../mail/ad-row.ts';
 import type { Letter, Reader } from '../mail/letter.ts';
 import type { MailService } from '../mail/mail.service.ts';
 import { cardsByIds } from './ad-cards.queries.ts';
@@ -12,19 +12,13 @@ import { overdueAds } from './ads.queries.ts';
 const BATCH = 500;
 const RENEWAL_PATH = '/my-ads?tab=paused';
 
-function expiryNotice({ t }: Reader, card: AdCard): Letter {
+function expiryNotice(reader: Reader, card: AdCard): Letter {
+  const { t } = reader;
   const values = { title: card.title, days: AD_LIFETIME_DAYS };
   return {
     subject: t('mail.ads.expired.subject', values),
     paragraphs: [t('mail.ads.expired.body', values)],
-    ads: [
-      {
-        title: card.title,
-        path: RENEWAL_PATH,
-        coverUrl: card.coverUrl ?? card.thumbnailUrl,
-        details: [platforms[card.platformId].name, t(`ads.condition.${card.condition}`)],
-      },
-    ],
+    ads: [{ ...adRow(card, reader), path: RENEWAL_PATH }],
     after: [t('mail.ads.expired.renew', values)],
     button: { label: t('mail.ads.expired.button'), path: RENEWAL_PATH },
   };
@@ -43,6 +37,7 @@ export function createAdExpiry(
       await mail.notify(trx, {
         memberId: ad.sellerId,
         kind: 'ad-expired',
+        about: [],
         write: (reader) => expiryNotice(reader, card),
       });
     }

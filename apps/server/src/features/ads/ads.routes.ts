@@ -44,8 +44,8 @@ export function adRoutes(api: Api, ads: AdsService, adExport: AdExport) {
     handover: await ads.usualHandover(viewer.id),
   }));
 
-  api.route(contract.publishAds, async ({ viewer, body, headers }) => ({
-    items: await ads.publishAll(viewer.id, body.ads, headers['idempotency-key']),
+  api.route(contract.publishAds, async ({ viewer, body }) => ({
+    items: await ads.publishAll(viewer.id, body.ads),
   }));
 
   api.route(contract.changeMyAds, ({ viewer, body }) =>

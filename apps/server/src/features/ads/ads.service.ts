@@ -24,11 +24,11 @@ export function createAdsService(ledger: AdLedger, needs: AdReadingNeeds & AdWri
       return reading.view(adId, { id: sellerId, role: 'member' });
     },
 
-    publishAll: (sellerId: string, inputs: AdInput[], key?: string) =>
+    publishAll: (sellerId: string, inputs: (AdInput & { idempotencyKey?: string })[]) =>
       inTransaction(async (trx) => {
         const adIds = [];
-        for (const [index, input] of inputs.entries()) {
-          adIds.push(await writing.publish(trx, sellerId, input, key && `${key}#${index}`));
+        for (const input of inputs) {
+          adIds.push(await writing.publish(trx, sellerId, input, input.idempotencyKey));
         }
         return cardsByIds(trx, adIds);
       }),
