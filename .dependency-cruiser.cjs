@@ -32,7 +32,7 @@ module.exports = {
       'features-meet-through-services',
       { path: `${server}/features/([^/]+)/` },
       {
-        path: `${server}/features/.+\\.(queries|routes|service)\\.ts$`,
+        path: `${server}/features/.+\\.(queries|routes)\\.ts$`,
         pathNot: `${server}/features/$1/`,
         ...atRunTime,
       },

@@ -13,3 +13,16 @@ create unlogged table rate_counters (
   count integer not null,
   expires_at timestamptz not null
 );
+
+-- Unfinished jobs from a backup wait here until the next start has made their queues.
+create table restored_jobs (
+  name text not null,
+  data jsonb,
+  start_after timestamptz not null,
+  singleton_key text
+);
+
+-- Has a row once the demo has put its invented members and ads into this store.
+create table demo_mark (
+  singleton boolean primary key default true check (singleton)
+);

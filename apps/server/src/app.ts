@@ -33,6 +33,7 @@ export async function openSite(options: PlatformOptions) {
     statusRoutes(site);
 
     await site.jobs.createQueues();
+    await site.db.transaction().execute((trx) => site.jobs.enqueueRestored(trx));
     await site.starting.run();
     if (options.socket) await site.server.ready();
 

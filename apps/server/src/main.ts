@@ -1,4 +1,5 @@
 import { Command, InvalidArgumentError } from 'commander';
+import { restoreBackup } from './cli/restore.ts';
 import { runSiteCommand } from './cli/run-site-command.ts';
 import { serve, type ServeFlags } from './cli/serve.ts';
 import { siteCommands } from './cli/site-commands.ts';
@@ -46,6 +47,8 @@ for (const each of siteCommands) {
   for (const [flags, help] of Object.entries(each.options ?? {})) leaf.option(flags, help);
   leaf.action(() => runSiteCommand(each, leaf.args, leaf.opts()));
 }
+
+command('restore', 'Fill an empty store from a backup').argument('<file>').action(restoreBackup);
 
 try {
   await program.parseAsync();

@@ -1,4 +1,6 @@
+import { backupCommand } from './backup.ts';
 import { catalogueCommands } from './catalogue.ts';
+import { doctorCommand } from './doctor.ts';
 import { moderatorCommands } from './moderator.ts';
 import { placesCommands } from './places.ts';
 import { reindexCommands } from './reindex.ts';
@@ -9,4 +11,6 @@ export const siteCommands: SiteCommand[] = [
   ...placesCommands,
   ...moderatorCommands,
   ...reindexCommands,
+  doctorCommand,
+  backupCommand,
 ];

@@ -1,14 +1,16 @@
 import type { Server } from 'node:http';
-import { PgBoss, type Clock as QueueClock } from 'pg-boss';
+import type { Clock as QueueClock } from 'pg-boss';
 import { systemClock, type Clock } from '../adapters/clock.ts';
 import type { Config } from '../config.ts';
 import { migrate } from './db/migrate.ts';
 import { openStore } from './db/open-store.ts';
 import { vacuumChangedTables } from './db/vacuum.ts';
+import { checkDemoMark } from './demo-mark.ts';
 import { createHook } from './hooks.ts';
 import { createApi } from './http/api.ts';
 import { createServer } from './http/server.ts';
 import { createJobs } from './jobs/jobs.ts';
+import { startQueue } from './jobs/queue.ts';
 import { createLimits } from './limits.ts';
 import { createLog, type Log } from './log.ts';
 import type { Env } from './settings.ts';
@@ -40,20 +42,9 @@ export async function openPlatform(options: PlatformOptions, cleanUp: AsyncDispo
   cleanUp.defer(close);
   await db.transaction().execute((trx) => migrate(trx));
 
-  const boss = new PgBoss({
-    ...queueConnection,
-    ...(options.queueClock && { clock: options.queueClock }),
-    useListenNotify: doesJobs,
-    schedule: doesJobs,
-    supervise: doesJobs,
-    superviseIntervalSeconds: 15,
-    monitorIntervalSeconds: 15,
-    maintenanceIntervalSeconds: 3600,
-    registerInstance: false,
-    openTelemetry: { enabled: false },
-  });
-  boss.on('error', (err) => log.error({ err }, 'The job queue reported a fault'));
-  await boss.start();
+  const demo = await checkDemoMark(db, config);
+
+  const boss = await startQueue(queueConnection, { doesJobs, log, clock: options.queueClock });
   cleanUp.defer(() => boss.stop());
 
   const signals = createSignals(db, log);
@@ -62,6 +53,11 @@ export async function openPlatform(options: PlatformOptions, cleanUp: AsyncDispo
 
   const { server, allowOrigin } = await createServer({ config, db, clock, log, socket });
   cleanUp.defer(() => server.close());
+
+  if (config.metricsPort !== undefined && role !== 'command') {
+    const { serveMetrics } = await import('./metrics.ts');
+    cleanUp.defer(await serveMetrics(server, db, config.metricsHost, config.metricsPort));
+  }
 
   const jobs = createJobs(boss, clock, log);
   const limits = createLimits(db, clock);
@@ -72,7 +68,7 @@ export async function openPlatform(options: PlatformOptions, cleanUp: AsyncDispo
   const checks = new Map<string, Check>();
 
   return {
-    config,
+    config: { ...config, demo },
     env,
     role,
     doesJobs,

@@ -106,6 +106,19 @@ export function createJobs(boss: PgBoss, clock: Clock, log: Log) {
       }
     },
 
+    async enqueueRestored(trx: Db) {
+      const restored = await trx.deleteFrom('restored_jobs').returningAll().execute();
+      for (const [name, rows] of Map.groupBy(restored, (row) => row.name)) {
+        const job = consumers.get(name)?.job;
+        const entries = rows.map((row) => ({
+          data: row.data,
+          startAfter: row.start_after,
+          singletonKey: row.singleton_key ?? undefined,
+        }));
+        if (job) await this.enqueueMany(trx, job, entries);
+      }
+    },
+
     async startWorking() {
       for (const { name } of await boss.getSchedules()) {
         if (!consumers.get(name)?.cron) await boss.unschedule(name);

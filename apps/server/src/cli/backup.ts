@@ -1,0 +1,13 @@
+import { resolve } from 'node:path';
+import { backUp } from '../features/backup/backup.service.ts';
+import type { SiteCommand } from './site-command.ts';
+
+export const backupCommand: SiteCommand = {
+  name: 'backup',
+  summary: 'Write the database and the photos to one file',
+  arguments: '<file>',
+  async run(site, { args: [file = ''], cwd }, output) {
+    const { rows, files } = await backUp(site, resolve(cwd, file), output.progress);
+    output.line(`Wrote ${rows} rows and ${files} files to ${file}.`);
+  },
+};

@@ -1,0 +1,50 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db, Trx } from '../../platform/db/database.ts';
+
+const ROWS_A_CHUNK = 2000;
+
+/** Unlogged tables hold only what may be lost. */
+export async function storedTables(db: Db) {
+  const { rows } = await sql<{ name: string }>`
+    select relname as name from pg_class
+    where relnamespace = 'public'::regnamespace and relkind = 'r' and relpersistence = 'p'
+      and relname <> 'migrations'
+    order by relname
+  `.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+export async function sequenceValues(db: Db) {
+  const { rows } = await sql<{ name: string; value: number }>`
+    select sequencename as name, last_value as value from pg_sequences
+    where schemaname = 'public' and last_value is not null
+  `.execute(db);
+  return rows;
+}
+
+/** The database writes the JSON, so no value loses precision on its way through JavaScript. */
+async function* asJsonChunks(trx: Trx, source: RawBuilder<unknown>) {
+  await sql`
+    declare chunks no scroll cursor for select to_json(each_row.*)::text as json from ${source} each_row
+  `.execute(trx);
+  for (;;) {
+    const { rows } = await sql<{
+      json: string;
+    }>`fetch ${sql.lit(ROWS_A_CHUNK)} from chunks`.execute(trx);
+    if (rows.length === 0) break;
+    yield { count: rows.length, json: `[${rows.map(({ json }) => json).join(',\n')}]` };
+  }
+  await sql`close chunks`.execute(trx);
+}
+
+export const tableChunks = (trx: Trx, table: string) => asJsonChunks(trx, sql.table(table));
+
+/** In the shape of `restored_jobs`. The queue's own tables change with its version. */
+export const unfinishedJobChunks = (trx: Trx) =>
+  asJsonChunks(
+    trx,
+    sql`(
+      select name, data, start_after, singleton_key
+      from pgboss.job where state <= 'active' and name !~ '^__pgboss' order by created_on
+    )`,
+  );

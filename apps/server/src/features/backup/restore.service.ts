@@ -1,0 +1,64 @@
+import type { Storage } from '../../adapters/storage/storage.ts';
+import type { Db, Trx } from '../../platform/db/database.ts';
+import { appliedMigrations, migrate } from '../../platform/db/migrate.ts';
+import { OperatorError } from '../../platform/operator-error.ts';
+import { readArchive } from './archive.ts';
+import { storedTables } from './backup.queries.ts';
+import { FORMAT, MANIFEST, manifestSchema, TOTALS, totalsSchema } from './manifest.ts';
+import type { Manifest, Progress } from './manifest.ts';
+import { clearForLoading, holdsOwnData, insertJsonRows, setSequences } from './restore.queries.ts';
+
+interface Target {
+  db: Db;
+  storage: Storage;
+}
+
+/** Reads the whole backup without changing anything. */
+export async function inspectBackup(file: string) {
+  const found = new Map<string, unknown>();
+  let entries = 0;
+  for await (const { name, content } of readArchive(file)) {
+    entries++;
+    if (name === MANIFEST || name === TOTALS) found.set(name, JSON.parse(content.toString()));
+  }
+  const manifest = manifestSchema.safeParse(found.get(MANIFEST)).data;
+  const totals = totalsSchema.safeParse(found.get(TOTALS)).data;
+  if (!manifest || !totals) throw new OperatorError(`${file} is not a whole Swapshelf backup.`);
+  if (manifest.format > FORMAT) {
+    throw new OperatorError(`${file} is from a newer Swapshelf. Upgrade first.`);
+  }
+  return { file, manifest, totals, entries };
+}
+
+async function prepareSchema(trx: Trx, manifest: Manifest) {
+  await migrate(trx, manifest.migrations);
+  if (await holdsOwnData(trx)) {
+    throw new OperatorError('This store already holds data. Restore into an empty one.');
+  }
+  if ((await appliedMigrations(trx)).length > manifest.migrations.length) {
+    throw new OperatorError('This backup is older than the store. Restore into a new store.');
+  }
+}
+
+/** All rows arrive or none does. A second try simply replaces the files of a failed one. */
+export async function restore(
+  { db, storage }: Target,
+  { file, manifest, entries }: Awaited<ReturnType<typeof inspectBackup>>,
+  progress: Progress,
+) {
+  await db.transaction().execute(async (trx) => {
+    await prepareSchema(trx, manifest);
+    const finishLoading = await clearForLoading(trx, await storedTables(trx));
+    let done = 0;
+    for await (const { name, content } of readArchive(file)) {
+      const [kind, ...path] = name.split('/');
+      if (kind === 'tables') await insertJsonRows(trx, String(path[0]), content.toString());
+      if (kind === 'jobs') await insertJsonRows(trx, 'restored_jobs', content.toString());
+      if (kind === 'media') await storage.put(path.join('/'), content);
+      progress('Restoring', ++done, entries);
+    }
+    await setSequences(trx, manifest.sequences);
+    await finishLoading();
+    await migrate(trx);
+  });
+}
