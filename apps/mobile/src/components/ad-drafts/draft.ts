@@ -1,0 +1,117 @@
+import { adChanges, brokenAdRules, type AdChanges } from '@swapshelf/contracts/ad-input';
+import { describeIssue, type FieldError } from '@swapshelf/contracts/errors';
+import type { GameListing, GameSummary } from '@swapshelf/contracts/games';
+import { centsToInput, parseMoney } from '@swapshelf/contracts/money';
+import type { Photo } from '@swapshelf/contracts/photos';
+import type { PlaceInput } from '@swapshelf/contracts/places';
+import { uuid } from '../../platform/uuid';
+import type { Step } from './steps';
+
+const amountFields = [
+  'priceCents',
+  'minOfferCents',
+  'topUpAmountCents',
+  'deliveryCostCents',
+] as const;
+export type AmountField = (typeof amountFields)[number];
+
+export interface DraftPhoto {
+  key: string;
+  /** Whether this device holds the picture, and so can upload it again. */
+  local: boolean;
+  uploaded: Photo | null;
+}
+
+/** An ad being written. Its id is also the Idempotency-Key that it is published with. */
+export interface Draft {
+  id: string;
+  /** The published ad that this draft changes. */
+  editId: string | null;
+  fields: Omit<AdChanges, AmountField | 'photos' | 'country' | 'postcode'>;
+  /** As typed, so that a half-written amount is kept too. */
+  amounts: Record<AmountField, string>;
+  /** Names the game in the list of drafts, also offline. */
+  game: GameSummary;
+  exchangeGame: GameListing | null;
+  /** Left out while the usual place applies, and null while another has yet to be chosen. */
+  place?: PlaceInput | null;
+  photos: DraftPhoto[];
+  /** A publish was started whose outcome is not known. */
+  sent: boolean;
+  /** The steps that the seller has been stopped at, which then show what is wrong. */
+  checked: Step[];
+  /** False until the first change and after deleting: such a draft is not offered again. */
+  kept: boolean;
+  savedAt: string;
+}
+
+/** What a draft starts from: a game, and whatever else is already known. */
+export type AdSeed = Omit<AdChanges, 'photos' | 'country' | 'postcode'> & {
+  game: GameSummary;
+  exchangeGame?: GameListing | null;
+  photos?: Photo[];
+};
+
+export function newDraft(seed: AdSeed, locale: string): Draft {
+  const { game, exchangeGame = null, photos = [], ...rest } = seed;
+  const { priceCents, minOfferCents, topUpAmountCents, deliveryCostCents, ...fields } = rest;
+  return {
+    id: uuid(),
+    editId: null,
+    game: { id: game.id, title: game.title, coverUrl: game.coverUrl },
+    exchangeGame,
+    fields: { priceMode: 'fixed', exchangeMode: 'off', ...fields, gameId: game.id },
+    amounts: {
+      priceCents: centsToInput(priceCents, locale),
+      minOfferCents: centsToInput(minOfferCents, locale),
+      topUpAmountCents: centsToInput(topUpAmountCents, locale),
+      deliveryCostCents: centsToInput(deliveryCostCents, locale),
+    },
+    photos: photos.map((uploaded) => ({ key: uploaded.id, local: false, uploaded })),
+    sent: false,
+    checked: [],
+    kept: false,
+    savedAt: new Date().toISOString(),
+  };
+}
+
+/** What was typed under a mode that has since been switched off is kept, but does not count. */
+function amountsInUse({ fields }: Draft) {
+  const inUse: Record<AmountField, boolean | undefined> = {
+    priceCents: fields.priceMode !== 'swap_only',
+    minOfferCents: fields.priceMode === 'offers',
+    topUpAmountCents: fields.exchangeMode !== 'off',
+    deliveryCostCents: fields.codEnabled,
+  };
+  return amountFields.filter((field) => inUse[field]);
+}
+
+/** The draft as the server would be sent it, and all that would be wrong with it. */
+export function readDraft(
+  draft: Draft,
+  hasUsualPlace = true,
+): { ad: AdChanges; errors: FieldError[] } {
+  const { fields, place } = draft;
+  const ad: AdChanges = {
+    ...fields,
+    ...(place && { country: place.country, postcode: place.postcode, town: place.town }),
+    photos: draft.photos.flatMap((photo) => photo.uploaded?.id ?? []),
+  };
+  const errors: FieldError[] = [];
+
+  for (const field of amountsInUse(draft)) {
+    const parsed = parseMoney(draft.amounts[field]);
+    if (parsed.ok) ad[field] = parsed.cents;
+    else errors.push({ field, code: parsed.code });
+  }
+  if (!ad.platformId) errors.push({ field: 'platformId', code: 'wizard.game.platformRequired' });
+  if (!ad.condition) errors.push({ field: 'condition', code: 'wizard.condition.required' });
+  if (place === null || (!place && !hasUsualPlace))
+    errors.push({ field: 'country', code: 'ads.errors.placeRequired' });
+  errors.push(...(adChanges.safeParse(ad).error?.issues.map(describeIssue) ?? []));
+  errors.push(...brokenAdRules(ad));
+
+  const isFirstOfItsField = (error: FieldError, index: number) =>
+    errors.findIndex(({ field }) => field === error.field) === index;
+  return { ad, errors: errors.filter(isFirstOfItsField) };
+}

@@ -1,0 +1,51 @@
+import { adChanges } from '@swapshelf/contracts/ad-input';
+import type { Ad } from '@swapshelf/contracts/ads';
+import { create } from 'zustand';
+import { usualHandover } from '../../api/my-ads';
+import { useLanguage } from '../../i18n/language';
+import { go } from '../../navigation/go';
+import { newDraft, readDraft, type AdSeed, type Draft } from './draft';
+import { loadDrafts, saveDraft, useDrafts } from './drafts';
+import { firstOpenStep } from './steps';
+
+const draftFrom = (seed: AdSeed) => newDraft(seed, useLanguage.getState().language);
+
+function seedOf(ad: Ad): AdSeed {
+  const fields = adChanges.omit({ photos: true, country: true }).parse(ad);
+  return { ...fields, game: ad.game, exchangeGame: ad.exchangeGame, photos: ad.photos };
+}
+
+/** Opens a draft at the first step that still needs something. */
+export const openDraft = (draft: Draft) =>
+  go('AdWizard', { draft: draft.id, step: firstOpenStep(readDraft(draft).errors) });
+
+function begin(draft: Draft) {
+  saveDraft(draft);
+  openDraft(draft);
+}
+
+/** Starts an ad from what is known, with the handover that the seller chose last time. */
+export async function startAd(seed: AdSeed, { kept = false } = {}) {
+  const [handover] = await Promise.all([usualHandover(), loadDrafts()]);
+  begin({ ...draftFrom({ ...handover, ...seed }), kept });
+}
+
+/** The new ad is at the seller's usual place, which the old one's town may not be. */
+export const listAgain = (ad: Ad) => startAd({ ...seedOf(ad), town: null });
+
+/** Takes up unsaved changes to the ad, if there are some. */
+export async function startEditing(ad: Ad) {
+  await loadDrafts();
+  const drafts = Object.values(useDrafts.getState().drafts ?? {});
+  const unsaved = drafts.find((draft) => draft.editId === ad.id && draft.kept);
+  begin(unsaved ?? { ...draftFrom(seedOf(ad)), editId: ad.id });
+}
+
+/** The games on their way to the screen that lists several at once. */
+export const useSeveral = create<{ drafts: Draft[] }>(() => ({ drafts: [] }));
+
+export async function listSeveral(seeds: AdSeed[]) {
+  const handover = await usualHandover();
+  useSeveral.setState({ drafts: seeds.map((seed) => draftFrom({ ...handover, ...seed })) });
+  go('ListSeveral');
+}
