@@ -1,11 +1,9 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { columnWidth, makeStyles, space } from '../ui/theme';
-import { open } from './go';
 import { NavItem } from './NavItem';
 
 const tabBarItems = ['Browse', 'Wishlist', 'Sell', 'Offers', 'Account'] as const;
@@ -21,16 +19,16 @@ const siteBarItems = [
   'Sell',
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({
+  current,
+  onPress,
+}: {
+  current?: string;
+  onPress: (name: string) => void;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
-
-  function press(name: string) {
-    const tab = state.routes.find((route) => route.name === name);
-    // The event lets the open tab scroll back to its top; the parameters keep a tab as it was left.
-    if (tab) navigation.emit({ type: 'tabPress', target: tab.key, canPreventDefault: true });
-    open(name, tab?.params);
-  }
+  const insets = useSafeAreaInsets();
 
   return (
     <Row
@@ -43,8 +41,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <NavItem
           key={name}
           name={name}
-          isCurrent={state.routes[state.index]?.name === name}
-          onPress={() => press(name)}
+          isCurrent={current === name}
+          onPress={() => onPress(name)}
         />
       ))}
     </Row>

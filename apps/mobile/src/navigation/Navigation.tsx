@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
@@ -9,28 +8,14 @@ import { useReducedMotion } from '../ui/use-reduced-motion';
 import { Listeners, routes } from './all-routes';
 import { navigationRef } from './go';
 import { linking } from './linking';
-import { SiteBar, TabBar } from './NavBars';
+import { SiteBar } from './NavBars';
 import { RouteScreen } from './RouteScreen';
 import { tabNames } from './screens';
+import { Tabs } from './Tabs';
 
-const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 const stackNames = Object.keys(routes).filter((name) => !tabNames.includes(name));
-
-function Tabs() {
-  const isWide = useIsWide();
-  return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => !isWide && <TabBar {...props} />}
-    >
-      {tabNames.map((name) => (
-        <Tab.Screen key={name} name={name} component={RouteScreen} />
-      ))}
-    </Tab.Navigator>
-  );
-}
 
 export function Navigation() {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { lazy, Suspense, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
 import { useSession } from '../api/session';
 import { EmptyState } from '../ui/EmptyState';
 import { InTab, Screen } from '../ui/Screen';
@@ -24,19 +22,14 @@ interface Props {
 
 /** Loads a route's screen when it is first opened, and shows it to those who may see it. */
 export function RouteScreen({ route }: Props) {
-  const isTab = tabNames.includes(route.name);
-  // On the web a tab in the background would otherwise stay within the keyboard's reach.
-  const isHidden = !useIsFocused() && isTab && Platform.OS === 'web';
   return (
-    <View style={[styles.screen, isHidden && styles.hidden]}>
-      <InTab value={isTab}>
-        <ScreenBoundary>
-          <Suspense fallback={<Loading />}>
-            <Guarded route={route} />
-          </Suspense>
-        </ScreenBoundary>
-      </InTab>
-    </View>
+    <InTab value={tabNames.includes(route.name)}>
+      <ScreenBoundary>
+        <Suspense fallback={<Loading />}>
+          <Guarded route={route} />
+        </Suspense>
+      </ScreenBoundary>
+    </InTab>
   );
 }
 
@@ -66,5 +59,3 @@ function Loading() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1 }, hidden: { display: 'none' } });

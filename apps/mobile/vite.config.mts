@@ -1,0 +1,82 @@
+/**
+ * Builds the web app that the server ships. Metro, which builds the phone apps and serves
+ * development, keeps unused exports and loads whatever two screens share before the first one.
+ */
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { defineConfig, type Plugin } from 'vite';
+
+const here = (path: string) => join(import.meta.dirname, path);
+const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+
+const entryScript: Plugin = {
+  name: 'entry-script',
+  transformIndexHtml: {
+    order: 'pre',
+    handler: () => [{ tag: 'script', attrs: { type: 'module', src: '../web/main.ts' } }],
+  },
+};
+
+const preloadFont: Plugin = {
+  name: 'preload-font',
+  transformIndexHtml: (_html, { bundle = {} }) =>
+    Object.keys(bundle)
+      .filter((file) => file.includes('-latin-700-'))
+      .map((file) => ({
+        tag: 'link',
+        attrs: { rel: 'preload', as: 'font', href: `/${file}`, crossorigin: true },
+        injectTo: 'head',
+      })),
+};
+
+const serviceWorker: Plugin = {
+  name: 'service-worker',
+  generateBundle(_options, bundle) {
+    const files = JSON.stringify(
+      Object.keys(bundle)
+        .filter((file) => /\.(js|css|woff2)$/.test(file))
+        .map((file) => `/${file}`),
+    );
+    const release = createHash('sha256').update(files).digest('hex');
+    const source = `const release = '${release}';\nconst files = ${files};\n${readFileSync(here('web/service-worker.js'), 'utf8')}`;
+    this.emitFile({ type: 'asset', fileName: 'sw.js', source });
+  },
+};
+
+export default defineConfig({
+  root: here('public'),
+  publicDir: here('public'),
+  plugins: [entryScript, preloadFont, serviceWorker],
+  resolve: {
+    alias: {
+      'react-native': 'react-native-web',
+      '@react-native/assets-registry/registry': 'react-native-web/dist/modules/AssetRegistry',
+    },
+    extensions: [...extensions.map((extension) => `.web${extension}`), ...extensions],
+  },
+  define: {
+    __DEV__: 'false',
+    global: 'globalThis',
+    'process.env.EXPO_OS': '"web"',
+    ...Object.fromEntries(
+      settings.map(([name, value]) => [`process.env.${name}`, JSON.stringify(value)]),
+    ),
+  },
+  build: {
+    outDir: here('../../dist/web'),
+    emptyOutDir: true,
+    assetsDir: 'static',
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 1200,
+    rolldownOptions: {
+      // React Native libraries publish JSX in .js files, and re-export types as if they were values.
+      moduleTypes: { '.js': 'jsx' },
+      shimMissingExports: true,
+      checks: { moduleLevelDirective: false },
+      output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
+    },
+  },
+});
