@@ -19,6 +19,25 @@ const entryScript: Plugin = {
   },
 };
 
+const patch = (
+  id: RegExp,
+  handler: (code: string) => string | { moduleSideEffects: true },
+): Plugin => ({
+  name: `patch ${id.source}`,
+  transform: { filter: { id }, handler },
+});
+
+const libraryPatches = [
+  // These two call themselves free of side effects, yet they set up `globalThis.expo`.
+  patch(/\/(expo-modules-core\/build\/index|expo\/build\/Expo)\.js$/, () => ({
+    moduleSideEffects: true,
+  })),
+  // Only Node reaches this `eval`, but its presence stops names from being shortened.
+  patch(/\/uuid\/uuid\.web\.js$/, (code) => code.replace("eval('require')", 'undefined')),
+  // `Animated` would bring in React Native's own lists, and the app uses FlashList.
+  patch(/\/Animated(Flat|Section)List\.js$/, () => 'export default undefined;'),
+];
+
 const preloadFont: Plugin = {
   name: 'preload-font',
   transformIndexHtml: (_html, { bundle = {} }) =>
@@ -48,7 +67,7 @@ const serviceWorker: Plugin = {
 export default defineConfig({
   root: here('public'),
   publicDir: here('public'),
-  plugins: [entryScript, preloadFont, serviceWorker],
+  plugins: [entryScript, libraryPatches, preloadFont, serviceWorker],
   resolve: {
     alias: {
       'react-native': 'react-native-web',
@@ -75,7 +94,11 @@ export default defineConfig({
       // React Native libraries publish JSX in .js files, and re-export types as if they were values.
       moduleTypes: { '.js': 'jsx' },
       shimMissingExports: true,
-      checks: { moduleLevelDirective: false },
+      checks: {
+        moduleLevelDirective: false,
+        ineffectiveDynamicImport: false,
+        shimmedExport: false,
+      },
       output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
     },
   },

@@ -7,9 +7,10 @@ import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Videos } from './ad-presentation/Videos';
 
-const COLLAPSED_LINES = 4;
-/** About what four lines hold on a phone. */
-const LONG_FROM = 160;
+const LONG_FROM = 260;
+const EXCERPT_LENGTH = 180;
+
+const excerpt = (text: string) => `${text.slice(0, EXCERPT_LENGTH).replace(/\s+\S*$/, '')}…`;
 
 /** What the catalogue knows about a game, with the credit that its sources ask for. */
 export function GameAbout({ game }: { game: Game }) {
@@ -22,7 +23,7 @@ export function GameAbout({ game }: { game: Game }) {
     <Panel title={t('adDetail.about')}>
       {!!description && (
         <Stack gap="none" align="flex-start">
-          <Text numberOfLines={isLong && !isOpen ? COLLAPSED_LINES : undefined}>{description}</Text>
+          <Text>{isLong && !isOpen ? excerpt(description) : description}</Text>
           {isLong && (
             <Button
               variant="plain"

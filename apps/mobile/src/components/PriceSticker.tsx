@@ -13,7 +13,8 @@ export function PriceSticker({ ad, size = 64 }: { ad: PriceTerms; size?: number 
   const cents = ad.priceCents ?? ad.minOfferCents;
   const word = ad.priceMode === 'swap_only' ? t('browse.card.swap') : t('ads.price.offers');
   const label = cents ? money(cents) : word;
-  const fontSize = size * Math.min(0.42, (cents ? 2.05 : 1.7) / label.length);
+  const fontSize =
+    size * (cents ? Math.min(0.42, 2.05 / label.length) : Math.min(0.34, 1.7 / label.length));
   return (
     <View aria-hidden style={[styles.sticker, { width: size, height: size }]}>
       {!!cents && ad.priceCents === null && (

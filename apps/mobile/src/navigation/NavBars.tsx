@@ -52,7 +52,7 @@ export function TabBar({
 /** On a phone, the places that have no room in the tab bar. */
 export function Shortcuts() {
   return (
-    <Row gap="none">
+    <Row gap="xs" style={{ marginRight: space.sm }}>
       {shortcutItems.map((name) => (
         <NavItem key={name} name={name} />
       ))}

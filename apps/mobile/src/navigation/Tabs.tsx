@@ -3,6 +3,7 @@ import {
   TabRouter,
   useNavigationBuilder,
   type NavigatorTypeBagBase,
+  type ParamListBase,
   type TypedNavigator,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -44,7 +45,9 @@ function TabNavigator({ children }: { children: ReactNode }) {
   );
 }
 
-const Tab = createNavigatorFactory(TabNavigator)() as TypedNavigator<NavigatorTypeBagBase>;
+const Tab = createNavigatorFactory(TabNavigator)() as TypedNavigator<
+  NavigatorTypeBagBase & { ParamList: ParamListBase }
+>;
 
 export function Tabs() {
   return (

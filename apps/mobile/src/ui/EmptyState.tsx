@@ -34,7 +34,7 @@ export function EmptyState({ icon, title, message, action, children }: Props) {
           {message}
         </Text>
       )}
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </Stack>
   );
@@ -61,6 +61,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopWidth: 10,
     borderColor: colors.ticket,
   },
+  action: { marginTop: space.xs },
   spine: { width: 14, height: 76, borderRadius: 2, backgroundColor: colors.shelfTop },
   leaning: { marginLeft: space.sm, transform: [{ rotate: '-15deg' }] },
 }));

@@ -7,7 +7,9 @@ import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 import { space } from './theme';
 
-export interface PagedQuery<Item> extends QueryLike<{ pages: { items: Item[] }[] }> {
+type Pages<Item> = { pages: { items: Item[] }[] };
+
+export interface PagedQuery<Item> extends QueryLike<Pages<Item>> {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
@@ -15,7 +17,7 @@ export interface PagedQuery<Item> extends QueryLike<{ pages: { items: Item[] }[]
 }
 
 interface Props<Item> {
-  query: PagedQuery<Item>;
+  query: PagedQuery<unknown> & { data?: Pages<Item> };
   renderItem: (item: Item) => ReactElement;
   keyOf: (item: Item) => string;
   empty: ReactNode;
@@ -23,7 +25,7 @@ interface Props<Item> {
   skeleton?: ReactNode;
 }
 
-export const itemsOf = <Item,>(query: { data?: { pages: { items: Item[] }[] } }) =>
+export const itemsOf = <Item,>(query: { data?: Pages<Item> }) =>
   query.data?.pages.flatMap((page) => page.items) ?? [];
 
 export function loadMore(query: PagedQuery<unknown>) {
@@ -45,7 +47,7 @@ export function PagedList<Item>({
 }: Props<Item>) {
   return (
     <FlashList
-      data={itemsOf(query)}
+      data={itemsOf<Item>(query)}
       keyExtractor={keyOf}
       // The key keeps one row's state from being recycled into another's.
       renderItem={({ item }) => (

@@ -1,5 +1,5 @@
 export const adDetail = {
-  title: 'Ad',
+  title: 'Ad details',
   share: 'Share',
   orOffer: 'Open to offers',
   terms: 'Details',

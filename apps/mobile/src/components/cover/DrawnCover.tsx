@@ -12,9 +12,12 @@ const LETTERED_FROM = 72;
 
 /** As large as lets the longest word fit a line and the whole title fit three. */
 function letterSize(title: string) {
-  const longestWord = Math.max(...title.split(/\s/).map((word) => word.length));
+  const longestWord = Math.max(...title.split(' ').map((word) => word.length));
   return Math.max(8, Math.min(20, 200 / longestWord, 78 / Math.sqrt(title.length)));
 }
+
+/** A short last word, such as the 7 of a sequel, does not get a line to itself. */
+const keepSequelNumber = (title: string) => title.replace(/ (\S{1,2})$/, '\u00a0$1');
 
 interface Props {
   title: string;
@@ -26,7 +29,7 @@ export const DrawnCover = memo(function DrawnCover({ title, platformId, width }:
   const { ground, stripe, shapes } = coverDesign(title);
   const platform = platformId ? platforms[platformId] : undefined;
   const unit = width / 120;
-  const fontSize = letterSize(title) * unit;
+  const fontSize = letterSize(keepSequelNumber(title)) * unit;
   const isLettered = width >= LETTERED_FROM;
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}>
@@ -59,7 +62,7 @@ export const DrawnCover = memo(function DrawnCover({ title, platformId, width }:
             numberOfLines={3}
             style={[styles.lettering, { fontSize, lineHeight: fontSize * 1.05 }]}
           >
-            {title}
+            {keepSequelNumber(title)}
           </Text>
         </View>
       )}
