@@ -33,7 +33,7 @@ const libraryPatches = [
     moduleSideEffects: true,
   })),
   // Only Node reaches this `eval`, but its presence stops names from being shortened.
-  patch(/\/uuid\/uuid\.web\.js$/, (code) => code.replace("eval('require')", 'undefined')),
+  patch(/\/uuid\/uuid\.web\.js$/, (code) => code.replaceAll("eval('require')", 'undefined')),
   // `Animated` would bring in React Native's own lists, and the app uses FlashList.
   patch(/\/Animated(Flat|Section)List\.js$/, () => 'export default undefined;'),
 ];

@@ -1,1 +1,4 @@
-export const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? location.origin;
+/** In development Metro serves the page, and the server listens beside it. */
+const ownServer = __DEV__ ? `http://${location.hostname}:3000` : location.origin;
+
+export const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? ownServer;

@@ -7,25 +7,27 @@ import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 import { space } from './theme';
 
-type Pages<Item> = { pages: { items: Item[] }[] };
-
-export interface PagedQuery<Item> extends QueryLike<Pages<Item>> {
+export interface PagedQuery<Item> extends QueryLike<{ pages: { items: Item[] }[] }> {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage: () => Promise<unknown>;
 }
 
-interface Props<Item> {
-  query: PagedQuery<unknown> & { data?: Pages<Item> };
-  renderItem: (item: Item) => ReactElement;
-  keyOf: (item: Item) => string;
+type ItemOf<Query extends PagedQuery<unknown>> = NonNullable<
+  Query['data']
+>['pages'][number]['items'][number];
+
+interface Props<Query extends PagedQuery<unknown>> {
+  query: Query;
+  renderItem: (item: ItemOf<Query>) => ReactElement;
+  keyOf: (item: ItemOf<Query>) => string;
   empty: ReactNode;
   header?: ReactNode;
   skeleton?: ReactNode;
 }
 
-export const itemsOf = <Item,>(query: { data?: Pages<Item> }) =>
+export const itemsOf = <Query extends PagedQuery<unknown>>(query: Query): ItemOf<Query>[] =>
   query.data?.pages.flatMap((page) => page.items) ?? [];
 
 export function loadMore(query: PagedQuery<unknown>) {
@@ -37,17 +39,17 @@ export function PagingFooter({ query }: { query: PagedQuery<unknown> }) {
 }
 
 /** An infinite query as a list, with every state. Its screen needs `scroll={false}`. */
-export function PagedList<Item>({
+export function PagedList<Query extends PagedQuery<unknown>>({
   query,
   renderItem,
   keyOf,
   empty,
   header,
   skeleton,
-}: Props<Item>) {
+}: Props<Query>) {
   return (
     <FlashList
-      data={itemsOf<Item>(query)}
+      data={itemsOf(query)}
       keyExtractor={keyOf}
       // The key keeps one row's state from being recycled into another's.
       renderItem={({ item }) => (

@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { needsOrigin } from '../../api/browse';
 import { useSession } from '../../api/session';
-import { TextField as MoneyField } from '../../ui/TextField';
+import { MoneyField } from '../../components/MoneyField';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { RadioGroup } from '../../ui/RadioGroup';
