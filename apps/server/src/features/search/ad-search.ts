@@ -1,0 +1,36 @@
+import type { Region } from '@swapshelf/contracts/ad-input';
+import type { BrowseMethod, BrowseSort } from '@swapshelf/contracts/browse';
+import type { Position } from '@swapshelf/contracts/distance';
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+
+/** An ad's place in an order. Equal keys are ordered by falling id. */
+export interface Bookmark {
+  /** The posting time in ms, the price rank, or a distance in km as the engine measures it. */
+  key: number;
+  id: string;
+}
+
+export interface Hit extends Bookmark {
+  version: number;
+}
+
+/** A Browse request as the engines see it: text has become games, and an age a date. */
+export interface AdSearch {
+  sort: BrowseSort;
+  gameIds?: string[];
+  platforms?: PlatformId[];
+  methods?: BrowseMethod[];
+  regions?: Region[];
+  minPriceCents?: number;
+  maxPriceCents?: number;
+  postedSince?: Date;
+  position?: Position;
+  maxKm?: number;
+  /** Members who have blocked this one, or are blocked by them, stay out of sight. */
+  viewerId?: string;
+  after?: Bookmark;
+  limit: number;
+}
+
+/** Distances are judged as displayed, so everything short of the next half kilometre passes. */
+export const reachKm = (maxKm: number) => maxKm + 0.5;

@@ -1,0 +1,75 @@
+// The encodings of the columns that migrations/070-search.sql derives for each ad.
+import {
+  EARTH_RADIUS_KM,
+  haversineKm,
+  toRadians,
+  type Position,
+} from '@swapshelf/contracts/distance';
+import type { AdSearch } from './ad-search.ts';
+
+const UNPRICED_RANK = -2_000_000_000;
+
+export const priceRank = (sortingPriceCents: number | null) =>
+  sortingPriceCents === null ? UNPRICED_RANK : 0 - sortingPriceCents;
+
+/** The ranks that pass a search's price bounds. Any bound leaves out the ads without a price. */
+export function priceRanks({ minPriceCents, maxPriceCents }: AdSearch) {
+  const bounded = (minPriceCents ?? maxPriceCents) !== undefined;
+  const lowest = bounded ? UNPRICED_RANK + 1 : UNPRICED_RANK;
+  return {
+    lowest: maxPriceCents === undefined ? lowest : priceRank(maxPriceCents),
+    highest: priceRank(minPriceCents ?? 0),
+  };
+}
+
+const TRAITS = { sale: 1, exchange: 2, cod: 4, in_person: 8, PAL: 16, 'NTSC-U': 32, 'NTSC-J': 64 };
+
+export const traitMask = (traits: (keyof typeof TRAITS)[] = []) =>
+  traits.reduce((mask, trait) => mask | TRAITS[trait], 0);
+
+/** A position as the text of a `cube`. */
+export function pointOf({ lat, lng }: Position) {
+  const fromAxis = EARTH_RADIUS_KM * Math.cos(toRadians(lat));
+  const x = fromAxis * Math.cos(toRadians(lng));
+  const y = fromAxis * Math.sin(toRadians(lng));
+  const z = EARTH_RADIUS_KM * Math.sin(toRadians(lat));
+  return `(${[x, y, z].map((km) => km.toFixed(9)).join(',')})`;
+}
+
+/** The straight line between two points that are `km` apart on the surface. */
+export const chordKm = (km: number) => 2 * EARTH_RADIUS_KM * Math.sin(km / EARTH_RADIUS_KM / 2);
+
+const CELLS_PER_DEGREE = 4;
+const COLUMNS = 360 * CELLS_PER_DEGREE;
+const MAX_CELLS = 500;
+/** A cell's nearest point is found as on a flat map, which is never off by this much. */
+const SLACK_KM = 1;
+
+const row = (lat: number) => Math.floor((lat + 90) * CELLS_PER_DEGREE);
+const column = (lng: number) => Math.floor((lng + 180) * CELLS_PER_DEGREE);
+
+const nearestIn = (index: number, origin: number, degrees: number) =>
+  Math.min(
+    Math.max(degrees, index / CELLS_PER_DEGREE + origin),
+    (index + 1) / CELLS_PER_DEGREE + origin,
+  );
+
+/** Every cell that a circle touches, or null where they are too many to be worth listing. */
+export function cellsWithin(centre: Position, km: number): number[] | null {
+  const latSpan = km / (EARTH_RADIUS_KM * toRadians(1));
+  const farthestLat = Math.abs(centre.lat) + latSpan;
+  if (farthestLat > 80) return null;
+  const lngSpan = latSpan / Math.cos(toRadians(farthestLat));
+  if (4 * latSpan * lngSpan * CELLS_PER_DEGREE ** 2 > MAX_CELLS) return null;
+
+  const cells = [];
+  for (let y = row(centre.lat - latSpan); y <= row(centre.lat + latSpan); y++) {
+    for (let x = column(centre.lng - lngSpan); x <= column(centre.lng + lngSpan); x++) {
+      const nearest = { lat: nearestIn(y, -90, centre.lat), lng: nearestIn(x, -180, centre.lng) };
+      if (haversineKm(centre, nearest) <= km + SLACK_KM) {
+        cells.push(y * COLUMNS + ((x + COLUMNS) % COLUMNS));
+      }
+    }
+  }
+  return cells;
+}
