@@ -19,7 +19,7 @@ begin
     + 2 * (new.exchange_mode <> 'off')::int
     + 4 * new.cod_enabled::int
     + 8 * new.in_person::int
-    + case new.region when 'PAL' then 16 when 'NTSC-U' then 32 when 'NTSC-J' then 64 else 0 end;
+    + case new.region when 'PAL' then 16 when 'NTSC-U' then 32 when 'NTSC-J' then 64 else 128 end;
   new.cell := floor((new.lat + 90) * 4)::int * 1440 + floor((new.lng + 180) * 4)::int % 1440;
   new.point := cube(array[
     6371.0087 * cosd(new.lat) * cosd(new.lng),

@@ -24,8 +24,11 @@ export function priceRanks({ minPriceCents, maxPriceCents }: AdSearch) {
 
 const TRAITS = { sale: 1, exchange: 2, cod: 4, in_person: 8, PAL: 16, 'NTSC-U': 32, 'NTSC-J': 64 };
 
-export const traitMask = (traits: (keyof typeof TRAITS)[] = []) =>
-  traits.reduce((mask, trait) => mask | TRAITS[trait], 0);
+const ANY_TRAIT = 255;
+
+/** An ad passes when it shares a bit with this. */
+export const traitMask = (choices?: (keyof typeof TRAITS)[]) =>
+  choices?.reduce((mask, trait) => mask | TRAITS[trait], 0) ?? ANY_TRAIT;
 
 /** A position as the text of a `cube`. */
 export function pointOf({ lat, lng }: Position) {

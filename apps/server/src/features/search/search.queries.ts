@@ -1,0 +1,142 @@
+// Browse in SQL. docs/search.md explains which statement serves which search, and why.
+import { sql } from 'kysely';
+import type { AdSearch, Bookmark, Hit } from './ad-search.ts';
+import { priceRanks } from './search-columns.ts';
+import { allOf, earliest, filters, origin, reach, type Sql } from './search-conditions.ts';
+
+/** How many index entries a walk reads before it gives up. A step by distance costs more. */
+const WALK_BUDGET = { newest: 4000, cheapest: 4000, nearest: 1500 };
+
+const CARRIED = sql`id, version, created_at, price_rank, traits, platform_id, game_id, seller_id, point`;
+
+/** A value that the planner cannot see, so that it plans once and always takes the same index. */
+const unseen = (value: unknown, type: string) => sql`(select ${value}::${sql.raw(type)})`;
+
+/** Filters that the planner can neither estimate nor serve from another index. */
+const opaque = (search: AdSearch) => sql`case when ${filters(search)} then true end`;
+
+const ORDERS = {
+  newest: {
+    column: sql`created_at`,
+    type: 'timestamptz',
+    valueOf: (key: number) => new Date(key).toISOString(),
+    key: sql`round(date_part('epoch', rank) * 1000)`,
+    range: (search: AdSearch) => sql`created_at >= ${unseen(earliest(search), 'timestamptz')}`,
+  },
+  cheapest: {
+    column: sql`price_rank`,
+    type: 'int',
+    valueOf: (key: number) => key,
+    key: sql`rank`,
+    range(search: AdSearch) {
+      const { lowest, highest } = priceRanks(search);
+      return sql`price_rank between ${unseen(lowest, 'int')} and ${unseen(highest, 'int')}`;
+    },
+  },
+};
+type Order = (typeof ORDERS)[keyof typeof ORDERS];
+
+const before = ({ column, type, valueOf }: Order, { key, id }: Bookmark) =>
+  sql`(${column}, id) < (${unseen(valueOf(key), type)}, ${unseen(id, 'uuid')})`;
+
+/** The stretch of an order's index that holds a search's next page. */
+const stretch = (order: Order, search: AdSearch) =>
+  allOf([sql`status = 'active'`, order.range(search), search.after && before(order, search.after)]);
+
+const distance = (search: AdSearch) => sql`point <-> ${unseen(origin(search), 'cube')}`;
+
+const beyond = (search: AdSearch, { key, id }: Bookmark) =>
+  sql`(${distance(search)}, ${id}::uuid) > (${key}::float8, id)`;
+
+const pageSize = ({ limit }: AdSearch) => sql.lit(limit);
+
+const page = (order: Order, search: AdSearch, candidates: Sql) => sql<Hit>`
+  select id, version, ${order.key} as key
+  from (${candidates} order by rank desc, id desc limit ${pageSize(search)}) page`;
+
+export interface Lanes {
+  column: 'game_id' | 'cell';
+  values: string[] | number[];
+}
+
+/**
+ * Merges one ordered index range for each game or cell. With more lanes than places on the page,
+ * it first finds the lanes that start best, since no other can contribute.
+ */
+export function mergeLanes(sort: keyof typeof ORDERS, search: AdSearch, { column, values }: Lanes) {
+  const order = ORDERS[sort];
+  const heads = (count: Sql) => sql`lateral (
+    select id, version, ${order.column} as rank from ads
+    where ${sql.id(column)} = lane and ${stretch(order, search)} and ${opaque(search)}
+    order by ${order.column} desc, id desc limit ${count}) head`;
+  const all = sql`unnest(${unseen(values, column === 'cell' ? 'int[]' : 'text[]')}) lane`;
+  const best = sql`(
+    select lane from ${all}, ${heads(sql`1`)}
+    order by rank desc, id desc limit ${pageSize(search)}) best`;
+  const lanes = values.length > 2 * search.limit ? best : all;
+  return page(order, search, sql`select head.* from ${lanes}, ${heads(pageSize(search))}`);
+}
+
+function walkByDistance(search: AdSearch) {
+  const limit = reach(search);
+  const conditions = allOf([
+    sql`status = 'active'`,
+    limit !== undefined &&
+      sql`point <@ (select cube_enlarge(${origin(search)}::cube, ${limit}::float8, 3))`,
+    search.after && beyond(search, search.after),
+  ]);
+  return sql<Hit>`
+    select id, version, key from (
+      select ${CARRIED}, ${distance(search)} as key from ads where ${conditions}
+      order by key fetch first ${sql.lit(WALK_BUDGET.nearest)} rows with ties) walk
+    where ${opaque(search)} order by key, id desc limit ${pageSize(search)}`;
+}
+
+/** Follows the sort's own index for a bounded time. A page that it fills is right. */
+export function walk(search: AdSearch) {
+  if (search.sort === 'nearest') return walkByDistance(search);
+  const order = ORDERS[search.sort];
+  const [platform, ...others] = search.platforms ?? [];
+  const conditions = allOf([
+    stretch(order, search),
+    platform && others.length === 0 && sql`platform_id = ${unseen(platform, 'text')}`,
+  ]);
+  const entries = sql`
+    select ${CARRIED}, ${order.column} as rank from ads where ${conditions}
+    order by ${order.column} desc, id desc limit (select ${sql.lit(WALK_BUDGET[search.sort])})`;
+  return page(order, search, sql`select * from (${entries}) walk where ${opaque(search)}`);
+}
+
+/**
+ * Gathers every match by whichever index the planner finds narrowest, then sorts. `offset 0` keeps
+ * it from betting on an ordered scan, which reads a whole index when it loses.
+ */
+export function gather(search: AdSearch, narrowedBy: Sql[]) {
+  const matches = (rank: Sql, resumed?: Sql) => sql`
+    select * from (
+      select id, version, ${rank} as rank from ads
+      where ${allOf([sql`status = 'active'`, filters(search), resumed, ...narrowedBy])}
+      offset 0) matches`;
+
+  if (search.sort === 'nearest') {
+    const found = matches(distance(search), search.after && beyond(search, search.after));
+    return sql<Hit>`
+      select id, version, rank as key
+      from (${found} order by rank, id desc limit ${pageSize(search)}) page`;
+  }
+  const order = ORDERS[search.sort];
+  return page(order, search, matches(order.column, search.after && before(order, search.after)));
+}
+
+export const inLanes = ({ column, values }: Lanes) =>
+  sql`${sql.id(column)} = any(${values}::${sql.raw(column === 'cell' ? 'int[]' : 'text[]')})`;
+
+/** Those of the given ads that are active and meet the condition. */
+export const among = (ids: string[], condition: Sql) => sql<Omit<Hit, 'key'>>`
+  select id, version from ads
+  where id = any((select ${ids}::uuid[])::uuid[])
+    and case when status = 'active' and ${condition} then true end`;
+
+/** An ad's key in this engine's order by distance. */
+export const distanceOf = (search: AdSearch, id: string) =>
+  sql<{ key: number }>`select ${distance(search)} as key from ads where id = ${id}::uuid`;

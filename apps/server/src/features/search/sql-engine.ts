@@ -1,0 +1,73 @@
+import type { Database } from '../../platform/db/database.ts';
+import { reachKm, type AdSearch, type Bookmark, type Hit } from './ad-search.ts';
+import type { RunPrepared } from './prepared-statements.ts';
+import { cellsWithin } from './search-columns.ts';
+import { filters, type Sql } from './search-conditions.ts';
+import * as queries from './search.queries.ts';
+
+/** Text that matches more games than this is common enough for a walk to fill the page. */
+const MAX_GAME_LANES = 300;
+
+export type SqlEngine = ReturnType<typeof createSqlEngine>;
+
+function gameLanes({ gameIds }: AdSearch): queries.Lanes | null {
+  return gameIds ? { column: 'game_id', values: gameIds } : null;
+}
+
+function cellLanes({ position, maxKm }: AdSearch): queries.Lanes | null {
+  const cells = position && maxKm !== undefined && cellsWithin(position, reachKm(maxKm));
+  return cells ? { column: 'cell', values: cells } : null;
+}
+
+export function createSqlEngine(db: Database, run: RunPrepared) {
+  /** For the rare and the lopsided: planned afresh, with the database's statistics. */
+  async function gather(search: AdSearch, conditions: Sql[] = []) {
+    const lanes = [gameLanes(search), cellLanes(search)].filter((found) => found !== null);
+    const narrowedBy = [...conditions, ...lanes.map(queries.inLanes)];
+    const { rows } = await queries.gather({ ...search, gameIds: undefined }, narrowedBy).execute(db);
+    return rows;
+  }
+
+  async function find(search: AdSearch): Promise<Hit[]> {
+    const { sort } = search;
+    const games = gameLanes(search);
+    if (games && sort === 'newest' && games.values.length <= MAX_GAME_LANES) {
+      return run(queries.mergeLanes(sort, { ...search, gameIds: undefined }, games));
+    }
+    if (!games && sort !== 'nearest') {
+      const cells = cellLanes(search);
+      if (cells) return run(queries.mergeLanes(sort, search, cells));
+    }
+    const hits = await run(queries.walk(search));
+    return hits.length === search.limit ? hits : gather(search);
+  }
+
+  return {
+    find,
+    gather,
+
+    /** The database's last word on another engine's hits: those that pass now, as they are now. */
+    async confirm(search: AdSearch, hits: Bookmark[]): Promise<Hit[]> {
+      if (hits.length === 0) return [];
+      const ids = hits.map(({ id }) => id);
+      const rows = await run(queries.among(ids, filters(search)));
+      const versions = new Map(rows.map(({ id, version }) => [id, version]));
+      return hits.flatMap(({ id, key }) => {
+        const version = versions.get(id);
+        return version === undefined ? [] : [{ id, key, version }];
+      });
+    },
+
+    async meeting(condition: Sql, ids: string[]) {
+      const { rows } = await queries.among(ids, condition).execute(db);
+      return new Set(rows.map(({ id }) => id));
+    },
+
+    /** Engines measure distance a hair apart, so another's bookmark is measured again. */
+    async adopt(search: AdSearch): Promise<AdSearch> {
+      if (search.sort !== 'nearest' || !search.after) return search;
+      const [measured] = await run(queries.distanceOf(search, search.after.id));
+      return { ...search, after: { ...search.after, ...measured } };
+    },
+  };
+}
