@@ -1,7 +1,7 @@
 import { browseSorts, type BrowseSort } from '@swapshelf/contracts/browse';
 import { id } from '@swapshelf/contracts/fields';
 import * as z from 'zod';
-import type { Bookmark } from './ad-search.ts';
+import type { Bookmark } from '../../adapters/search/ad-search.ts';
 
 /** Who made a page. A list stays with its first source, so that no ad is repeated or skipped. */
 const sources = ['sql', 'index', 'fallback'] as const;
@@ -15,7 +15,7 @@ export interface BrowseCursor extends Bookmark {
 const KEYS: Record<BrowseSort, z.ZodNumber> = {
   newest: z.int().min(0).max(Date.UTC(9999, 0)),
   cheapest: z.int32(),
-  nearest: z.number().min(0).max(30_000),
+  nearest: z.number().min(0).max(30_000_000),
 };
 
 const parts = z.tuple([z.enum(sources), z.enum(browseSorts), z.coerce.number(), id]);

@@ -5,22 +5,6 @@ import {
   toRadians,
   type Position,
 } from '@swapshelf/contracts/distance';
-import type { AdSearch } from './ad-search.ts';
-
-const UNPRICED_RANK = -2_000_000_000;
-
-export const priceRank = (sortingPriceCents: number | null) =>
-  sortingPriceCents === null ? UNPRICED_RANK : 0 - sortingPriceCents;
-
-/** The ranks that pass a search's price bounds. Any bound leaves out the ads without a price. */
-export function priceRanks({ minPriceCents, maxPriceCents }: AdSearch) {
-  const bounded = (minPriceCents ?? maxPriceCents) !== undefined;
-  const lowest = bounded ? UNPRICED_RANK + 1 : UNPRICED_RANK;
-  return {
-    lowest: maxPriceCents === undefined ? lowest : priceRank(maxPriceCents),
-    highest: priceRank(minPriceCents ?? 0),
-  };
-}
 
 const TRAITS = { sale: 1, exchange: 2, cod: 4, in_person: 8, PAL: 16, 'NTSC-U': 32, 'NTSC-J': 64 };
 

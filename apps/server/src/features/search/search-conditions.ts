@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
-import { reachKm, type AdSearch } from './ad-search.ts';
-import { chordKm, pointOf, priceRanks, traitMask } from './search-columns.ts';
+import { priceRanks, reachKm, type AdSearch } from '../../adapters/search/ad-search.ts';
+import { chordKm, pointOf, traitMask } from './search-columns.ts';
 
 export type Sql = RawBuilder<unknown>;
 

@@ -1,7 +1,6 @@
 // Browse in SQL. docs/search.md explains which statement serves which search, and why.
 import { sql } from 'kysely';
-import type { AdSearch, Bookmark, Hit } from './ad-search.ts';
-import { priceRanks } from './search-columns.ts';
+import { priceRanks, type AdSearch, type Bookmark, type Hit } from '../../adapters/search/ad-search.ts';
 import { allOf, earliest, filters, origin, reach, type Sql } from './search-conditions.ts';
 
 /** How many index entries a walk reads before it gives up. A step by distance costs more. */

@@ -1,5 +1,5 @@
 import type { Database } from '../../platform/db/database.ts';
-import { reachKm, type AdSearch, type Bookmark, type Hit } from './ad-search.ts';
+import { reachKm, type AdSearch, type Bookmark, type Hit } from '../../adapters/search/ad-search.ts';
 import type { RunPrepared } from './prepared-statements.ts';
 import { cellsWithin } from './search-columns.ts';
 import { filters, type Sql } from './search-conditions.ts';

@@ -5,7 +5,7 @@ import type { PlatformId } from '@swapshelf/contracts/platforms';
 
 /** An ad's place in an order. Equal keys are ordered by falling id. */
 export interface Bookmark {
-  /** The posting time in ms, the price rank, or a distance in km as the engine measures it. */
+  /** The posting time in ms, the price rank, or a distance as the engine measures it. */
   key: number;
   id: string;
 }
@@ -34,3 +34,19 @@ export interface AdSearch {
 
 /** Distances are judged as displayed, so everything short of the next half kilometre passes. */
 export const reachKm = (maxKm: number) => maxKm + 0.5;
+
+const UNPRICED_RANK = -2_000_000_000;
+
+/** The sorting price negated, so that the cheapest ad has the highest rank. */
+const priceRank = (cents: number) => 0 - cents;
+
+/** The ranks that pass a search's price bounds. Any bound leaves out the ads without a price. */
+export function priceRanks({ minPriceCents, maxPriceCents }: AdSearch) {
+  const bounded = (minPriceCents ?? maxPriceCents) !== undefined;
+  const lowest = bounded ? UNPRICED_RANK + 1 : UNPRICED_RANK;
+  return {
+    lowest: maxPriceCents === undefined ? lowest : priceRank(maxPriceCents),
+    highest: priceRank(minPriceCents ?? 0),
+  };
+}
+

@@ -1,0 +1,179 @@
+import { Client, errors } from '@opensearch-project/opensearch';
+import { v7 as uuidv7 } from 'uuid';
+import * as z from 'zod';
+import { adRequests, adsIndex, toBookmark } from './ads-index.ts';
+import { gameRequests, gamesIndex, gameSource } from './games-index.ts';
+import {
+  SearchUnavailable,
+  type Documents,
+  type GameDocument,
+  type IndexKind,
+  type SearchIndex,
+  type WriteFailure,
+} from './search-index.ts';
+
+const WRITE_TIMEOUT_MS = 30_000;
+
+const definitions = { ads: adsIndex, games: gamesIndex };
+const sources: { [Kind in IndexKind]: (document: Documents[Kind]) => object } = {
+  ads: (ad) => ad,
+  games: gameSource,
+};
+
+export interface OpenSearchSettings {
+  url: string;
+  prefix: string;
+  searchTimeoutMs: number;
+}
+
+interface SearchReply<Hit> {
+  timed_out: boolean;
+  _shards: { failed: number };
+  hits?: { hits: Hit[] };
+}
+
+interface BulkItem {
+  _id: string;
+  status: number;
+  error?: { type: string };
+}
+
+const refusal = z.object({ error: z.object({ type: z.string() }) });
+
+/** The client's own errors carry the request, with its searcher's position, and the address. */
+function withoutSecrets(error: unknown) {
+  if (error instanceof errors.ResponseError) {
+    const type = refusal.safeParse(error.body).data?.error.type ?? 'no reason given';
+    return new SearchUnavailable(`OpenSearch answered ${error.statusCode} (${type})`);
+  }
+  if (error instanceof errors.TimeoutError) {
+    return new SearchUnavailable('OpenSearch did not answer in time');
+  }
+  const kind = error instanceof Error ? error.name : 'unknown error';
+  return new SearchUnavailable(`OpenSearch could not be reached (${kind})`);
+}
+
+function toFailure({ _id: id, status, error }: BulkItem): WriteFailure[] {
+  // 409: the index already holds something newer. Deleting what is absent has no `error`.
+  if (!error || status === 409) return [];
+  return [{ id, reason: `${status} ${error.type}`, retry: status !== 400 }];
+}
+
+export function createOpenSearch({ url, prefix, searchTimeoutMs }: OpenSearchSettings): SearchIndex {
+  // Searches fall back and writes wait in the backlog, so the client itself never retries.
+  const client = new Client({ node: url, maxRetries: 0, requestTimeout: WRITE_TIMEOUT_MS });
+  const liveAlias = (kind: IndexKind) => `${prefix}-${kind}`;
+  const nextAlias = (kind: IndexKind) => `${prefix}-${kind}-next`;
+
+  async function call<Reply>(...request: Parameters<Client['transport']['request']>) {
+    try {
+      const { body } = (await client.transport.request(...request)) as { body: unknown };
+      return body as Reply;
+    } catch (error) {
+      throw withoutSecrets(error);
+    }
+  }
+
+  async function search<Hit>(kind: IndexKind, field: string, requests: object[], wanted: number) {
+    let hits: Hit[] = [];
+    for (const body of requests) {
+      const reply = await call<SearchReply<Hit>>(
+        {
+          method: 'POST',
+          path: `/${liveAlias(kind)}/_search`,
+          querystring: { filter_path: `timed_out,_shards.failed,hits.hits.${field}` },
+          body,
+        },
+        { requestTimeout: searchTimeoutMs },
+      );
+      if (reply.timed_out || reply._shards.failed > 0) {
+        throw new SearchUnavailable('OpenSearch answered from only part of the index');
+      }
+      hits = reply.hits?.hits ?? [];
+      if (hits.length >= wanted) break;
+    }
+    return hits;
+  }
+
+  async function indexesOf(kind: IndexKind) {
+    const indexes = await call<Record<string, { aliases: object }>>({
+      method: 'GET',
+      path: `/${liveAlias(kind)}-*/_alias`,
+    });
+    const behind = (alias: string) =>
+      Object.entries(indexes).find(([, { aliases }]) => alias in aliases)?.[0];
+    return { live: behind(liveAlias(kind)), next: behind(nextAlias(kind)) };
+  }
+
+  return {
+    indexesOf,
+
+    async findAds(adSearch) {
+      type Hit = Parameters<typeof toBookmark>[0];
+      const hits = await search<Hit>('ads', 'sort', adRequests(adSearch), adSearch.limit);
+      return hits.map(toBookmark);
+    },
+
+    async findGames({ q, platform }) {
+      type Hit = { _source: { game: GameDocument } };
+      const hits = await search<Hit>('games', '_source', gameRequests(q, platform), 1);
+      return hits.map((hit) => hit._source.game);
+    },
+
+    async write(kind, indexes, writes) {
+      const bulkBody = indexes.flatMap((_index) =>
+        writes.flatMap(({ id: _id, version, document }) => {
+          const target = { _index, _id, ...(version && { version, version_type: 'external_gte' }) };
+          return document ? [{ index: target }, sources[kind](document)] : [{ delete: target }];
+        }),
+      );
+      if (bulkBody.length === 0) return [];
+      const { items } = await call<{ items: Record<string, BulkItem>[] }>({
+        method: 'POST',
+        path: '/_bulk',
+        querystring: { filter_path: 'items.*._id,items.*.status,items.*.error.type' },
+        bulkBody,
+      });
+      return items.flatMap((item) => Object.values(item).flatMap(toFailure));
+    },
+
+    async begin(kind) {
+      const { next: abandoned } = await indexesOf(kind);
+      if (abandoned) await call({ method: 'DELETE', path: `/${abandoned}` });
+      const index = `${liveAlias(kind)}-${uuidv7()}`;
+      const { settings, properties } = definitions[kind];
+      await call({
+        method: 'PUT',
+        path: `/${index}`,
+        body: {
+          aliases: { [nextAlias(kind)]: {} },
+          // With the interval named, an idle index goes on refreshing instead of stalling a search.
+          settings: { number_of_shards: 1, refresh_interval: '1s', ...settings },
+          mappings: { dynamic: 'strict', properties },
+        },
+      });
+      return index;
+    },
+
+    async promote(kind, index) {
+      await call({ method: 'POST', path: `/${index}/_refresh` });
+      const { live } = await indexesOf(kind);
+      const actions = [
+        { remove: { index, alias: nextAlias(kind) } },
+        { add: { index, alias: liveAlias(kind) } },
+        ...(live ? [{ remove_index: { index: live } }] : []),
+      ];
+      await call({ method: 'POST', path: '/_aliases', body: { actions } });
+    },
+
+    async describe() {
+      const { version } = await call<{ version: { distribution?: string; number: string } }>(
+        { method: 'GET', path: '/' },
+        { requestTimeout: 5000 },
+      );
+      return `${version.distribution ?? 'elasticsearch'} ${version.number}`;
+    },
+
+    close: () => client.close(),
+  };
+}

@@ -1,0 +1,77 @@
+import type { ExchangeMode, PriceMode, Region } from '@swapshelf/contracts/ad-input';
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import type { AdSearch, Bookmark } from './ad-search.ts';
+
+/** An active ad. It holds nothing that names its seller. */
+export interface AdDocument {
+  id: string;
+  gameId: string;
+  gameTitle: string;
+  platformId: PlatformId;
+  region: Region | null;
+  priceCents: number | null;
+  minOfferCents: number | null;
+  priceRank: number;
+  priceMode: PriceMode;
+  exchangeMode: ExchangeMode;
+  codEnabled: boolean;
+  inPerson: boolean;
+  createdAt: Date;
+  location: { lat: number; lon: number };
+}
+
+export interface GameDocument {
+  id: string;
+  title: string;
+  aliases: string[];
+  coverUrl: string | null;
+  releases: Partial<Record<PlatformId, number | null>>;
+  fame: number;
+}
+
+export interface Documents {
+  ads: AdDocument;
+  games: GameDocument;
+}
+
+export const indexKinds = ['games', 'ads'] as const;
+export type IndexKind = keyof Documents;
+
+/** The state of one subject: its document, or none where it must not be found. */
+export interface Write<Kind extends IndexKind = IndexKind> {
+  id: string;
+  /** Keeps a late write from undoing a newer one. Unknown once the row itself has gone. */
+  version?: number;
+  document?: Documents[Kind];
+}
+
+export interface WriteFailure {
+  id: string;
+  reason: string;
+  /** False where the cluster will never take this document. */
+  retry: boolean;
+}
+
+/** Says what went wrong without quoting the address or the request. */
+export class SearchUnavailable extends Error {
+  override name = 'SearchUnavailable';
+}
+
+export interface SearchIndex {
+  findAds(search: AdSearch): Promise<Bookmark[]>;
+  /** More games than match, the likeliest first. The catalogue ranks them. */
+  findGames(query: { q: string; platform?: PlatformId }): Promise<GameDocument[]>;
+  /** The index that searches read, and the one that is being built to replace it. */
+  indexesOf(kind: IndexKind): Promise<{ live?: string; next?: string }>;
+  write<Kind extends IndexKind>(
+    kind: Kind,
+    indexes: string[],
+    writes: Write<Kind>[],
+  ): Promise<WriteFailure[]>;
+  /** Makes an empty `next` index, in place of any that an interrupted rebuild left. */
+  begin(kind: IndexKind): Promise<string>;
+  /** Points searches at a finished index and drops the old one, in one step. */
+  promote(kind: IndexKind, index: string): Promise<void>;
+  describe(): Promise<string>;
+  close(): Promise<void>;
+}
