@@ -64,7 +64,7 @@ create index browse_nearest on ads using gist (point)
 -- What OpenSearch has yet to learn. A row is added in the transaction that changes its subject and
 -- removed once the cluster has confirmed the write, so no change is lost to a crash.
 create table search_backlog (
-  id uuid primary key,
+  id uuid primary key default gen_random_uuid(),
   kind text not null check (kind in ('ads', 'games')),
   subject_id text not null
 );

@@ -1,6 +1,6 @@
-import type { Database } from '../../platform/db/database.ts';
+import type { RawBuilder } from 'kysely';
+import type { Db } from '../../platform/db/database.ts';
 import { reachKm, type AdSearch, type Bookmark, type Hit } from '../../adapters/search/ad-search.ts';
-import type { RunPrepared } from './prepared-statements.ts';
 import { cellsWithin } from './search-columns.ts';
 import { filters, type Sql } from './search-conditions.ts';
 import * as queries from './search.queries.ts';
@@ -19,7 +19,10 @@ function cellLanes({ position, maxKm }: AdSearch): queries.Lanes | null {
   return cells ? { column: 'cell', values: cells } : null;
 }
 
-export function createSqlEngine(db: Database, run: RunPrepared) {
+/** `prepared` is the same database, through statements that are planned only once. */
+export function createSqlEngine(db: Db, prepared: Db) {
+  const run = async <Row>(query: RawBuilder<Row>) => (await query.execute(prepared)).rows;
+
   /** For the rare and the lopsided: planned afresh, with the database's statistics. */
   async function gather(search: AdSearch, conditions: Sql[] = []) {
     const lanes = [gameLanes(search), cellLanes(search)].filter((found) => found !== null);

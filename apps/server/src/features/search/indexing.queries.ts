@@ -1,0 +1,90 @@
+import { sql } from 'kysely';
+import type { GameDocument, IndexKind, Write } from '../../adapters/search/search-index.ts';
+import type { Db } from '../../platform/db/database.ts';
+
+const anyOf = (ids: readonly string[], type: 'uuid' | 'text') =>
+  sql<string>`any(${ids}::${sql.raw(type)}[])`;
+
+export async function addToBacklog(db: Db, kind: IndexKind, subjectIds: readonly string[]) {
+  await sql`
+    insert into search_backlog (kind, subject_id) select ${kind}, unnest(${subjectIds}::text[])
+  `.execute(db);
+}
+
+/** An ad's document holds its game's title. */
+export async function addAdsOfGamesToBacklog(db: Db, gameIds: string[]) {
+  await sql`
+    insert into search_backlog (kind, subject_id)
+    select 'ads', id::text from ads where status = 'active' and game_id = ${anyOf(gameIds, 'text')}
+  `.execute(db);
+}
+
+export const readBacklog = (db: Db, kind: IndexKind, limit: number) =>
+  db.selectFrom('search_backlog').selectAll().where('kind', '=', kind).limit(limit).execute();
+
+export const removeFromBacklog = (db: Db, ids: string[]) =>
+  db.deleteFrom('search_backlog').where('id', '=', anyOf(ids, 'uuid')).execute();
+
+const indexable = (kind: IndexKind) => (kind === 'ads' ? sql`status = 'active'` : sql`true`);
+
+export async function countIndexable(db: Db, kind: IndexKind) {
+  const { rows } = await sql<{ count: number }>`
+    select count(*)::int from ${sql.id(kind)} where ${indexable(kind)}`.execute(db);
+  return rows[0]?.count ?? 0;
+}
+
+export async function indexableIds(db: Db, kind: IndexKind, limit: number, afterId?: string) {
+  const { rows } = await sql<{ id: string }>`
+    select id from ${sql.id(kind)}
+    where ${indexable(kind)} ${afterId ? sql`and id > ${afterId}` : sql``}
+    order by id limit ${limit}`.execute(db);
+  return rows.map(({ id }) => id);
+}
+
+async function adWrites(db: Db, ids: string[]): Promise<Write<'ads'>[]> {
+  const rows = await db
+    .selectFrom('ads')
+    .innerJoin('games', 'games.id', 'ads.game_id')
+    .select([
+      'ads.id',
+      'version',
+      'status',
+      'game_id as gameId',
+      'title as gameTitle',
+      'platform_id as platformId',
+      'region',
+      'price_cents as priceCents',
+      'min_offer_cents as minOfferCents',
+      sql<number>`price_rank`.as('priceRank'),
+      'price_mode as priceMode',
+      'exchange_mode as exchangeMode',
+      'cod_enabled as codEnabled',
+      'in_person as inPerson',
+      'created_at as createdAt',
+      'lat',
+      'lng',
+    ])
+    .where('ads.id', '=', anyOf(ids, 'uuid'))
+    .execute();
+  return rows.map(({ version, status, lat, lng, ...ad }) => ({
+    id: ad.id,
+    version,
+    document: status === 'active' ? { ...ad, location: { lat, lon: lng } } : undefined,
+  }));
+}
+
+async function gameWrites(db: Db, ids: string[]): Promise<Write<'games'>[]> {
+  const { rows } = await sql<GameDocument & { revision: number }>`
+    select id, title, aliases, cover_url as "coverUrl", fame, revision,
+      (select coalesce(jsonb_object_agg(platform_id, release_year), '{}')
+        from game_platforms where game_id = games.id) as releases
+    from games where id = ${anyOf(ids, 'text')}`.execute(db);
+  return rows.map(({ revision, ...game }) => ({ id: game.id, version: revision, document: game }));
+}
+
+/** What the index should hold of these subjects now, whatever happened to them before. */
+export async function currentWrites(db: Db, kind: IndexKind, ids: string[]): Promise<Write[]> {
+  const writes: Write[] = await (kind === 'ads' ? adWrites : gameWrites)(db, ids);
+  const byId = new Map(writes.map((write) => [write.id, write]));
+  return [...new Set(ids)].map((id) => byId.get(id) ?? { id });
+}

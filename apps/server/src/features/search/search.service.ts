@@ -1,0 +1,112 @@
+import { postedWithinHours, type BrowseQuery } from '@swapshelf/contracts/browse';
+import { distanceKm } from '@swapshelf/contracts/distance';
+import { PAGE_SIZE } from '@swapshelf/contracts/fields';
+import { sql, type RawBuilder } from 'kysely';
+import type { AdSearch, Hit } from '../../adapters/search/ad-search.ts';
+import type { Clock } from '../../platform/clock.ts';
+import { Problem } from '../../platform/http/problem.ts';
+import type { AdFinder, Found } from './ad-finder.ts';
+import { readCursor, writeCursor } from './browse-cursor.ts';
+import type { CardCache } from './card-cache.ts';
+import type { SqlEngine } from './sql-engine.ts';
+
+/** True, over the table `ads`, where the seller wants a game that the member has. */
+type ShelfCondition = (memberId: string) => RawBuilder<boolean>;
+
+interface Needs {
+  clock: Clock;
+  engine: SqlEngine;
+  findAds: AdFinder;
+  cards: CardCache;
+  matchingGameIds: (q: string) => Promise<string[]>;
+}
+
+const HOUR_MS = 3_600_000;
+
+function cursorOf({ cursor: text, sort }: BrowseQuery) {
+  if (text === undefined) return undefined;
+  const cursor = readCursor(text);
+  if (cursor?.sort === (cursor?.source === 'fallback' ? 'newest' : sort)) return cursor;
+  throw new Problem(400, 'common.invalid.cursor', { field: 'cursor' });
+}
+
+export type SearchService = ReturnType<typeof createSearchService>;
+
+export function createSearchService({ clock, engine, findAds, cards, matchingGameIds }: Needs) {
+  let shelfCondition: ShelfCondition = () => sql`false`;
+  const payable = (memberId: string) =>
+    sql`ads.seller_id <> ${memberId}::uuid and (${shelfCondition(memberId)})`;
+
+  async function gamesOf({ q, gameId }: BrowseQuery) {
+    const named = gameId === undefined ? undefined : [gameId];
+    if (!q) return named;
+    const matching = await matchingGameIds(q);
+    return named?.filter((id) => matching.includes(id)) ?? matching;
+  }
+
+  async function toSearch(query: BrowseQuery, viewerId?: string): Promise<AdSearch> {
+    const { lat, lng, postedWithin } = query;
+    return {
+      sort: query.sort,
+      gameIds: await gamesOf(query),
+      platforms: query.platform,
+      methods: query.method,
+      regions: query.region,
+      minPriceCents: query.minPriceCents,
+      maxPriceCents: query.maxPriceCents,
+      postedSince:
+        postedWithin && new Date(clock.now().getTime() - postedWithinHours[postedWithin] * HOUR_MS),
+      position: lat === undefined || lng === undefined ? undefined : { lat, lng },
+      maxKm: query.maxKm,
+      viewerId,
+      // One more than a page tells whether another follows.
+      limit: PAGE_SIZE + 1,
+    };
+  }
+
+  async function find(query: BrowseQuery, search: AdSearch): Promise<Found> {
+    const after = cursorOf(query);
+    if (query.payWithShelf) {
+      if (!search.viewerId) throw new Problem(401, 'search.errors.shelfNeedsSignIn');
+      // Shelves are private and never indexed, so only the database can apply this filter.
+      const hits = await engine.gather({ ...search, after }, [payable(search.viewerId)]);
+      return { source: 'sql', hits };
+    }
+    if (search.gameIds?.length === 0) return { source: 'sql', hits: [] };
+    return findAds({ ...search, after }, after?.source);
+  }
+
+  async function itemsJson(hits: Hit[], { position, viewerId }: AdSearch) {
+    const ids = hits.map(({ id }) => id);
+    const [ready, badged] = await Promise.all([
+      cards.get(hits),
+      viewerId && ids.length > 0 ? engine.meeting(payable(viewerId), ids) : null,
+    ]);
+    return ready
+      .map((card) => {
+        const distance = position ? distanceKm(position, card) : null;
+        const badge = badged?.has(card.id) ?? false;
+        return `${card.opening},"distanceKm":${distance},"payableWithShelf":${badge}}`;
+      })
+      .join(',');
+  }
+
+  return {
+    /** A `BrowsePage` as JSON, put together from cards that are already serialised. */
+    async browse(query: BrowseQuery, viewerId?: string) {
+      const search = await toSearch(query, viewerId);
+      const { source, hits } = await find(query, search);
+      const degraded = source === 'fallback';
+      const page = hits.slice(0, PAGE_SIZE);
+      const last = hits.length > PAGE_SIZE ? page.at(-1) : undefined;
+      const sort = degraded ? 'newest' : search.sort;
+      const nextCursor = last ? `"${writeCursor({ ...last, source, sort })}"` : null;
+      const items = await itemsJson(page, degraded ? { ...search, position: undefined } : search);
+      return `{"items":[${items}],"nextCursor":${nextCursor},"degraded":${degraded}}`;
+    },
+
+    useShelf(condition: ShelfCondition) {
+      shelfCondition = condition;
+    },
+  };
+}
