@@ -1,33 +1,35 @@
-import { browseSorts, type BrowseSort } from '@swapshelf/contracts/browse';
+import type { BrowseSort } from '@swapshelf/contracts/browse';
 import { id } from '@swapshelf/contracts/fields';
 import * as z from 'zod';
 import type { Bookmark } from '../../adapters/search/ad-search.ts';
+import { decodeCursor, encodeCursor } from '../../platform/cursor.ts';
 
 /** Who made a page. A list stays with its first source, so that no ad is repeated or skipped. */
-const sources = ['sql', 'index', 'fallback'] as const;
-export type Source = (typeof sources)[number];
+export type Source = 'sql' | 'index' | 'fallback';
 
 export interface BrowseCursor extends Bookmark {
   source: Source;
-  sort: BrowseSort;
 }
 
-const KEYS: Record<BrowseSort, z.ZodNumber> = {
-  newest: z.int().min(0).max(Date.UTC(9999, 0)),
-  cheapest: z.int32(),
-  nearest: z.number().min(0).max(30_000_000),
+const postingTime = z.int().min(0).max(Date.UTC(9999, 0));
+
+/** A fallback's pages go by date, whichever sort was asked for. */
+const cursorFor = (sort: BrowseSort, key: z.ZodNumber) =>
+  z
+    .union([
+      z.tuple([z.literal(sort), z.enum(['sql', 'index']), key, id]),
+      z.tuple([z.literal(sort), z.literal('fallback'), postingTime, id]),
+    ])
+    .transform(([, source, position, adId]): BrowseCursor => ({ source, key: position, id: adId }));
+
+const cursors = {
+  newest: cursorFor('newest', postingTime),
+  cheapest: cursorFor('cheapest', z.int32()),
+  nearest: cursorFor('nearest', z.number().min(0).max(30_000_000)),
 };
 
-const parts = z.tuple([z.enum(sources), z.enum(browseSorts), z.coerce.number(), id]);
+export const writeCursor = (sort: BrowseSort, cursor: BrowseCursor) =>
+  encodeCursor([sort, cursor.source, cursor.key, cursor.id]);
 
-export const writeCursor = (cursor: BrowseCursor) =>
-  Buffer.from([cursor.source, cursor.sort, cursor.key, cursor.id].join(' ')).toString('base64url');
-
-/** Null for anything that `writeCursor` could not have written. */
-export function readCursor(text: string): BrowseCursor | null {
-  const parsed = parts.safeParse(Buffer.from(text, 'base64url').toString().split(' '));
-  if (!parsed.success) return null;
-  const [source, sort, key, adId] = parsed.data;
-  const cursor = { source, sort, key, id: adId };
-  return KEYS[sort].safeParse(key).success && writeCursor(cursor) === text ? cursor : null;
-}
+export const readCursor = (sort: BrowseSort, text: string | undefined) =>
+  decodeCursor(cursors[sort], text);

@@ -1,15 +1,13 @@
-import type { Logger } from 'pino';
+import type { Log } from '../../platform/log.ts';
 
 const REST_MS = 1000;
-
-export type OutageGuard = ReturnType<typeof createOutageGuard>;
 
 /**
  * Gives null instead of a search's result while the cluster is down. Only the searches that meet
  * the outage wait for it: later ones are answered at once, while one a second tries again behind
  * its caller's back.
  */
-export function createOutageGuard(log: Pick<Logger, 'info' | 'warn'>) {
+export function createOutageGuard(log: Log) {
   let state: 'up' | 'resting' | 'due' | 'trying' = 'up';
 
   async function attempt<Result>(search: () => Promise<Result>) {

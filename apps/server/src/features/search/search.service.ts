@@ -3,8 +3,9 @@ import { distanceKm } from '@swapshelf/contracts/distance';
 import { PAGE_SIZE } from '@swapshelf/contracts/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { AdSearch, Hit } from '../../adapters/search/ad-search.ts';
-import type { Clock } from '../../platform/clock.ts';
-import { Problem } from '../../platform/http/problem.ts';
+import type { Clock } from '../../adapters/clock.ts';
+import { PAGE_LOOKAHEAD } from '../../platform/cursor.ts';
+import { Problem } from '../../platform/problem.ts';
 import type { AdFinder, Found } from './ad-finder.ts';
 import { readCursor, writeCursor } from './browse-cursor.ts';
 import type { CardCache } from './card-cache.ts';
@@ -22,13 +23,6 @@ interface Needs {
 }
 
 const HOUR_MS = 3_600_000;
-
-function cursorOf({ cursor: text, sort }: BrowseQuery) {
-  if (text === undefined) return undefined;
-  const cursor = readCursor(text);
-  if (cursor?.sort === (cursor?.source === 'fallback' ? 'newest' : sort)) return cursor;
-  throw new Problem(400, 'common.invalid.cursor', { field: 'cursor' });
-}
 
 export type SearchService = ReturnType<typeof createSearchService>;
 
@@ -59,13 +53,12 @@ export function createSearchService({ clock, engine, findAds, cards, matchingGam
       position: lat === undefined || lng === undefined ? undefined : { lat, lng },
       maxKm: query.maxKm,
       viewerId,
-      // One more than a page tells whether another follows.
-      limit: PAGE_SIZE + 1,
+      limit: PAGE_LOOKAHEAD,
     };
   }
 
   async function find(query: BrowseQuery, search: AdSearch): Promise<Found> {
-    const after = cursorOf(query);
+    const after = readCursor(query.sort, query.cursor);
     if (query.payWithShelf) {
       if (!search.viewerId) throw new Problem(401, 'search.errors.shelfNeedsSignIn');
       // Shelves are private and never indexed, so only the database can apply this filter.
@@ -99,8 +92,7 @@ export function createSearchService({ clock, engine, findAds, cards, matchingGam
       const degraded = source === 'fallback';
       const page = hits.slice(0, PAGE_SIZE);
       const last = hits.length > PAGE_SIZE ? page.at(-1) : undefined;
-      const sort = degraded ? 'newest' : search.sort;
-      const nextCursor = last ? `"${writeCursor({ ...last, source, sort })}"` : null;
+      const nextCursor = last ? `"${writeCursor(query.sort, { ...last, source })}"` : null;
       const items = await itemsJson(page, degraded ? { ...search, position: undefined } : search);
       return `{"items":[${items}],"nextCursor":${nextCursor},"degraded":${degraded}}`;
     },
