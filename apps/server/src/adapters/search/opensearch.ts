@@ -1,4 +1,5 @@
 import { Client, errors } from '@opensearch-project/opensearch';
+import type { TransportRequestOptions, TransportRequestParams } from '@opensearch-project/opensearch/lib/Transport.js';
 import { v7 as uuidv7 } from 'uuid';
 import * as z from 'zod';
 import { adRequests, adsIndex, toBookmark } from './ads-index.ts';
@@ -65,10 +66,9 @@ export function createOpenSearch({ url, prefix, searchTimeoutMs }: OpenSearchSet
   const liveAlias = (kind: IndexKind) => `${prefix}-${kind}`;
   const nextAlias = (kind: IndexKind) => `${prefix}-${kind}-next`;
 
-  async function call<Reply>(...request: Parameters<Client['transport']['request']>) {
+  async function call<Reply>(request: TransportRequestParams, options?: TransportRequestOptions) {
     try {
-      const { body } = (await client.transport.request(...request)) as { body: unknown };
-      return body as Reply;
+      return (await client.transport.request(request, options)).body as Reply;
     } catch (error) {
       throw withoutSecrets(error);
     }
