@@ -1,0 +1,84 @@
+import { browseSorts } from '@swapshelf/contracts/browse';
+import { haversineKm } from '@swapshelf/contracts/distance';
+import { cursor as cursorField } from '@swapshelf/contracts/fields';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { encodeCursor } from '../../platform/cursor.ts';
+import { Problem } from '../../platform/problem.ts';
+import { readCursor, writeCursor } from './browse-cursor.ts';
+import { cellsWithin } from './search-columns.ts';
+
+const seeded = { seed: 1, numRuns: 2000 };
+
+describe('a cursor', () => {
+  const keys = {
+    newest: fc.integer({ min: 0, max: 4e12 }),
+    cheapest: fc.integer({ min: -2e9, max: 0 }),
+    nearest: fc.double({ min: 0, max: 2e7, noNaN: true }),
+  };
+  const anyCursor = fc.constantFrom(...browseSorts).chain((sort) =>
+    fc.tuple(
+      fc.constant(sort),
+      fc.oneof(
+        fc.record({ source: fc.constantFrom('sql', 'index'), key: keys[sort], id: fc.uuid() }),
+        fc.record({ source: fc.constant('fallback'), key: keys.newest, id: fc.uuid() }),
+      ),
+    ),
+  );
+
+  function expectSafeOrRefused(sort, text) {
+    let cursor;
+    try {
+      cursor = readCursor(sort, text);
+    } catch (error) {
+      return expect(error instanceof Problem && error.status).toBe(400);
+    }
+    expect(cursor.id).toMatch(/^[\da-f-]{36}$/);
+    const byDate = sort === 'newest' || cursor.source === 'fallback';
+    if (byDate) expect(new Date(cursor.key).toISOString()).toMatch(/^\d{4}-/);
+    else expect(Math.abs(cursor.key)).toBeLessThanOrEqual(2 ** 31);
+  }
+
+  test('is read back exactly, and only for its own sort', () =>
+    fc.assert(
+      fc.property(anyCursor, ([sort, cursor]) => {
+        const text = cursorField.parse(writeCursor(sort, cursor));
+        expect(readCursor(sort, text)).toEqual({ ...cursor });
+        const otherSort = browseSorts.find((each) => each !== sort);
+        expect(() => readCursor(otherSort, text)).toThrow(Problem);
+      }),
+      seeded,
+    ));
+
+  test('with altered characters is refused, or is safe to put in a query', () =>
+    fc.assert(
+      fc.property(anyCursor, fc.nat(90), fc.nat(3), fc.string(), ([sort, cursor], at, cut, put) => {
+        const text = writeCursor(sort, cursor);
+        expectSafeOrRefused(sort, text.slice(0, at) + put + text.slice(at + cut));
+      }),
+      seeded,
+    ));
+
+  test('with an altered part is refused, or is safe to put in a query', () =>
+    fc.assert(
+      fc.property(anyCursor, fc.nat(3), fc.jsonValue(), ([sort, { source, key, id }], at, part) => {
+        expectSafeOrRefused(sort, encodeCursor([sort, source, key, id].with(at, part)));
+      }),
+      seeded,
+    ));
+});
+
+test('the cells of a circle hold every position within it, across the date line too', () => {
+  const degrees = (max) => fc.integer({ min: -max * 100, max: max * 100 }).map((n) => n / 100);
+  const anyLng = fc.oneof(degrees(180), degrees(1).map((offset) => offset - Math.sign(offset) * 180));
+  fc.assert(
+    fc.property(degrees(75), anyLng, degrees(1), degrees(1), (lat, lng, north, east) => {
+      const ad = { lat: lat + north, lng: ((lng + east + 540) % 360) - 180 };
+      const cell = Math.floor((ad.lat + 90) * 4) * 1440 + (Math.floor((ad.lng + 180) * 4) % 1440);
+      const cells = cellsWithin({ lat, lng }, haversineKm({ lat, lng }, ad) + 1e-6);
+      expect(cells).toContain(cell);
+      expect(new Set(cells).size).toBe(cells.length);
+    }),
+    seeded,
+  );
+});

@@ -1,0 +1,175 @@
+import { browseMethods, browseSorts, postedWithinChoices } from '@swapshelf/contracts/browse';
+import { distanceKm, haversineKm, roundPosition } from '@swapshelf/contracts/distance';
+import fc from 'fast-check';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { anyRelease, readGames } from '../src/demo/market-games.ts';
+import { seededRandom, weighted } from '../src/demo/random.ts';
+import { publishAd } from './ads.ts';
+import { oracle } from './browse-oracle.ts';
+import { BERLIN, browse, browsePages, storeAds } from './browse.ts';
+import { ok } from './client.ts';
+import { addGame } from './games.ts';
+import { signUp } from './members.ts';
+
+/** More active ads than a walk reads, so that searches also take the way that follows one. */
+const MARKET_SIZE = 5000;
+const HOUR = 3_600_000;
+const CITIES = [
+  BERLIN,
+  BERLIN,
+  { lat: 52.4, lng: 13.06 },
+  { lat: 48.21, lng: 16.37 },
+  { lat: 48.15, lng: 17.11 },
+  { lat: 39.99, lng: -0.04 },
+  { lat: -20.88, lng: 55.45 },
+];
+
+const optional = (arbitrary, oneIn = 3) =>
+  fc.oneof({ weight: oneIn - 1, arbitrary: fc.constant(undefined) }, { weight: 1, arbitrary });
+const some = (choices) => fc.subarray([...choices], { minLength: 1 });
+const anyCents = fc.oneof(fc.nat(60).map((euros) => euros * 100), fc.nat(9000));
+const anyOffset = fc.integer({ min: -400, max: 400 }).map((thousandths) => thousandths / 1000);
+
+const anyQuery = (games) =>
+  fc
+    .record(
+      {
+        q: optional(fc.constantFrom('mario', 'zelda', 'final fantasy 7', 's', 'xyzzy'), 4),
+        gameId: optional(fc.constantFrom(...games.slice(0, 5).map(({ id }) => id)), 10),
+        platform: optional(fc.oneof(some(['switch']), some(['ps5', 'ps4', 'n64', 'saturn']))),
+        method: optional(some(browseMethods)),
+        region: optional(some(['PAL', 'NTSC-U', 'NTSC-J']), 6),
+        minPriceCents: optional(anyCents, 4),
+        maxPriceCents: optional(anyCents, 4),
+        postedWithin: optional(fc.constantFrom(...postedWithinChoices), 4),
+        maxKm: optional(fc.constantFrom(0, 10, 25, 50, 100, 700, 20_000), 2),
+        sort: fc.constantFrom(...browseSorts),
+        near: fc.tuple(fc.constantFrom(...CITIES), anyOffset, anyOffset),
+      },
+      { noNullPrototype: true },
+    )
+    .map(({ near: [city, north, east], ...query }) => ({
+      ...query,
+      lat: city.lat + north,
+      lng: city.lng + east,
+    }));
+
+/** What every engine must do. `settle` waits until changes made through the API can be found. */
+export function browseSuite(site, settle = () => {}) {
+  let seller;
+  beforeAll(async () => {
+    seller = await signUp(site);
+  });
+
+  async function adsOfNewGame(overrides) {
+    const game = await addGame(site, { title: `Game ${crypto.randomUUID()}`, platforms: ['vita'] });
+    const columns = overrides.map((each) => ({ game_id: game.id, platform_id: 'vita', ...each }));
+    return { gameId: game.id, ads: await storeAds(site, seller.id, columns) };
+  }
+
+  const fixedAt = (price_cents) => ({ price_mode: 'fixed', price_cents, min_offer_cents: null });
+
+  test.each(browseSorts)(
+    'paging by %s shows each of 45 equal ads once, with another published midway',
+    async (sort) => {
+      const { gameId, ads } = await adsOfNewGame(Array(45).fill(fixedAt(2500)));
+      async function publishAnother() {
+        await publishAd(seller, { gameId, platformId: 'vita', priceCents: 2500 });
+        await settle();
+      }
+      const query = { gameId, sort, ...BERLIN };
+      const { ids } = await browsePages(site.visitor, query, { between: publishAnother });
+      const original = ads.map(({ id }) => id);
+      expect(ids.filter((id) => original.includes(id)).sort()).toEqual(original.sort());
+      expect(new Set(ids).size).toBe(ids.length);
+    },
+  );
+
+  test('the distance filter goes by the distance as displayed', async () => {
+    const { gameId } = await adsOfNewGame([BERLIN]);
+    const from = (km) => ({ gameId, maxKm: 25, lat: BERLIN.lat + km / 111.19508, lng: BERLIN.lng });
+    expect((await browse(site.visitor, from(25.499))).items).toMatchObject([{ distanceKm: 25 }]);
+    expect((await browse(site.visitor, from(25.501))).items).toEqual([]);
+  });
+
+  test('an ad without any price sorts last and drops out once a bound is set', async () => {
+    const { gameId, ads } = await adsOfNewGame([
+      { price_mode: 'offers', price_cents: null, min_offer_cents: 0 },
+      fixedAt(900),
+      { price_mode: 'offers', price_cents: 1000, min_offer_cents: 100 },
+      { price_mode: 'offers', price_cents: null, min_offer_cents: null },
+    ]);
+    const ids = ads.map(({ id }) => id);
+    const found = async (bounds) =>
+      (await browsePages(site.visitor, { gameId, sort: 'cheapest', ...bounds })).ids;
+    expect(await found({})).toEqual(ids);
+    expect(await found({ minPriceCents: 0 })).toEqual(ids.slice(0, 3));
+    expect(await found({ minPriceCents: 900, maxPriceCents: 900 })).toEqual([ids[1]]);
+  });
+
+  describe('on a generated market', () => {
+    let games, ads, viewer, hiddenSellers;
+
+    beforeAll(async () => {
+      const random = seededRandom(1);
+      const others = [await signUp(site), await signUp(site), await signUp(site)];
+      viewer = await signUp(site);
+      await ok(viewer.put(`/me/blocks/${others[0].id}`));
+      await ok(others[1].put(`/me/blocks/${viewer.id}`));
+      hiddenSellers = [others[0].id, others[1].id];
+
+      games = await readGames(site.db, 1);
+      const anyGame = weighted(games, (_, rank) => 1 / (rank + 3));
+      const near = ({ lat, lng }, spread) =>
+        roundPosition({
+          lat: lat + random.between(-spread, spread),
+          lng: lng + random.between(-spread, spread),
+        });
+      const columns = Array.from({ length: MARKET_SIZE }, () => {
+        const { gameId, platformId } = anyRelease(random, anyGame(random));
+        return {
+          game_id: gameId,
+          platform_id: platformId,
+          seller_id: random.pick([seller, seller, ...others]).id,
+          status: random.chance(0.9) ? 'active' : random.pick(['paused', 'sold', 'hidden', 'held']),
+          // Whole hours make ties, and put ads exactly on the edge of "24 h".
+          created_at: new Date(site.clock.now() - random.below(900) * HOUR),
+          ...near(random.pick(CITIES), random.pick([0, 0.03, 0.3, 1.5])),
+        };
+      });
+      await storeAds(site, seller.id, columns);
+      ads = await site.db.selectFrom('ads').selectAll().execute();
+    });
+
+    async function expectAgreement(query, signedIn, pages) {
+      const expected = oracle(ads, query, {
+        now: site.clock.now(),
+        matchingGames: query.q && (await site.catalogue.matchingIds(query.q)),
+        hiddenSellers: signedIn ? hiddenSellers : [],
+      });
+      const { cards, ids, ended } = await browsePages(signedIn ? viewer : site.visitor, query, { pages });
+      const shown = expected.slice(0, pages * 20);
+      expect(ended).toBe(shown.length === expected.length);
+      expect(cards.map((card) => card.distanceKm)).toEqual(shown.map((ad) => distanceKm(query, ad)));
+      if (query.sort !== 'nearest') return expect(ids).toEqual(shown.map(({ id }) => id));
+
+      // Two places within a metre of the same distance may come in either order.
+      const km = new Map(expected.map((ad) => [ad.id, haversineKm(query, ad)]));
+      const misplaced = ids.filter((id, at) => !(Math.abs(km.get(id) - km.get(shown[at].id)) < 0.001));
+      expect(misplaced).toEqual([]);
+      expect(new Set(ids).size).toBe(ids.length);
+    }
+
+    test('any filters and any sort agree with the in-memory oracle', () =>
+      fc.assert(
+        fc.asyncProperty(anyQuery(games), fc.boolean(), (query, signedIn) =>
+          expectAgreement(query, signedIn, 3),
+        ),
+        { seed: 2, numRuns: Number(process.env.ORACLE_RUNS ?? 250) },
+      ));
+
+    test.each(browseSorts)('a long list by %s agrees with it to its end', (sort) =>
+      expectAgreement({ sort, method: ['exchange'], region: ['PAL'], ...BERLIN }, true, Infinity),
+    );
+  });
+}
