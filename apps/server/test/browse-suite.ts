@@ -1,7 +1,8 @@
 import { browseMethods, browseSorts, postedWithinChoices } from '@swapshelf/contracts/browse';
 import { distanceKm, haversineKm, roundPosition } from '@swapshelf/contracts/distance';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { HOUR } from '../src/adapters/clock.ts';
 import { anyRelease, readGames } from '../src/demo/market-games.ts';
 import { seededRandom, weighted } from '../src/demo/random.ts';
 import { publishAd } from './ads.ts';
@@ -13,7 +14,6 @@ import { signUp } from './members.ts';
 
 /** More active ads than a walk reads, so that searches also take the way that follows one. */
 const MARKET_SIZE = 5000;
-const HOUR = 3_600_000;
 const CITIES = [
   BERLIN,
   BERLIN,
@@ -27,7 +27,10 @@ const CITIES = [
 const optional = (arbitrary, oneIn = 3) =>
   fc.oneof({ weight: oneIn - 1, arbitrary: fc.constant(undefined) }, { weight: 1, arbitrary });
 const some = (choices) => fc.subarray([...choices], { minLength: 1 });
-const anyCents = fc.oneof(fc.nat(60).map((euros) => euros * 100), fc.nat(9000));
+const anyCents = fc.oneof(
+  fc.nat(60).map((euros) => euros * 100),
+  fc.nat(9000),
+);
 const anyOffset = fc.integer({ min: -400, max: 400 }).map((thousandths) => thousandths / 1000);
 
 const anyQuery = (games) =>
@@ -114,8 +117,8 @@ export function browseSuite(site, settle = () => {}) {
       const random = seededRandom(1);
       const others = [await signUp(site), await signUp(site), await signUp(site)];
       viewer = await signUp(site);
-      await ok(viewer.put(`/me/blocks/${others[0].id}`));
-      await ok(others[1].put(`/me/blocks/${viewer.id}`));
+      await ok(viewer.put(`/blocks/${others[0].id}`));
+      await ok(others[1].put(`/blocks/${viewer.id}`));
       hiddenSellers = [others[0].id, others[1].id];
 
       games = await readGames(site.db, 1);
@@ -147,15 +150,24 @@ export function browseSuite(site, settle = () => {}) {
         matchingGames: query.q && (await site.catalogue.matchingIds(query.q)),
         hiddenSellers: signedIn ? hiddenSellers : [],
       });
-      const { cards, ids, ended } = await browsePages(signedIn ? viewer : site.visitor, query, { pages });
+      const { cards, ids, ended } = await browsePages(signedIn ? viewer : site.visitor, query, {
+        pages,
+      });
       const shown = expected.slice(0, pages * 20);
       expect(ended).toBe(shown.length === expected.length);
-      expect(cards.map((card) => card.distanceKm)).toEqual(shown.map((ad) => distanceKm(query, ad)));
-      if (query.sort !== 'nearest') return expect(ids).toEqual(shown.map(({ id }) => id));
+      expect(cards.map((card) => card.distanceKm)).toEqual(
+        shown.map((ad) => distanceKm(query, ad)),
+      );
+      if (query.sort !== 'nearest') {
+        expect(ids).toEqual(shown.map(({ id }) => id));
+        return;
+      }
 
       // Two places within a metre of the same distance may come in either order.
       const km = new Map(expected.map((ad) => [ad.id, haversineKm(query, ad)]));
-      const misplaced = ids.filter((id, at) => !(Math.abs(km.get(id) - km.get(shown[at].id)) < 0.001));
+      const misplaced = ids.filter(
+        (id, at) => !(Math.abs(km.get(id) - km.get(shown[at].id)) < 0.001),
+      );
       expect(misplaced).toEqual([]);
       expect(new Set(ids).size).toBe(ids.length);
     }

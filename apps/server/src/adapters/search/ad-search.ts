@@ -49,4 +49,3 @@ export function priceRanks({ minPriceCents, maxPriceCents }: AdSearch) {
     highest: priceRank(minPriceCents ?? 0),
   };
 }
-

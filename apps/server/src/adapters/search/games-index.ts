@@ -52,7 +52,9 @@ export function gameSource(game: GameDocument) {
     otherStarts: [...runTogether, ...initials],
     // Famous, recent and short titles first, roughly as the catalogue ranks them.
     standing:
-      game.fame / 25 + (latestYear - 1980) / 100 + 0.3 * Math.max(0, 6 - titleWords(game.title).length),
+      game.fame / 25 +
+      (latestYear - 1980) / 100 +
+      0.3 * Math.max(0, 6 - titleWords(game.title).length),
   };
 }
 

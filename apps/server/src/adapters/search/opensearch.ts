@@ -1,5 +1,8 @@
 import { Client, errors } from '@opensearch-project/opensearch';
-import type { TransportRequestOptions, TransportRequestParams } from '@opensearch-project/opensearch/lib/Transport.js';
+import type {
+  TransportRequestOptions,
+  TransportRequestParams,
+} from '@opensearch-project/opensearch/lib/Transport.js';
 import { v7 as uuidv7 } from 'uuid';
 import * as z from 'zod';
 import { adRequests, adsIndex, toBookmark } from './ads-index.ts';
@@ -60,7 +63,11 @@ function toFailure({ _id: id, status, error }: BulkItem): WriteFailure[] {
   return [{ id, reason: `${status} ${error.type}`, retry: status !== 400 }];
 }
 
-export function createOpenSearch({ url, prefix, searchTimeoutMs }: OpenSearchSettings): SearchIndex {
+export function createOpenSearch({
+  url,
+  prefix,
+  searchTimeoutMs,
+}: OpenSearchSettings): SearchIndex {
   // Searches fall back and writes wait in the backlog, so the client itself never retries.
   const client = new Client({ node: url, maxRetries: 0, requestTimeout: WRITE_TIMEOUT_MS });
   const liveAlias = (kind: IndexKind) => `${prefix}-${kind}`;

@@ -44,7 +44,11 @@ export function createIndexWriter(
 
   /** Returns the failures that are worth another try. */
   async function copy(locked: Db, kind: IndexKind, indexes: string[], ids: string[]) {
-    const failures = await index.write(kind, indexes, await queries.currentWrites(locked, kind, ids));
+    const failures = await index.write(
+      kind,
+      indexes,
+      await queries.currentWrites(locked, kind, ids),
+    );
     for (const { id, reason } of failures.filter(({ retry }) => !retry)) {
       log.error({ kind, id, reason }, 'OpenSearch refused a document');
     }
@@ -108,6 +112,8 @@ export function createIndexWriter(
   const isMissing = async (kind: IndexKind) => !(await index.indexesOf(kind)).live;
 
   return {
+    addToBacklog: queries.addToBacklog,
+
     /** Builds any index that is missing, then works off the backlog. */
     async catchUp() {
       for (const kind of indexKinds) {

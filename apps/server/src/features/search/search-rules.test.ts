@@ -1,7 +1,7 @@
 import { browseSorts } from '@swapshelf/contracts/browse';
 import { haversineKm } from '@swapshelf/contracts/distance';
 import { cursor as cursorField } from '@swapshelf/contracts/fields';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { encodeCursor } from '../../platform/cursor.ts';
 import { Problem } from '../../platform/problem.ts';
@@ -16,15 +16,17 @@ describe('a cursor', () => {
     cheapest: fc.integer({ min: -2e9, max: 0 }),
     nearest: fc.double({ min: 0, max: 2e7, noNaN: true }),
   };
-  const anyCursor = fc.constantFrom(...browseSorts).chain((sort) =>
-    fc.tuple(
-      fc.constant(sort),
-      fc.oneof(
-        fc.record({ source: fc.constantFrom('sql', 'index'), key: keys[sort], id: fc.uuid() }),
-        fc.record({ source: fc.constant('fallback'), key: keys.newest, id: fc.uuid() }),
+  const anyCursor = fc
+    .constantFrom(...browseSorts)
+    .chain((sort) =>
+      fc.tuple(
+        fc.constant(sort),
+        fc.oneof(
+          fc.record({ source: fc.constantFrom('sql', 'index'), key: keys[sort], id: fc.uuid() }),
+          fc.record({ source: fc.constant('fallback'), key: keys.newest, id: fc.uuid() }),
+        ),
       ),
-    ),
-  );
+    );
 
   function expectSafeOrRefused(sort, text) {
     let cursor;
@@ -70,7 +72,10 @@ describe('a cursor', () => {
 
 test('the cells of a circle hold every position within it, across the date line too', () => {
   const degrees = (max) => fc.integer({ min: -max * 100, max: max * 100 }).map((n) => n / 100);
-  const anyLng = fc.oneof(degrees(180), degrees(1).map((offset) => offset - Math.sign(offset) * 180));
+  const anyLng = fc.oneof(
+    degrees(180),
+    degrees(1).map((offset) => offset - Math.sign(offset) * 180),
+  );
   fc.assert(
     fc.property(degrees(75), anyLng, degrees(1), degrees(1), (lat, lng, north, east) => {
       const ad = { lat: lat + north, lng: ((lng + east + 540) % 360) - 180 };

@@ -3,11 +3,14 @@ import type { Db } from '../../platform/db/database.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
 import type { Jobs } from '../../platform/jobs/jobs.ts';
 import type { IndexWriter } from './index-writer.ts';
-import { addToBacklog } from './indexing.queries.ts';
 
 // A job only wakes the writer; the backlog remembers what to write. So a job may give up after a
 // minute, and the schedule takes over for as long as an outage lasts.
-const wakeWriter = defineJob('search.index', { retryLimit: 12, retryBackoff: false, retryDelayMax: undefined });
+const wakeWriter = defineJob('search.index', {
+  retryLimit: 12,
+  retryBackoff: false,
+  retryDelayMax: undefined,
+});
 
 export function searchJobs(jobs: Jobs, writer: IndexWriter) {
   jobs.workInBatches(wakeWriter, 1000, () => writer.catchUp());
@@ -17,7 +20,7 @@ export function searchJobs(jobs: Jobs, writer: IndexWriter) {
   return {
     wake,
     async noteChange(trx: Db, kind: IndexKind, ids: readonly string[]) {
-      await addToBacklog(trx, kind, ids);
+      await writer.addToBacklog(trx, kind, ids);
       await wake(trx);
     },
   };

@@ -1,6 +1,11 @@
 // Browse in SQL. docs/search.md explains which statement serves which search, and why.
 import { sql } from 'kysely';
-import { priceRanks, type AdSearch, type Bookmark, type Hit } from '../../adapters/search/ad-search.ts';
+import {
+  priceRanks,
+  type AdSearch,
+  type Bookmark,
+  type Hit,
+} from '../../adapters/search/ad-search.ts';
 import { allOf, earliest, filters, origin, reach, type Sql } from './search-conditions.ts';
 
 /** How many index entries a walk reads before it gives up. A step by distance costs more. */

@@ -3,7 +3,7 @@ import { distanceKm } from '@swapshelf/contracts/distance';
 import { PAGE_SIZE } from '@swapshelf/contracts/fields';
 import { sql, type RawBuilder } from 'kysely';
 import type { AdSearch, Hit } from '../../adapters/search/ad-search.ts';
-import type { Clock } from '../../adapters/clock.ts';
+import { HOUR, type Clock } from '../../adapters/clock.ts';
 import { PAGE_LOOKAHEAD } from '../../platform/cursor.ts';
 import { Problem } from '../../platform/problem.ts';
 import type { AdFinder, Found } from './ad-finder.ts';
@@ -21,8 +21,6 @@ interface Needs {
   cards: CardCache;
   matchingGameIds: (q: string) => Promise<string[]>;
 }
-
-const HOUR_MS = 3_600_000;
 
 export type SearchService = ReturnType<typeof createSearchService>;
 
@@ -49,7 +47,7 @@ export function createSearchService({ clock, engine, findAds, cards, matchingGam
       minPriceCents: query.minPriceCents,
       maxPriceCents: query.maxPriceCents,
       postedSince:
-        postedWithin && new Date(clock.now().getTime() - postedWithinHours[postedWithin] * HOUR_MS),
+        postedWithin && new Date(clock.now().getTime() - postedWithinHours[postedWithin] * HOUR),
       position: lat === undefined || lng === undefined ? undefined : { lat, lng },
       maxKm: query.maxKm,
       viewerId,

@@ -38,9 +38,12 @@ describe('a card', () => {
 
 test('text finds an ad as the Game picker finds its game', async () => {
   const game = await findGame(site, 'Final Fantasy X');
-  const ad = await publishAd(await signUp(site), { gameId: game.id, platformId: game.platforms[0] });
+  const ad = await publishAd(await signUp(site), {
+    gameId: game.id,
+    platformId: game.platforms[0],
+  });
   const found = async (q) => (await browse(site.visitor, { q })).items.map(({ id }) => id);
-  for (const q of ['final fantasy 10', 'FANTASY fin', 'ffx', ' ']) {
+  for (const q of ['final fantasy 10', 'FANTASY fin', 'ff10', ' ']) {
     expect(await found(q), q).toContain(ad.id);
   }
   for (const q of ['final fight', "'; --", '%']) expect(await found(q), q).not.toContain(ad.id);

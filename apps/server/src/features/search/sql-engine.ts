@@ -1,6 +1,11 @@
 import type { RawBuilder } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
-import { reachKm, type AdSearch, type Bookmark, type Hit } from '../../adapters/search/ad-search.ts';
+import {
+  reachKm,
+  type AdSearch,
+  type Bookmark,
+  type Hit,
+} from '../../adapters/search/ad-search.ts';
 import { cellsWithin } from './search-columns.ts';
 import { filters, type Sql } from './search-conditions.ts';
 import * as queries from './search.queries.ts';
@@ -27,7 +32,9 @@ export function createSqlEngine(db: Db, prepared: Db) {
   async function gather(search: AdSearch, conditions: Sql[] = []) {
     const lanes = [gameLanes(search), cellLanes(search)].filter((found) => found !== null);
     const narrowedBy = [...conditions, ...lanes.map(queries.inLanes)];
-    const { rows } = await queries.gather({ ...search, gameIds: undefined }, narrowedBy).execute(db);
+    const { rows } = await queries
+      .gather({ ...search, gameIds: undefined }, narrowedBy)
+      .execute(db);
     return rows;
   }
 
