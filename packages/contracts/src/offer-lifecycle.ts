@@ -28,7 +28,7 @@ export const offerLifecycle = {
   accept: { actors: ['recipient'], from: 'pending', to: 'accepted' },
   counter: { actors: ['recipient'], from: 'pending', to: 'countered' },
   decline: { actors: ['recipient', 'system'], from: 'pending', to: 'declined' },
-  withdraw: { actors: ['author', 'system'], from: 'pending', to: 'withdrawn' },
+  withdraw: { actors: ['author'], from: 'pending', to: 'withdrawn' },
   cancel: { actors: ['author', 'recipient', 'system'], from: 'accepted', to: 'cancelled' },
   expire: { actors: ['system'], from: 'pending', to: 'expired' },
 } as const satisfies Record<string, OfferTransition>;

@@ -1,1 +1,49 @@
-export const deals = {};
+export const deals = {
+  offer: {
+    subject: {
+      buy: '{{name}} wants to buy {{title}}',
+      price: '{{name}} offers {{amount}} for {{title}}',
+      exchange: '{{name}} proposes an exchange for {{title}}',
+      counter: '{{name}} made a counter-offer for {{title}}',
+    },
+    exchange: 'The game offered in exchange is {{title}} ({{platform}}, {{condition}}).',
+    in_person: 'The handover is in person.',
+    cod: 'The handover is by cash on delivery.',
+    youPay: 'You pay {{amount}} in all.',
+    youReceive: 'You receive {{amount}} in all.',
+    even: 'No money changes hands.',
+    deadline: 'You have {{days}} days to accept, decline or counter.',
+    button: 'Answer the offer',
+  },
+  accepted: {
+    subject: '{{name}} accepted your offer for {{title}}',
+    body: 'It’s a deal: the game is reserved.',
+    contact: 'Arrange the handover with {{name}} in the app, or write to {{address}}.',
+    button: 'See what happens next',
+  },
+  declined: {
+    subject: 'The offer for {{title}} was declined',
+    body: '{{name}} declined your offer.',
+    button: 'Open the conversation',
+  },
+  cancelled: {
+    subject: 'The deal for {{title}} was called off',
+    body: '{{name}} called the deal off.',
+    waiting_one: 'Another offer is still waiting for this game.',
+    waiting_other: '{{count}} other offers are still waiting for this game.',
+    button: 'Open the conversation',
+    waitingButton: 'See the waiting offers',
+  },
+  completed: {
+    subject: 'How was your deal for {{title}}?',
+    body: 'Your deal with {{name}} is completed. A rating helps the next member.',
+    button: 'Rate {{name}}',
+  },
+  unread: {
+    subject_one: 'You have an unread message',
+    subject_other: 'You have {{count}} unread messages',
+    thread_one: '{{name}} wrote you a message about {{title}}.',
+    thread_other: '{{name}} wrote you {{count}} messages about {{title}}.',
+    button: 'Read and reply',
+  },
+};

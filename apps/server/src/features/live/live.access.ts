@@ -1,0 +1,1 @@
+export const access = { 'GET /live': { visitor: 401, stranger: 200, owner: 200 } };

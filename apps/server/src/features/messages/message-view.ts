@@ -1,0 +1,46 @@
+import type { Message, ThreadSummary } from '@swapshelf/contracts/messages';
+import type { Offer } from '@swapshelf/contracts/offers';
+import type { Db } from '../../platform/db/database.ts';
+import { loadCopies } from '../deals/copies.queries.ts';
+import { loadContacts } from '../deals/parties.queries.ts';
+import { otherSide, roleOf } from '../threads/sides.ts';
+import type { MessageRow } from '../threads/threads.tables.ts';
+import { lastMessages, type ThreadAsRead } from './messages.queries.ts';
+
+export const viewMessage = (row: MessageRow, readerId: string, offer?: Offer): Message => ({
+  id: row.id,
+  position: row.position,
+  kind: row.kind,
+  senderId: row.sender_id,
+  mine: row.sender_id === readerId,
+  body: row.hidden ? '' : row.body,
+  hidden: row.hidden,
+  clientId: row.sender_id === readerId ? row.client_id : null,
+  offer: offer ?? null,
+  createdAt: row.created_at.toISOString(),
+});
+
+/** Reads what several threads refer to, and returns the way to show each to one of its sides. */
+export async function loadThreadViews(db: Db, threads: ThreadAsRead[], readerId: string) {
+  const describe = await loadCopies(db, threads);
+  const contactOf = await loadContacts(
+    db,
+    threads.map((thread) => otherSide(thread, readerId)),
+  );
+  const newest = await lastMessages(
+    db,
+    threads.map((thread) => thread.id),
+  );
+
+  return (thread: ThreadAsRead): ThreadSummary => {
+    const last = newest.find((message) => message.thread_id === thread.id);
+    return {
+      id: thread.id,
+      copy: describe(thread),
+      myRole: roleOf(thread, readerId),
+      otherParty: contactOf(otherSide(thread, readerId)).party,
+      unreadCount: (thread.unread_messages ?? 0) + (thread.offer_news ? 1 : 0),
+      last: last ? viewMessage(last, readerId) : null,
+    };
+  };
+}

@@ -1,0 +1,80 @@
+import { type OfferAction, offerLifecycle } from '@swapshelf/contracts/offer-lifecycle';
+import type { Clock } from '../../adapters/clock.ts';
+import type { Trx } from '../../platform/db/database.ts';
+import type { AdChange } from '../ads/ad-ledger.ts';
+import { endingFor } from '../deals/ad-fate.ts';
+import type { DealEnded, Ending } from '../deals/deals.service.ts';
+import type { ThreadsService } from '../threads/threads.service.ts';
+import type { OfferMail } from './offer-mail.ts';
+import { statusAt } from './offer-view.ts';
+import * as queries from './offers.queries.ts';
+import type { OfferRow } from './offers.tables.ts';
+
+interface Dependencies {
+  clock: Clock;
+  threads: ThreadsService;
+  offerMail: OfferMail;
+}
+
+/** Moves offers along the lifecycle table, and tells the thread and the other party. */
+export function createOfferTransitions({ clock, threads, offerMail }: Dependencies) {
+  async function take(
+    trx: Trx,
+    offer: OfferRow,
+    action: OfferAction,
+    { by, reason, dealId }: Ending & { dealId?: string },
+  ) {
+    const { from, to } = offerLifecycle[action];
+    const moved = await queries.moveOffer(trx, offer.id, from, {
+      status: to,
+      reason: reason ?? null,
+      deal_id: dealId ?? offer.deal_id,
+    });
+    // A counter is announced by the offer that it makes.
+    if (!moved || to === 'countered') return;
+    await threads.append(trx, offer.thread_id, { kind: to, senderId: by, offerId: offer.id });
+    await offerMail.send(trx, moved, to, by);
+  }
+
+  const expire = (trx: Trx, offer: OfferRow) => take(trx, offer, 'expire', { by: null });
+
+  /** An offer whose time was already up has expired, whatever happens to its ad afterwards. */
+  const decline = (trx: Trx, offer: OfferRow, ending: Ending) =>
+    statusAt(offer, clock.now()) === 'expired'
+      ? expire(trx, offer)
+      : take(trx, offer, 'decline', ending);
+
+  return {
+    take,
+    expire,
+
+    async adChanged(trx: Trx, change: AdChange) {
+      const ending = endingFor(change);
+      if (!ending) return;
+      for (const offer of await queries.lockPendingWithAd(trx, change.after.id)) {
+        const reason = offer.ad_id === change.after.id ? ending.reason : 'offered_ad_gone';
+        await decline(trx, offer, { ...ending, reason });
+      }
+    },
+
+    /** `memberIds` is one closed account, or the two sides of a block. */
+    async membersParted(trx: Trx, memberIds: string[], by: string) {
+      for (const offer of await queries.lockPendingOfMembers(trx, memberIds)) {
+        await decline(trx, offer, { by, reason: 'member_unavailable' });
+      }
+    },
+
+    async dealEnded(trx: Trx, { dealId, status, reason, endedBy: by }: DealEnded) {
+      const offer = await queries.findOfferOfDeal(trx, dealId);
+      if (!offer) return;
+      if (status === 'cancelled') {
+        await take(trx, offer, 'cancel', { by, reason: reason ?? undefined });
+        return;
+      }
+      await threads.append(trx, offer.thread_id, { kind: status, senderId: by, offerId: offer.id });
+      await offerMail.send(trx, offer, status, by);
+    },
+  };
+}
+
+export type OfferTransitions = ReturnType<typeof createOfferTransitions>;

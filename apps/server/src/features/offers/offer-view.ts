@@ -1,0 +1,90 @@
+import { offerStatusAt } from '@swapshelf/contracts/offer-lifecycle';
+import { totalFor } from '@swapshelf/contracts/offer-terms';
+import type { Offer } from '@swapshelf/contracts/offers';
+import type { Db } from '../../platform/db/database.ts';
+import { loadCopies } from '../deals/copies.queries.ts';
+import type { CopyColumns } from '../deals/deals.tables.ts';
+import { loadContacts } from '../deals/parties.queries.ts';
+import { otherSide, roleOf } from '../threads/sides.ts';
+import { offerContexts } from './offers.queries.ts';
+import type { OfferRow } from './offers.tables.ts';
+
+export const statusAt = (offer: OfferRow, now: Date) =>
+  offerStatusAt({ status: offer.status, expiresAt: offer.expires_at }, now);
+
+export const offeredCopyOf = (offer: OfferRow): CopyColumns | null =>
+  offer.offered_game_id && offer.offered_platform_id && offer.offered_condition
+    ? {
+        ad_id: offer.offered_ad_id,
+        game_id: offer.offered_game_id,
+        platform_id: offer.offered_platform_id,
+        condition: offer.offered_condition,
+      }
+    : null;
+
+export const termsOf = (offer: OfferRow) => ({
+  type: offer.type,
+  amountCents: offer.amount_cents,
+  offeredGameId: offer.offered_game_id,
+  offeredPlatformId: offer.offered_platform_id,
+  offeredCondition: offer.offered_condition,
+  offeredAdId: offer.offered_ad_id,
+  topUpAmountCents: offer.top_up_amount_cents,
+  topUpPayer: offer.top_up_payer,
+  handover: offer.handover,
+  deliveryCostCents: offer.delivery_cost_cents,
+});
+
+/** Reads what several offers refer to, and returns the way to show each to one of its parties. */
+export async function loadOfferViews(db: Db, offers: OfferRow[], readerId: string, now: Date) {
+  const describe = await loadCopies(
+    db,
+    offers.flatMap((offer) => [offer, offeredCopyOf(offer) ?? offer]),
+  );
+  const contactOf = await loadContacts(
+    db,
+    offers.map((offer) => otherSide(offer, readerId)),
+  );
+  const contexts = await offerContexts(
+    db,
+    offers.map((offer) => offer.id),
+    readerId,
+  );
+
+  return (offer: OfferRow): Offer => {
+    const context = contexts.find(({ id }) => id === offer.id);
+    const other = contactOf(otherSide(offer, readerId));
+    const offered = offeredCopyOf(offer);
+    const terms = termsOf(offer);
+    return {
+      ...terms,
+      id: offer.id,
+      threadId: offer.thread_id,
+      adId: offer.ad_id,
+      buyerId: offer.buyer_id,
+      sellerId: offer.seller_id,
+      authorId: offer.author_id,
+      parentOfferId: offer.parent_offer_id,
+      status: statusAt(offer, now),
+      reason: offer.reason,
+      totalCents: totalFor(terms),
+      message: context?.message ?? '',
+      createdAt: offer.created_at.toISOString(),
+      expiresAt: offer.expires_at.toISOString(),
+      copy: describe(offer),
+      offeredCopy: offered && describe(offered),
+      myRole: roleOf(offer, readerId),
+      authoredByMe: offer.author_id === readerId,
+      otherParty: other.party,
+      contactEmail: offer.status === 'accepted' ? other.address : null,
+      dealId: offer.deal_id,
+      dealStatus: context?.deal_status ?? null,
+      adReserved: context?.reserved ?? false,
+      unread: context?.unread ?? false,
+    };
+  };
+}
+
+export async function viewOffer(db: Db, offer: OfferRow, readerId: string, now: Date) {
+  return (await loadOfferViews(db, [offer], readerId, now))(offer);
+}

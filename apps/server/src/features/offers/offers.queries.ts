@@ -1,0 +1,198 @@
+import type { OfferStatus } from '@swapshelf/contracts/offer-lifecycle';
+import type { TradeRole } from '@swapshelf/contracts/offers';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database.ts';
+import type { Keyset } from '../deals/keyset.ts';
+import type { OfferRow } from './offers.tables.ts';
+
+const offers = (db: Db) => db.selectFrom('offers').selectAll();
+const pending = (db: Db) => offers(db).where('status', '=', 'pending');
+
+export const insertOffer = (db: Db, offer: OfferRow) =>
+  db.insertInto('offers').values(offer).execute();
+
+export const findOffer = (db: Db, id: string) => offers(db).where('id', '=', id).executeTakeFirst();
+
+export const lockOffer = (db: Db, id: string) =>
+  offers(db).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+
+export const findOffers = (db: Db, ids: string[]) =>
+  offers(db)
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
+    .execute();
+
+export const findOfferOfDeal = (db: Db, dealId: string) =>
+  offers(db).where('deal_id', '=', dealId).executeTakeFirst();
+
+/** The pending or accepted offer of a thread, else the one that ended last. */
+export async function findLatestOffer(db: Db, threadId: string) {
+  return offers(db)
+    .where('thread_id', '=', threadId)
+    .where('status', '<>', 'countered')
+    .orderBy('created_at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export const lockLiveOffers = (db: Db, adId: string, buyerId: string) =>
+  offers(db)
+    .where('ad_id', '=', adId)
+    .where('buyer_id', '=', buyerId)
+    .where('status', 'in', ['pending', 'accepted'])
+    .forNoKeyUpdate()
+    .execute();
+
+export const lockPendingWithAd = (db: Db, adId: string) =>
+  pending(db)
+    .where((eb) => eb('ad_id', '=', adId).or('offered_ad_id', '=', adId))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+/** The pending offers that all of these members, one or two, are party to. */
+export const lockPendingOfMembers = (db: Db, memberIds: string[]) =>
+  pending(db)
+    .where((eb) => eb.and(memberIds.map((id) => eb('buyer_id', '=', id).or('seller_id', '=', id))))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+export const lapsedOffers = (db: Db, now: Date, limit: number) =>
+  pending(db).where('expires_at', '<=', now).orderBy('expires_at').limit(limit).execute();
+
+/** Undefined when the offer was no longer in the status `from`. */
+export const moveOffer = (
+  db: Db,
+  id: string,
+  from: OfferStatus,
+  change: Pick<OfferRow, 'status' | 'reason' | 'deal_id'>,
+) =>
+  db
+    .updateTable('offers')
+    .set(change)
+    .where('id', '=', id)
+    .where('status', '=', from)
+    .returningAll()
+    .executeTakeFirst();
+
+export interface OfferFilter {
+  role?: TradeRole;
+  show: 'all' | 'current' | 'pending';
+  adId?: string;
+}
+
+/** Each role is read from its own index, so that a long history costs no more than a short one. */
+export function pageOfOffers(
+  db: Db,
+  memberId: string,
+  { role, show, adId }: OfferFilter,
+  { after, limit, now }: { after: Keyset | undefined; limit: number; now: Date },
+) {
+  const newestAs = (side: TradeRole) => {
+    let query = offers(db).where(`${side}_id`, '=', memberId);
+    if (adId) query = query.where('ad_id', '=', adId);
+    if (show === 'current') query = query.where('status', '<>', 'countered');
+    if (show === 'pending') {
+      query = query.where('status', '=', 'pending').where('expires_at', '>', now);
+    }
+    if (after) query = query.where(sql<boolean>`(created_at, id) < (${after.at}, ${after.id})`);
+    return query.orderBy('created_at', 'desc').orderBy('id', 'desc').limit(limit);
+  };
+  if (role) return newestAs(role).execute();
+  return db
+    .selectFrom(newestAs('buyer').as('sent'))
+    .selectAll()
+    .unionAll(db.selectFrom(newestAs('seller').as('received')).selectAll())
+    .orderBy('created_at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+export async function countPendingOnAd(db: Db, adId: string | null, now: Date) {
+  const { count } = await db
+    .selectFrom('offers')
+    .select((eb) => eb.cast<number>(eb.fn.countAll(), 'integer').as('count'))
+    .where('ad_id', '=', adId)
+    .where('status', '=', 'pending')
+    .where('expires_at', '>', now)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export const pendingCountsByAd = (db: Db, sellerId: string, now: Date) =>
+  db
+    .selectFrom('offers')
+    .select((eb) => ['ad_id', eb.cast<number>(eb.fn.countAll(), 'integer').as('count')])
+    .where('seller_id', '=', sellerId)
+    .where('status', '=', 'pending')
+    .where('expires_at', '>', now)
+    .groupBy('ad_id')
+    .execute();
+
+/** What the offer's thread, ad and deal add to it for one reader. */
+export const offerContexts = (db: Db, offerIds: string[], readerId: string) =>
+  db
+    .selectFrom('offers')
+    .select(({ selectFrom }) => [
+      'offers.id',
+      selectFrom('deals')
+        .select('deals.status')
+        .whereRef('id', '=', 'offers.deal_id')
+        .as('deal_status'),
+      selectFrom('ads').select('reserved').whereRef('id', '=', 'offers.ad_id').as('reserved'),
+      selectFrom('messages')
+        .select('body')
+        .whereRef('offer_id', '=', 'offers.id')
+        .where('kind', '=', 'offer')
+        .where('hidden', '=', false)
+        .as('message'),
+      selectFrom('thread_readers')
+        .select(sql<boolean>`unread_messages > 0 or offer_news`.as('unread'))
+        .whereRef('thread_id', '=', 'offers.thread_id')
+        .where('member_id', '=', readerId)
+        .as('unread'),
+    ])
+    .where((eb) => eb('offers.id', '=', eb.fn.any(eb.val(offerIds))))
+    .execute();
+
+export async function moveOffersToGame(db: Db, fromId: string, intoId: string) {
+  for (const column of ['game_id', 'offered_game_id'] as const) {
+    await db.updateTable('offers').set(column, intoId).where(column, '=', fromId).execute();
+  }
+}
+
+export const deleteOffersBy = (db: Db, authorId: string) =>
+  db
+    .deleteFrom('offers')
+    .where((eb) => eb('buyer_id', '=', authorId).or('seller_id', '=', authorId))
+    .where('author_id', '=', authorId)
+    .execute();
+
+export const offersForExport = (db: Db, memberId: string) =>
+  db
+    .selectFrom('offers')
+    .innerJoin('games', 'games.id', 'offers.game_id')
+    .leftJoin('games as offered', 'offered.id', 'offers.offered_game_id')
+    .select((eb) => [
+      'offers.id',
+      'thread_id as threadId',
+      'ad_id as adId',
+      'games.title',
+      eb('author_id', '=', memberId).as('authoredByMe'),
+      'type',
+      'offers.status',
+      'amount_cents as amountCents',
+      'offered.title as offeredTitle',
+      'offered_platform_id as offeredPlatformId',
+      'offered_condition as offeredCondition',
+      'top_up_amount_cents as topUpAmountCents',
+      'top_up_payer as topUpPayer',
+      'handover',
+      'offers.created_at as createdAt',
+      'expires_at as expiresAt',
+    ])
+    .where((eb) => eb('buyer_id', '=', memberId).or('seller_id', '=', memberId))
+    .orderBy('offers.created_at')
+    .execute();

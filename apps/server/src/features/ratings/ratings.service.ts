@@ -1,0 +1,85 @@
+import type { Clock } from '../../adapters/clock.ts';
+import { PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
+import type { Db } from '../../platform/db/database.ts';
+import { newId } from '../../platform/ids.ts';
+import { notFound, Problem } from '../../platform/problem.ts';
+import { partnersOf } from '../deals/deal-view.ts';
+import type { DealsService } from '../deals/deals.service.ts';
+import { decodeKeyset } from '../deals/keyset.ts';
+import { loadContacts } from '../deals/parties.queries.ts';
+import * as queries from './ratings.queries.ts';
+
+interface NewRating {
+  memberId?: string;
+  stars: number;
+  comment?: string;
+}
+
+export function createRatingsService({ db, clock }: { db: Db; clock: Clock }, deals: DealsService) {
+  async function requireMember(memberId: string) {
+    const member = await queries.findActiveMember(db, memberId);
+    if (!member) throw notFound();
+    return member;
+  }
+
+  return {
+    async rate(raterId: string, dealId: string, { memberId, stars, comment = '' }: NewRating) {
+      const { deal } = await deals.requireParty(db, raterId, dealId);
+      if (deal.status !== 'completed') throw new Problem(409, 'offers.errors.rateAfterDeal');
+      const partners = partnersOf(deal, raterId);
+      const ratedId = memberId ?? (partners.length === 1 ? partners[0] : undefined);
+      if (!ratedId || !partners.includes(ratedId)) {
+        throw new Problem(422, 'offers.errors.ratePartner', { field: 'memberId' });
+      }
+      // A block does not stand in the way: it would let anyone escape a bad rating.
+      if (!(await queries.findActiveMember(db, ratedId))) {
+        throw new Problem(409, 'offers.errors.memberUnavailable');
+      }
+      const isFirst = await queries.insertRating(db, {
+        id: newId(),
+        deal_id: dealId,
+        rater_id: raterId,
+        rated_id: ratedId,
+        stars,
+        comment,
+        created_at: clock.now(),
+      });
+      if (!isFirst) throw new Problem(409, 'offers.errors.alreadyRated');
+      return deals.get(raterId, dealId);
+    },
+
+    async memberPage(memberId: string) {
+      const member = await requireMember(memberId);
+      return {
+        id: member.id,
+        displayName: member.display_name,
+        town: member.town,
+        memberSince: member.created_at.toISOString(),
+        ...(await queries.ratingSummary(db, memberId)),
+      };
+    },
+
+    async list(memberId: string, cursor?: string) {
+      await requireMember(memberId);
+      const rows = await queries.pageOfRatings(db, memberId, decodeKeyset(cursor), PAGE_LOOKAHEAD);
+      const { items, nextCursor } = toPage(rows, ({ id, created_at }) => ({ at: created_at, id }));
+      const contactOf = await loadContacts(
+        db,
+        items.map((rating) => rating.rater_id),
+      );
+      return {
+        items: items.map(({ id, stars, comment, rater_id, created_at }) => ({
+          id,
+          stars,
+          // The words of a deleted or suspended account leave the public page at once.
+          comment: contactOf(rater_id).isActive ? comment : '',
+          rater: contactOf(rater_id).party,
+          createdAt: created_at.toISOString(),
+        })),
+        nextCursor,
+      };
+    },
+  };
+}
+
+export type RatingsService = ReturnType<typeof createRatingsService>;

@@ -1,0 +1,71 @@
+import type { MessageKind } from '@swapshelf/contracts/messages';
+import { newId } from '../../platform/ids.ts';
+import type { Clock } from '../../adapters/clock.ts';
+import type { Db, Trx } from '../../platform/db/database.ts';
+import { Problem } from '../../platform/problem.ts';
+import type { AccountsService } from '../accounts/accounts.service.ts';
+import type { AdRecord } from '../ads/ads.tables.ts';
+import { copyOf } from '../deals/copies.queries.ts';
+import { loadContacts } from '../deals/parties.queries.ts';
+import type { LiveService } from '../live/live.service.ts';
+import { sidesOf } from './sides.ts';
+import * as queries from './threads.queries.ts';
+import type { MessageRow } from './threads.tables.ts';
+
+interface NewEntry {
+  kind: MessageKind;
+  senderId: string | null;
+  body?: string;
+  offerId?: string;
+  clientId?: string;
+}
+
+interface Dependencies {
+  clock: Clock;
+  accounts: AccountsService;
+  live: LiveService;
+}
+
+/** The one timeline per ad and buyer, which messages and offers both write to. */
+export function createThreadsService({ clock, accounts, live }: Dependencies) {
+  return {
+    /** Refuses a write to a member who has gone, or across a block in either direction. */
+    async requireReachable(db: Db, memberId: string, otherId: string) {
+      await accounts.requireNotBlocked(db, memberId, otherId);
+      const contactOf = await loadContacts(db, [otherId]);
+      if (!contactOf(otherId).isActive) throw new Problem(409, 'offers.errors.memberUnavailable');
+    },
+
+    ensure: (db: Db, ad: AdRecord, buyerId: string) =>
+      queries.upsertThread(db, {
+        ...copyOf(ad),
+        id: newId(),
+        buyer_id: buyerId,
+        seller_id: ad.sellerId,
+        last_position: 0,
+        created_at: clock.now(),
+      }),
+
+    async append(trx: Trx, threadId: string, entry: NewEntry) {
+      const thread = await queries.advanceThread(trx, threadId);
+      const message: MessageRow = {
+        id: newId(),
+        thread_id: threadId,
+        position: thread.last_position,
+        kind: entry.kind,
+        sender_id: entry.senderId,
+        body: entry.body ?? '',
+        hidden: false,
+        client_id: entry.clientId ?? null,
+        offer_id: entry.offerId ?? null,
+        created_at: clock.now(),
+      };
+      await queries.insertMessage(trx, message);
+      await queries.noteEntry(trx, thread, message);
+      await live.notify(trx, sidesOf(thread));
+      return message;
+    },
+  };
+}
+
+export type ThreadsService = ReturnType<typeof createThreadsService>;
