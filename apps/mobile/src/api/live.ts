@@ -1,0 +1,74 @@
+import { awaitChanges, getUnreadCounts, LIVE_WAIT_SECONDS } from '@swapshelf/contracts/messages';
+import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-query';
+import { call } from './client';
+import { sendHeldDeclines } from './held-declines';
+import { flushOutbox } from './outbox';
+import { queryClient } from './query-client';
+import { refetchLive } from './refetch';
+import { useUnread } from './unread';
+
+const TIMEOUT_MS = (LIVE_WAIT_SECONDS + 10) * 1000;
+/** Bounds how often a busy thread refetches. */
+const REST_MS = 300;
+const FIRST_RETRY_MS = 1000;
+const LAST_RETRY_MS = 30_000;
+
+/** Waits, but not beyond the return of the connection or of the app to the front. */
+function rest(ms: number, signal: AbortSignal) {
+  return new Promise<void>((resolve) => {
+    const timer = setTimeout(finish, ms);
+    const stops = [onlineManager.subscribe(finish), focusManager.subscribe(finish)];
+    signal.addEventListener('abort', finish);
+    function finish() {
+      clearTimeout(timer);
+      stops.forEach((stop) => stop());
+      signal.removeEventListener('abort', finish);
+      resolve();
+    }
+  });
+}
+
+async function followChanges(signal: AbortSignal) {
+  let since: string | undefined;
+  let retryMs = FIRST_RETRY_MS;
+  while (!signal.aborted) {
+    try {
+      const { version } = await call(awaitChanges, {
+        query: { since },
+        signal,
+        timeoutMs: TIMEOUT_MS,
+      });
+      if (version !== since) void refetchLive();
+      since = version;
+      retryMs = FIRST_RETRY_MS;
+      // The server can be reached, so whatever waited for it can go.
+      void flushOutbox();
+      void sendHeldDeclines();
+      await rest(REST_MS, signal);
+    } catch {
+      // Whatever happened meanwhile is fetched with the next answer.
+      since = undefined;
+      await rest(retryMs * (1 + Math.random()), signal);
+      retryMs = Math.min(retryMs * 2, LAST_RETRY_MS);
+    }
+  }
+}
+
+/** Keeps the badges and every `live` query current until `signedIn` ends. */
+export function stayUpToDate(signedIn: AbortSignal) {
+  if (signedIn.aborted) return;
+  const stopCounting = new QueryObserver(queryClient, {
+    queryKey: ['threads', 'unread'],
+    queryFn: ({ signal }) => call(getUnreadCounts, { signal }),
+    meta: { live: true },
+  }).subscribe(({ data }) => data && useUnread.setState(data));
+  // A connection that died silently would otherwise hold messages back until it timed out.
+  const stopWatching = onlineManager.subscribe((isOnline) => isOnline && void flushOutbox());
+
+  signedIn.addEventListener('abort', () => {
+    stopCounting();
+    stopWatching();
+    useUnread.setState(useUnread.getInitialState());
+  });
+  void followChanges(signedIn);
+}

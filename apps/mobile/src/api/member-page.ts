@@ -1,0 +1,27 @@
+import { listMemberAds } from '@swapshelf/contracts/ads';
+import { getMemberPage, listRatings } from '@swapshelf/contracts/ratings';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { call } from './client';
+import { byCursor } from './paging';
+
+export const useMemberPage = (id: string) =>
+  useQuery({
+    queryKey: ['members', id, 'page'],
+    queryFn: ({ signal }) => call(getMemberPage, { params: { id }, signal }),
+  });
+
+export const useMemberRatings = (id: string) =>
+  useInfiniteQuery({
+    queryKey: ['members', id, 'ratings'],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      call(listRatings, { params: { id }, query: { cursor }, signal }),
+    ...byCursor,
+  });
+
+export const useMemberAds = (id: string) =>
+  useInfiniteQuery({
+    queryKey: ['ads', 'of-member', id],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      call(listMemberAds, { params: { id }, query: { cursor }, signal }),
+    ...byCursor,
+  });

@@ -1,0 +1,67 @@
+import { sendMessage } from '@swapshelf/contracts/messages';
+import { errorMessage } from '../i18n/errors';
+import { uuid } from '../platform/uuid';
+import { hasStatus, isTemporary } from './api-error';
+import { call } from './client';
+import { queryClient } from './query-client';
+import { createStoredList } from './stored-list';
+
+export interface OutgoingMessage {
+  /** The server keeps one message per id, however often it is sent. */
+  clientId: string;
+  threadId: string;
+  body: string;
+  /** Why the server refused it. It then waits for its author to try again or discard it. */
+  refusal?: string;
+}
+
+const outbox = createStoredList<OutgoingMessage>('outbox');
+
+export const useOutbox = outbox.useItems;
+
+const replace = (clientId: string, ...replacement: OutgoingMessage[]) =>
+  outbox.change((items) =>
+    items.flatMap((item) => (item.clientId === clientId ? replacement : item)),
+  );
+
+/** Sends in the order of writing, and stops at the first message that may succeed later. */
+async function sendWaiting() {
+  for (const message of await outbox.read()) {
+    const { clientId, threadId, body, refusal } = message;
+    if (refusal) continue;
+    try {
+      await call(sendMessage, { params: { id: threadId }, body: { body, clientId } });
+    } catch (error) {
+      if (hasStatus(error, 401) || (isTemporary(error) && !hasStatus(error, 429))) return;
+      await replace(clientId, { ...message, refusal: errorMessage(error) });
+      continue;
+    }
+    await queryClient.invalidateQueries({ queryKey: ['threads', 'messages', threadId] });
+    await replace(clientId);
+  }
+}
+
+let lastFlush = Promise.resolve();
+
+export function flushOutbox() {
+  // After a failure of the device's storage, the next flush starts over from what is stored.
+  lastFlush = lastFlush.then(sendWaiting).catch(() => undefined);
+  return lastFlush;
+}
+
+/** Resolves once the message is safe on the device. */
+export async function queueMessage(threadId: string, body: string) {
+  await outbox.change((items) => [...items, { clientId: uuid(), threadId, body }]);
+  void flushOutbox();
+}
+
+export async function retryMessage(message: OutgoingMessage) {
+  await replace(message.clientId, { ...message, refusal: undefined });
+  await flushOutbox();
+}
+
+/** Returns the way to undo it. */
+export async function discardMessage(message: OutgoingMessage) {
+  await replace(message.clientId);
+  return () => void outbox.change((items) => [...items, message]);
+}

@@ -1,0 +1,11 @@
+import { queryClient } from './query-client';
+
+export const refetchLive = () =>
+  queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.live === true });
+
+/** An offer or a deal also reserves, releases or sells ads, and earns ratings. */
+export async function refetchAfterTrade() {
+  void queryClient.invalidateQueries({ queryKey: ['ads'] });
+  void queryClient.invalidateQueries({ queryKey: ['members'] });
+  await refetchLive();
+}

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import { storage } from '../platform/storage';
+import { onSignOut } from './session';
+
+/** A member's list that survives a killed app, and goes when they sign out. */
+export function createStoredList<Item>(key: string) {
+  const useItems = create<Item[]>(() => []);
+  let lastChange: Promise<unknown> = Promise.resolve();
+
+  /** Changes go one at a time and start from storage, which another browser tab may share. */
+  function change(edit: (items: Item[]) => Item[]) {
+    const changed = lastChange.then(async () => {
+      const stored = (await storage.getItem(key)) ?? '[]';
+      const items = edit(JSON.parse(stored) as Item[]);
+      const edited = JSON.stringify(items);
+      if (edited !== stored) await storage.setItem(key, edited);
+      if (edited !== JSON.stringify(useItems.getState())) useItems.setState(items, true);
+      return items;
+    });
+    lastChange = changed.catch(() => undefined);
+    return changed;
+  }
+
+  onSignOut(() => void change(() => []));
+  return { useItems, change, read: () => change((items) => items) };
+}

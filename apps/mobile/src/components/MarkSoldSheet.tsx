@@ -1,0 +1,76 @@
+import Handshake from 'lucide-react-native/icons/handshake';
+import Store from 'lucide-react-native/icons/store';
+import { useTranslation } from 'react-i18next';
+import { useMarkSold, useOpenDealOfAd } from '../api/deals';
+import { go } from '../navigation/go';
+import { ListRow } from '../ui/ListRow';
+import { Panel } from '../ui/Panel';
+import { QueryState } from '../ui/QueryState';
+import { Sheet } from '../ui/Sheet';
+import { Spinner } from '../ui/Spinner';
+import { toast } from '../ui/toast';
+import { useTradeWords } from './deal/use-trade-words';
+
+interface Props {
+  adId: string;
+  onClose: () => void;
+}
+
+/** Asks to whom an ad was sold: to the member it is reserved for, or elsewhere. */
+export function MarkSoldSheet({ visible, ...props }: Props & { visible: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet visible={visible} title={t('offers.sold.title')} onClose={props.onClose}>
+      <Choices {...props} />
+    </Sheet>
+  );
+}
+
+function Choices({ adId, onClose }: Props) {
+  const { t } = useTranslation();
+  const words = useTradeWords();
+  const query = useOpenDealOfAd(adId);
+  const markSold = useMarkSold(adId);
+
+  // Not through `mutate`'s callback, which is dropped if the sold ad's screen unmounts this first.
+  function choose(dealId?: string) {
+    markSold.mutateAsync(dealId).then(
+      () => {
+        onClose();
+        if (dealId) go('Deal', { id: dealId });
+        else toast(t('offers.sold.done'));
+      },
+      () => undefined,
+    );
+  }
+
+  if (markSold.isPending) return <Spinner />;
+  return (
+    <QueryState query={query} skeleton={<Spinner />}>
+      {({ deal }) => {
+        const receiverId = deal?.legs.find((leg) => leg.giverId === deal.me.id)?.receiverId;
+        const name = words.name(deal?.others.find((party) => party.id === receiverId));
+        return (
+          <Panel divided>
+            {deal && (
+              <ListRow
+                icon={Handshake}
+                title={t('offers.sold.to', { name })}
+                subtitle={t('offers.sold.toHint')}
+                onPress={() => choose(deal.id)}
+              />
+            )}
+            <ListRow
+              icon={Store}
+              title={t('offers.sold.elsewhere')}
+              subtitle={
+                deal ? t('offers.sold.elsewhereCallsOff', { name }) : t('offers.sold.elsewhereHint')
+              }
+              onPress={() => choose()}
+            />
+          </Panel>
+        );
+      }}
+    </QueryState>
+  );
+}

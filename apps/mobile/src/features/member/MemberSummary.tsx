@@ -1,0 +1,39 @@
+import type { MemberPage } from '@swapshelf/contracts/ratings';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../api/session';
+import { dotted } from '../../components/ad-labels';
+import { BlockButton } from '../../components/BlockButton';
+import { Stars } from '../../components/deal/Stars';
+import { ReportButton } from '../../components/ReportButton';
+import { useFormat } from '../../i18n/format';
+import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+export function MemberSummary({ member }: { member: MemberPage }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, displayName, town, memberSince, averageStars, ratingCount } = member;
+  const isMe = useSession((session) => session.memberId === id);
+  return (
+    <Panel>
+      <Row wrap>
+        {averageStars !== null && <Stars value={averageStars} />}
+        <Text variant="strong">
+          {averageStars === null
+            ? t('members.unrated')
+            : t('members.summary', { average: averageStars, count: ratingCount })}
+        </Text>
+      </Row>
+      <Text color="muted">
+        {dotted(town, t('members.since', { date: format.date(memberSince) }))}
+      </Text>
+      {!isMe && (
+        <Row wrap>
+          <ReportButton target={{ type: 'member', id }} />
+          <BlockButton memberId={id} name={displayName} />
+        </Row>
+      )}
+    </Panel>
+  );
+}

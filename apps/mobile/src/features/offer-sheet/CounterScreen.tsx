@@ -1,0 +1,32 @@
+import type { Offer } from '@swapshelf/contracts/offers';
+import { useTranslation } from 'react-i18next';
+import { useAdDetail } from '../../api/ad-detail';
+import { useOffer } from '../../api/offers';
+import { useFormat } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/screens';
+import { type QueryLike, QueryState } from '../../ui/QueryState';
+import { Screen } from '../../ui/Screen';
+import { counterDraft } from './offer-draft';
+import { OfferForm } from './OfferForm';
+
+export function CounterScreen({ params: { id } }: ScreenProps<'CounterOffer'>) {
+  const query = useOffer(id);
+  return query.data ? <Counter parent={query.data} /> : <Waiting query={query} />;
+}
+
+function Counter({ parent }: { parent: Offer }) {
+  const { locale } = useFormat();
+  const query = useAdDetail(parent.adId ?? '');
+  const ad = query.data;
+  if (!ad) return <Waiting query={query} />;
+  return <OfferForm ad={ad} parent={parent} initial={counterDraft(ad, parent, locale)} />;
+}
+
+function Waiting({ query }: { query: QueryLike<unknown> }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('offers.sheet.title.counter')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

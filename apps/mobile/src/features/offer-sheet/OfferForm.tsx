@@ -1,0 +1,110 @@
+import { OFFER_LIFETIME_DAYS } from '@swapshelf/contracts/offer-lifecycle';
+import { deliveryCostFor, handoversFor, totalFor } from '@swapshelf/contracts/offer-terms';
+import { MAX_OFFER_MESSAGE_LENGTH } from '@swapshelf/contracts/offers';
+import { useTranslation } from 'react-i18next';
+import { AdRow } from '../../components/AdRow';
+import { CopyRow } from '../../components/deal/CopyRow';
+import { useTradeWords } from '../../components/deal/use-trade-words';
+import { MoneyField } from '../../components/MoneyField';
+import { useOnline } from '../../platform/use-online';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Panel } from '../../ui/Panel';
+import { RadioGroup } from '../../ui/RadioGroup';
+import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { OfferedGameFields } from './OfferedGameFields';
+import { TopUpFields } from './TopUpFields';
+import { type OfferFormProps, useOfferForm } from './use-offer-form';
+
+/** A purchase, a price, an exchange or a counter, with its total always in view. */
+export function OfferForm(props: OfferFormProps) {
+  const { ad, parent } = props;
+  const { t } = useTranslation();
+  const words = useTradeWords();
+  const isOnline = useOnline();
+  const { draft, body, errors, scrollRef, change: onChange, ...form } = useOfferForm(props);
+  const fields = { ad, draft, errors, onChange };
+
+  const role = parent?.myRole ?? 'buyer';
+  const totalCents = totalFor({ ...body, deliveryCostCents: deliveryCostFor(ad, draft.handover) });
+  const hasTotal = draft.type === 'exchange' || body.amountCents !== null;
+  const obstacle = isOnline ? form.obstacle : t('offers.sheet.offline');
+
+  function amountHint() {
+    if (parent?.amountCents) {
+      return t('offers.sheet.previous', { price: words.money(parent.amountCents) });
+    }
+    if (!ad.minOfferCents) return undefined;
+    return t('ads.price.offersFrom', { amount: words.money(ad.minOfferCents) });
+  }
+
+  return (
+    <Screen
+      title={t(`offers.sheet.title.${parent ? 'counter' : draft.type}`)}
+      scrollRef={scrollRef}
+      footer={
+        <>
+          {!!obstacle && <Notice tone="danger" message={obstacle} />}
+          {hasTotal && (
+            <Row wrap justify="space-between" aria-live="polite">
+              <Text variant="label">{t('offers.sheet.total')}</Text>
+              <Text variant="sign">
+                {words.balance(role === 'buyer' ? totalCents : -totalCents)}
+              </Text>
+            </Row>
+          )}
+          <Button
+            label={t(parent ? 'offers.sheet.sendCounter' : 'offers.sheet.send')}
+            loading={form.isSending}
+            disabled={!isOnline}
+            onPress={form.send}
+          />
+        </>
+      }
+    >
+      <Panel divided>
+        <AdRow ad={ad} />
+        {parent?.offeredCopy && <CopyRow copy={parent.offeredCopy} />}
+      </Panel>
+      {ad.reserved && role === 'buyer' && (
+        <Notice tone="warning" message={t('offers.sheet.reserved')} />
+      )}
+      {draft.type === 'price' && (
+        <MoneyField
+          label={t('offers.sheet.amount')}
+          hint={amountHint()}
+          value={draft.amount}
+          error={errors.amountCents}
+          onChangeText={(amount) => onChange({ amount })}
+        />
+      )}
+      {draft.type === 'exchange' && !parent && <OfferedGameFields {...fields} />}
+      {draft.type === 'exchange' && <TopUpFields {...fields} role={role} />}
+      <RadioGroup
+        label={t('offers.sheet.handover')}
+        options={handoversFor(ad).map((value) => ({
+          value,
+          label: words.handover(value, deliveryCostFor(ad, value)),
+          hint: value === 'in_person' ? ad.town : undefined,
+        }))}
+        value={draft.handover}
+        error={errors.handover}
+        onChange={(handover) => onChange({ handover })}
+      />
+      <TextField
+        multiline
+        label={t('offers.sheet.message')}
+        maxLength={MAX_OFFER_MESSAGE_LENGTH}
+        value={draft.message}
+        error={errors.message}
+        onChangeText={(message) => onChange({ message })}
+      />
+      <Text variant="small" color="muted">
+        {t('offers.sheet.binding', { days: OFFER_LIFETIME_DAYS })}
+      </Text>
+    </Screen>
+  );
+}

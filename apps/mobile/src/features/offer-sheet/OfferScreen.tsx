@@ -1,0 +1,35 @@
+import { condition } from '@swapshelf/contracts/ad-input';
+import { offerTypesFor } from '@swapshelf/contracts/offer-terms';
+import { platformId } from '@swapshelf/contracts/platforms';
+import { useTranslation } from 'react-i18next';
+import { useAdDetail } from '../../api/ad-detail';
+import { useFormat } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/screens';
+import { QueryState } from '../../ui/QueryState';
+import { Screen } from '../../ui/Screen';
+import { firstDraft } from './offer-draft';
+import { OfferForm } from './OfferForm';
+
+export function OfferScreen({ params }: ScreenProps<'OfferSheet'>) {
+  const { t } = useTranslation();
+  const { locale } = useFormat();
+  const query = useAdDetail(params.adId);
+  const ad = query.data;
+  if (!ad) {
+    return (
+      <Screen title={t('offers.sheet.title.any')}>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+
+  // The parameters come from an address, which anyone can edit.
+  const types = offerTypesFor(ad);
+  const type = types.find((each) => each === params.type) ?? types[0] ?? 'price';
+  const given = {
+    ...params,
+    offeredPlatformId: platformId.safeParse(params.offeredPlatformId).data,
+    offeredCondition: condition.safeParse(params.offeredCondition).data,
+  };
+  return <OfferForm key={type} ad={ad} initial={firstDraft(ad, type, given, locale)} />;
+}

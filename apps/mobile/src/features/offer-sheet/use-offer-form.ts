@@ -1,0 +1,73 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { Ad } from '@swapshelf/contracts/ads';
+import type { Offer } from '@swapshelf/contracts/offers';
+import { useEffect, useEffectEvent, useRef, useState, type ComponentRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { ApiError } from '../../api/api-error';
+import { useSendOffer } from '../../api/offers';
+import { errorMessage } from '../../i18n/errors';
+import { useFormat } from '../../i18n/format';
+import { go, goBack } from '../../navigation/go';
+import { confirm } from '../../ui/confirm';
+import { toast } from '../../ui/toast';
+import { type OfferDraft, readDraft } from './offer-draft';
+
+export interface OfferFormProps {
+  ad: Ad;
+  initial: OfferDraft;
+  /** The offer that this one counters. */
+  parent?: Offer;
+}
+
+export function useOfferForm({ ad, initial, parent }: OfferFormProps) {
+  const { t } = useTranslation();
+  const { locale } = useFormat();
+  const navigation = useNavigation();
+  const [draft, setDraft] = useState(initial);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [wasTried, setTried] = useState(false);
+  const sending = useSendOffer(parent ? { parentId: parent.id } : { adId: ad.id });
+  const { body, errors } = readDraft(draft, ad, locale, parent?.myRole);
+
+  const hasTyping = draft.message !== '' || draft.amount !== '' || draft.topUp !== initial.topUp;
+  usePreventRemove(hasTyping && !sending.isSuccess, ({ data }) => {
+    void confirm({
+      title: t('offers.sheet.discardTitle'),
+      message: t('offers.sheet.discardBody'),
+      confirmLabel: t('offers.sheet.discard'),
+      danger: true,
+    }).then((discard) => discard && navigation.dispatch(data.action));
+  });
+
+  // An effect, so that the guard above is lifted before the screen leaves.
+  const leave = useEffectEvent(() => {
+    toast(t('offers.sheet.sent'));
+    if (parent) goBack();
+    else go('Offers', { tab: 'sent' });
+  });
+  useEffect(() => {
+    if (sending.isSuccess) leave();
+  }, [sending.isSuccess]);
+
+  const refused = sending.error instanceof ApiError ? sending.error.fields : {};
+  const ownErrors = wasTried ? errors : {};
+  return {
+    draft,
+    body,
+    errors: { ...refused, ...ownErrors },
+    scrollRef,
+    obstacle: sending.error ? errorMessage(sending.error) : undefined,
+    isSending: sending.isPending,
+    change(change: Partial<OfferDraft>) {
+      if (sending.isError) sending.reset();
+      setDraft((previous) => ({ ...previous, ...change }));
+    },
+    send() {
+      setTried(true);
+      if (Object.keys(errors).length === 0) sending.mutate(body);
+      // The fields that can be wrong come first, and the message may have scrolled them away.
+      else scrollRef.current?.scrollTo({ y: 0 });
+    },
+  };
+}

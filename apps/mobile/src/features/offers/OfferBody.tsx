@@ -1,0 +1,37 @@
+import type { Offer } from '@swapshelf/contracts/offers';
+import { useTranslation } from 'react-i18next';
+import { ContactRow } from '../../components/deal/ContactRow';
+import { useTradeWords } from '../../components/deal/use-trade-words';
+import { WaitingOffersButton } from '../../components/deal/WaitingOffersButton';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { OfferButtons } from './OfferButtons';
+import { OfferStatus } from './OfferStatus';
+import { OfferTerms } from './OfferTerms';
+
+/** An offer with its state and its buttons, as the lists and the timeline both show it. */
+export function OfferBody({ offer }: { offer: Offer }) {
+  const { t } = useTranslation();
+  const name = useTradeWords().name(offer.otherParty);
+  const heading =
+    `${offer.authoredByMe ? 'mine' : 'theirs'}${offer.parentOfferId ? 'Counter' : ''}` as const;
+  const wasMyAdReleased = offer.status === 'cancelled' && offer.myRole === 'seller';
+  return (
+    <>
+      <Row wrap justify="space-between">
+        <Text variant="label">{t(`offers.heading.${heading}`, { name })}</Text>
+        <OfferStatus offer={offer} />
+      </Row>
+      <OfferTerms offer={offer} />
+      {!!offer.message && <Text selectable>{offer.message}</Text>}
+      {offer.reason && (
+        <Text variant="small" color="muted">
+          {t(`offers.reason.${offer.reason}`)}
+        </Text>
+      )}
+      {!!offer.contactEmail && <ContactRow name={name} address={offer.contactEmail} />}
+      <OfferButtons offer={offer} />
+      {wasMyAdReleased && offer.adId && <WaitingOffersButton adId={offer.adId} />}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { topUpFor } from '@swapshelf/contracts/offer-terms';
+import type { Offer } from '@swapshelf/contracts/offers';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CopyRow } from '../../components/deal/CopyRow';
+import { useTradeWords } from '../../components/deal/use-trade-words';
+import { Picture } from '../../ui/Picture';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { radius } from '../../ui/theme';
+
+/** What is offered, how it changes hands, and what that comes to for the reader. */
+export function OfferTerms({ offer }: { offer: Offer }) {
+  const { t } = useTranslation();
+  const words = useTradeWords();
+  const { offeredCopy, amountCents, deliveryCostCents, myRole } = offer;
+  const owedCents = myRole === 'buyer' ? offer.totalCents : -offer.totalCents;
+
+  return (
+    <Stack gap="xs">
+      {offeredCopy && (
+        <Stack gap="none">
+          <Text variant="label" color="muted">
+            {t(myRole === 'buyer' ? 'offers.terms.youGive' : 'offers.terms.youGet')}
+          </Text>
+          <CopyRow copy={offeredCopy} />
+          <Row wrap gap="xs">
+            {offeredCopy.thumbnailUrls.map((url, index) => (
+              <Picture
+                key={url}
+                url={url}
+                label={t('offers.terms.photo', { number: index + 1, title: offeredCopy.title })}
+                style={styles.photo}
+              />
+            ))}
+          </Row>
+        </Stack>
+      )}
+      <Text variant="sign" style={amountCents !== null && styles.price}>
+        {amountCents === null ? words.balance(topUpFor(myRole, offer)) : words.money(amountCents)}
+      </Text>
+      <Text variant="small" color="muted">
+        {words.handover(offer.handover, deliveryCostCents)}
+      </Text>
+      {deliveryCostCents > 0 && (
+        <Text variant="label">
+          {t('offers.terms.total', { balance: words.balance(owedCents) })}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 64, height: 64, borderRadius: radius.sm },
+  price: { fontSize: 28, lineHeight: 32 },
+});

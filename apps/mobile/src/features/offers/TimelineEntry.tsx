@@ -1,0 +1,33 @@
+import type { Message } from '@swapshelf/contracts/messages';
+import { useTranslation } from 'react-i18next';
+import { ReportButton } from '../../components/ReportButton';
+import { useFormat } from '../../i18n/format';
+import { Text } from '../../ui/Text';
+import { Bubble } from './Bubble';
+import { OfferBody } from './OfferBody';
+
+export function TimelineEntry({ entry, otherName }: { entry: Message; otherName: string }) {
+  const { t } = useTranslation();
+  const when = useFormat().dateTime(entry.createdAt);
+  const { id, kind, mine, body, hidden, offer } = entry;
+
+  if (kind !== 'text' && kind !== 'offer') {
+    return (
+      <Text variant="label" color="muted" center>
+        {t(`messages.event.${kind}`)} · {when}
+      </Text>
+    );
+  }
+  return (
+    <Bubble
+      mine={mine}
+      speaker={mine ? t('messages.me') : otherName}
+      note={when}
+      wide={offer !== null}
+      beside={!mine && !!body && <ReportButton compact target={{ type: 'message', id }} />}
+    >
+      {offer ? <OfferBody offer={offer} /> : !hidden && <Text selectable>{body}</Text>}
+      {hidden && <Text color="muted">{t('messages.hidden')}</Text>}
+    </Bubble>
+  );
+}
