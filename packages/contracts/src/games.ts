@@ -7,6 +7,7 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_TITLE_SEARCH_LENGTH = 200;
 export const MAX_ALIASES = 30;
 export const MAX_CREDITS = 10;
+export const MAX_CREDIT_LENGTH = 300;
 export const MAX_DESCRIPTION_LENGTH = 10_000;
 export const MAX_SCREENSHOTS = 30;
 export const MAX_VIDEOS = 10;

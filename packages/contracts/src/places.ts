@@ -43,7 +43,11 @@ export const searchPlaces = endpoint({
   access: 'public',
   summary: 'Places of a country by the start of their postcode or name, best match first',
   query: z.object({ country, q: line(100).default('') }),
-  response: pageOf(place).extend({ postcodes: postcodeCoverage }),
+  response: pageOf(place).extend({
+    /** The place that `q` names in full, if it names one. */
+    exact: place.nullable(),
+    postcodes: postcodeCoverage,
+  }),
 });
 
 export const listCountries = endpoint({

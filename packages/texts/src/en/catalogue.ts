@@ -1,4 +1,30 @@
 export const catalogue = {
+  picker: {
+    title: 'Choose a game',
+    search: 'Game title',
+    placeholder: 'Title, such as Mario Kart 8',
+    platform: 'Platform',
+    allPlatforms: 'All',
+    anyPlatform: 'Any platform',
+    whichPlatform: 'Which platform?',
+    wellKnown: 'Well-known games',
+    notFound: 'Game not found',
+    beyond: 'Search beyond {{platform}}',
+    unknownBarcode:
+      'This barcode is new to us. Choose the game by its title, and we will learn it.',
+  },
+  request: {
+    action: 'Request addition',
+    offer: 'Check the spelling, or ask the moderators to add “{{title}}”.',
+    notListed: 'Not the game you mean? Ask the moderators to add “{{title}}”.',
+    typeFirst: 'Type its title to ask the moderators to add it.',
+    sent: 'Request sent',
+    sentDetail:
+      'We will e-mail you when “{{title}}” has been added. Your draft stays on this device.',
+    yours: 'Your requests',
+    waiting: 'Waiting for a moderator',
+    declined: 'Not added: {{reason}}',
+  },
   errors: {
     gameNotFound: 'This game is not in the catalogue. Choose it again',
     notOnPlatform: '{{title}} is not available for {{platform}}',

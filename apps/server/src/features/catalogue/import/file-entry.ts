@@ -107,7 +107,7 @@ const fileEntry = z.object({
   description: optional(text(games.MAX_DESCRIPTION_LENGTH)),
   aliases: list(line(games.MAX_TITLE_LENGTH), /[|;\n]/, games.MAX_ALIASES),
   barcodes: list(parsed(normaliseBarcode, 'catalogue.rows.barcode'), /[|;\n]|(?<=\d{8}),/, 50),
-  credit: list(line(300), /[|\n]/, games.MAX_CREDITS),
+  credit: list(line(games.MAX_CREDIT_LENGTH), /[|\n]/, games.MAX_CREDITS),
 });
 
 export type EntryField = keyof typeof fileEntry.shape;

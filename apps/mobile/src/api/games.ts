@@ -1,0 +1,21 @@
+import { getGame, searchGames } from '@swapshelf/contracts/games';
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { call } from './client';
+
+export const gamesKey = ['games'];
+
+export const useGame = (id: string | null | undefined) =>
+  useQuery({
+    queryKey: [...gamesKey, 'detail', id],
+    queryFn: id ? ({ signal }) => call(getGame, { params: { id }, signal }) : skipToken,
+  });
+
+export const useGameSearch = (q: string, platform: PlatformId | undefined) =>
+  useQuery({
+    queryKey: [...gamesKey, 'search', q, platform],
+    queryFn: ({ signal }) => call(searchGames, { query: { q, platform }, signal }),
+    placeholderData: keepPreviousData,
+    // A game that was missing a moment ago may just have been added.
+    staleTime: (query) => (query.state.data?.items.length ? 60_000 : 0),
+  });

@@ -1,0 +1,28 @@
+import type { GameListing } from '@swapshelf/contracts/games';
+import { platforms, type PlatformId } from '@swapshelf/contracts/platforms';
+import { ListRow } from '../ui/ListRow';
+import { dotted } from './ad-labels';
+import { Cover } from './Cover';
+
+interface Props {
+  game: GameListing;
+  /** Shows this release alone. */
+  platformId?: PlatformId | null;
+  /** Leaves the platforms out, where they are listed beside the row. */
+  yearOnly?: boolean;
+  onPress?: () => void;
+}
+
+export function GameRow({ game, platformId, yearOnly, onPress }: Props) {
+  const shown = platformId ? [platformId] : game.platforms;
+  const names = shown.map((id) => platforms[id].shortName).join(', ');
+  const year = platformId ? game.releaseYears[platformId] : game.releaseYear;
+  return (
+    <ListRow
+      title={game.title}
+      subtitle={dotted([yearOnly ? undefined : names, year?.toString()])}
+      leading={<Cover title={game.title} platformId={shown[0]} url={game.coverUrl} width={48} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { euroCountries, type Place, type PlaceInput } from '@swapshelf/contracts/places';
+import { getLocales } from 'expo-localization';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlaceSearch } from '../api/places';
+import { errorMessage } from '../i18n/errors';
+import { useOnline } from '../platform/use-online';
+import { ListRow } from '../ui/ListRow';
+import { Panel } from '../ui/Panel';
+import { Stack } from '../ui/Stack';
+import { TextField } from '../ui/TextField';
+import { useDebounced } from '../ui/use-debounced';
+import { CountryField } from './place-field/CountryField';
+
+interface Props {
+  value: PlaceInput | null | undefined;
+  /** Null while what is typed names no place. */
+  onChange: (place: Place | null) => void;
+  label?: string;
+  error?: string;
+}
+
+const MAX_SUGGESTIONS = 5;
+const TYPING_PAUSE_MS = 150;
+
+const describe = (place: Props['value']) =>
+  [place?.postcode, place?.town].filter(Boolean).join(' ');
+
+const deviceCountry = () =>
+  euroCountries.find((code) => code === getLocales()[0].regionCode) ?? 'DE';
+
+/** A country, and a postcode or town in it. One that is typed in full is taken without a tap. */
+export function PlaceField({ value, onChange, label, error }: Props) {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  // Until the person edits, the field follows `value`, which may arrive late.
+  const [edit, setEdit] = useState<{ country: string; typed?: string }>();
+  const country = edit?.country ?? value?.country ?? deviceCountry();
+  const typed = edit?.typed?.trim() ?? '';
+  const q = useDebounced(typed, TYPING_PAUSE_MS);
+  const search = usePlaceSearch(country, q);
+  const found = typed !== '' && q === typed ? search.data : undefined;
+
+  const exact = found?.exact;
+  const take = useEffectEvent(onChange);
+  useEffect(() => {
+    if (exact) take(exact);
+  }, [exact]);
+
+  function type(next: NonNullable<typeof edit>) {
+    setEdit(next);
+    // A space added at the end is the same search, whose answer would not come again.
+    if (next.country !== country || next.typed?.trim() !== typed || !exact) onChange(null);
+  }
+
+  function choose(place: Place) {
+    setEdit({ country });
+    onChange(place);
+  }
+
+  function complaint() {
+    if (typed !== '' && !isOnline) return t('places.field.offline');
+    if (typed !== '' && search.error) return errorMessage(search.error);
+    if (!found || exact || found.items.length > 0) return error;
+    if (!/\d/.test(typed)) return t('places.errors.townUnknown', { town: typed });
+    return found.postcodes === 'all'
+      ? t('places.errors.postcodeUnknown', { postcode: typed })
+      : t('places.errors.postcodesNotLoaded');
+  }
+
+  const others = found?.items.filter((place) => describe(place) !== describe(exact)) ?? [];
+  const suggestions = exact && others.length > 0 ? [exact, ...others] : others;
+
+  return (
+    <Stack>
+      <CountryField value={country} onChange={(next) => type({ country: next, typed: '' })} />
+      <TextField
+        label={label ?? t('places.field.label')}
+        icon={MapPin}
+        value={edit?.typed ?? describe(value)}
+        onChangeText={(next) => type({ country, typed: next })}
+        onSubmitEditing={() => {
+          const first = exact ?? suggestions[0];
+          if (first) choose(first);
+        }}
+        hint={exact ? describe(exact) : undefined}
+        error={complaint()}
+        maxLength={100}
+        autoCorrect={false}
+        autoComplete="postal-code"
+        selectTextOnFocus
+      />
+      {suggestions.length > 0 && (
+        <Panel divided>
+          {suggestions.slice(0, MAX_SUGGESTIONS).map((place) => (
+            <ListRow key={describe(place)} title={describe(place)} onPress={() => choose(place)} />
+          ))}
+        </Panel>
+      )}
+    </Stack>
+  );
+}

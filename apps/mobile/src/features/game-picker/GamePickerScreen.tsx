@@ -1,0 +1,114 @@
+import { MAX_TITLE_SEARCH_LENGTH, type GameListing } from '@swapshelf/contracts/games';
+import { platformId, type PlatformId } from '@swapshelf/contracts/platforms';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { teachBarcode } from '../../api/barcodes';
+import { useGameSearch } from '../../api/games';
+import { ScanButton } from '../../components/ScanButton';
+import { finishPicking } from '../../components/use-game-picker';
+import type { ScreenProps } from '../../navigation/screens';
+import { Notice } from '../../ui/Notice';
+import { Panel } from '../../ui/Panel';
+import { QueryState } from '../../ui/QueryState';
+import { Screen } from '../../ui/Screen';
+import { TextField } from '../../ui/TextField';
+import { useDebounced } from '../../ui/use-debounced';
+import { GameChoice } from './GameChoice';
+import { MissingGame } from './MissingGame';
+import { OwnRequests } from './OwnRequests';
+import { PlatformFilter } from './PlatformFilter';
+import { PlatformSheet } from './PlatformSheet';
+import { platformChoices } from './platform-choices';
+
+const TYPING_PAUSE_MS = 120;
+
+export function GamePickerScreen({ params }: ScreenProps<'GamePicker'>) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(params?.q ?? '');
+  const [platform, setPlatform] = useState(platformId.safeParse(params?.platform).data);
+  const [undecided, setUndecided] = useState<GameListing>();
+  const [barcode, setBarcode] = useState<string>();
+  const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
+  const search = useGameSearch(q, platform);
+  const choicesFor = (game: GameListing) => platformChoices(game, platform, params?.ask);
+
+  function pick(game: GameListing, chosen: PlatformId | null) {
+    setUndecided(undefined);
+    if (barcode && chosen) teachBarcode({ barcode, gameId: game.id, platformId: chosen });
+    finishPicking({ game, platformId: chosen });
+  }
+
+  /** Picks at once where there is nothing to ask. */
+  function open(game: GameListing, known?: PlatformId | null) {
+    const [first = null, ...others] = choicesFor(game);
+    if (known && game.platforms.includes(known)) pick(game, known);
+    else if (others.length === 0) pick(game, first);
+    else setUndecided(game);
+  }
+
+  const best = q === typed.trim() && q && !search.isPlaceholderData && search.data?.items[0];
+
+  return (
+    <Screen
+      title={t('catalogue.picker.title')}
+      headerContent={
+        <TextField
+          label={t('catalogue.picker.search')}
+          hideLabel
+          placeholder={t('catalogue.picker.placeholder')}
+          icon={Search}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={() => best && open(best)}
+          maxLength={MAX_TITLE_SEARCH_LENGTH}
+          autoFocus
+          autoCorrect={false}
+          autoComplete="off"
+          enterKeyHint="search"
+          suffix={<ScanButton onGame={open} onUnknown={setBarcode} />}
+        />
+      }
+      top={<PlatformFilter value={platform} onChange={setPlatform} />}
+    >
+      {!!barcode && <Notice message={t('catalogue.picker.unknownBarcode')} />}
+      {q === '' && <OwnRequests onOpen={open} />}
+      <QueryState query={search}>
+        {({ items }) => (
+          <>
+            {items.length > 0 && (
+              <Panel divided title={q === '' ? t('catalogue.picker.wellKnown') : undefined}>
+                {items.map((game) => (
+                  <GameChoice
+                    key={game.id}
+                    game={game}
+                    choices={choicesFor(game)}
+                    onOpen={() => open(game)}
+                    onPick={(chosen) => pick(game, chosen)}
+                  />
+                ))}
+              </Panel>
+            )}
+            {(q !== '' || items.length === 0) && !search.isPlaceholderData && (
+              <MissingGame
+                key={`${q}|${platform}`}
+                title={q}
+                platform={platform}
+                hasOthers={items.length > 0}
+                onAllPlatforms={() => setPlatform(undefined)}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+      {undecided && (
+        <PlatformSheet
+          game={undecided}
+          choices={choicesFor(undecided)}
+          onPick={(chosen) => pick(undecided, chosen)}
+          onClose={() => setUndecided(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

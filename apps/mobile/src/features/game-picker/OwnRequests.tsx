@@ -1,0 +1,40 @@
+import type { GameListing } from '@swapshelf/contracts/games';
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import Ban from 'lucide-react-native/icons/ban';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useTranslation } from 'react-i18next';
+import { useOwnGameRequests } from '../../api/game-requests';
+import { GameRow } from '../../components/GameRow';
+import { ListRow } from '../../ui/ListRow';
+import { Panel } from '../../ui/Panel';
+
+interface Props {
+  onOpen: (game: GameListing, platformId: PlatformId | null) => void;
+}
+
+/** The games that the member asked for. One that has been added is picked with a tap. */
+export function OwnRequests({ onOpen }: Props) {
+  const { t } = useTranslation();
+  const requests = useOwnGameRequests().data?.items ?? [];
+  if (requests.length === 0) return null;
+  return (
+    <Panel divided title={t('catalogue.request.yours')}>
+      {requests.map(({ id, title, platformId, status, game, reason }) =>
+        game ? (
+          <GameRow key={id} game={game} onPress={() => onOpen(game, platformId)} />
+        ) : (
+          <ListRow
+            key={id}
+            icon={status === 'open' ? Hourglass : Ban}
+            title={title}
+            subtitle={
+              status === 'open'
+                ? t('catalogue.request.waiting')
+                : t('catalogue.request.declined', { reason })
+            }
+          />
+        ),
+      )}
+    </Panel>
+  );
+}
