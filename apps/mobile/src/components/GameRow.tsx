@@ -20,7 +20,7 @@ export function GameRow({ game, platformId, yearOnly, onPress }: Props) {
   return (
     <ListRow
       title={game.title}
-      subtitle={dotted([yearOnly ? undefined : names, year?.toString()])}
+      subtitle={dotted(!yearOnly && names, year?.toString())}
       leading={<Cover title={game.title} platformId={shown[0]} url={game.coverUrl} width={48} />}
       onPress={onPress}
     />

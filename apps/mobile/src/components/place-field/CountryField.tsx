@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCountries } from '../../api/places';
-import { translateCode } from '../../i18n/i18n';
+import { i18n, translateCode } from '../../i18n/i18n';
 import { Icon } from '../../ui/Icon';
 import { RadioGroup } from '../../ui/RadioGroup';
 import { Sheet } from '../../ui/Sheet';
@@ -18,10 +18,11 @@ interface Props {
 }
 
 /** The names are in the texts because Hermes has no `Intl.DisplayNames`. */
-const nameOf = (code: string) => translateCode(`places.countries.${code}`, { defaultValue: code });
+const nameOf = (code: string) =>
+  i18n.exists(`places.countries.${code}`) ? translateCode(`places.countries.${code}`) : code;
 
 function CountryList({ value, onChange }: Props) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const codes = useCountries().data?.items.map(({ country }) => country) ?? euroCountries;
   const options = codes
     .map((code) => ({ value: code, label: nameOf(code) }))

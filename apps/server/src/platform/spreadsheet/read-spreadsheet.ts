@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import { Problem } from '../problem.ts';
 import { isZip } from '../zip.ts';
 import { readCsv } from './read-csv.ts';
-import { readWorkbook } from './read-workbook.ts';
+import { readSheets } from './read-workbook.ts';
 import type { SheetOptions, SheetRow } from './sheet-row.ts';
 
 /** A text file's content, in whichever encoding it was saved. */
@@ -15,9 +15,11 @@ export function decodeText(bytes: Uint8Array): string {
   return text.normalize();
 }
 
-/** The rows of a CSV or Excel file as trimmed text, without the blank ones. */
-export const readSpreadsheet = async (
+/** The sheets of an Excel file, or a CSV as one sheet: trimmed text, without the blank rows. */
+export const readAllSheets = async (
   bytes: Uint8Array,
   options: SheetOptions,
-): Promise<SheetRow[]> =>
-  isZip(bytes) ? readWorkbook(bytes, options) : readCsv(decodeText(bytes), options);
+): Promise<{ name: string | null; rows: SheetRow[] }[]> =>
+  isZip(bytes)
+    ? readSheets(bytes, options.maxRows)
+    : [{ name: null, rows: await readCsv(decodeText(bytes), options) }];

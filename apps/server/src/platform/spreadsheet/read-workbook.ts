@@ -18,7 +18,7 @@ function areaOf(xml: Buffer) {
   return rows * columns;
 }
 
-async function readSheets(bytes: Uint8Array) {
+async function parseWorkbook(bytes: Uint8Array) {
   const files = await unzip(bytes, {
     maxBytes: MAX_UNZIPPED_BYTES,
     wanted: (name) => /\.(xml|rels)$/.test(name),
@@ -38,15 +38,20 @@ function cellText(value: unknown) {
   return ['string', 'number', 'boolean'].includes(typeof value) ? String(value) : '';
 }
 
-/** The sheet with the header, or else the one sheet that is not empty. */
-export async function readWorkbook(bytes: Uint8Array, { maxRows, isHeader }: SheetOptions) {
-  const sheets = (await readSheets(bytes))
+/** Every sheet that is not empty. */
+export async function readSheets(bytes: Uint8Array, maxRows: number) {
+  return (await parseWorkbook(bytes))
     .map(({ sheet: name, data }) => {
       const rows: SheetRow[] = [];
       data.forEach((cells, index) => addRow(rows, index + 1, cells.map(cellText), maxRows));
       return { name, rows };
     })
     .filter(({ rows }) => rows.length > 0);
+}
+
+/** The sheet with the header, or else the one sheet that is not empty. */
+export async function readWorkbook(bytes: Uint8Array, { maxRows, isHeader }: SheetOptions) {
+  const sheets = await readSheets(bytes, maxRows);
   const headed = sheets.filter(({ rows }) =>
     rows.slice(0, HEADER_SEARCH_ROWS).some(({ cells }) => isHeader?.(cells)),
   );
