@@ -90,6 +90,11 @@ export async function startMailgun() {
     messages,
     unblocked,
     to: (address: string) => messages.filter((message) => message.to === address),
+    lastCode: (address: string) =>
+      messages
+        .filter(({ to }) => to === address)
+        .map(({ text }) => /^\d{6,8}(?=\r?$)/m.exec(text ?? '')?.[0])
+        .findLast(Boolean),
     close() {
       server.closeAllConnections();
       return new Promise((resolve) => server.close(resolve));

@@ -63,6 +63,15 @@ export const addWish = endpoint({
   status: 201,
 });
 
+export const getWish = endpoint({
+  method: 'GET',
+  path: '/wishlist/:id',
+  access: 'member',
+  summary: 'One wish',
+  params: idParams,
+  response: wish,
+});
+
 export const editWish = endpoint({
   method: 'PATCH',
   path: '/wishlist/:id',

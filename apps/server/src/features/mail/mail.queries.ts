@@ -67,6 +67,10 @@ export async function deleteWebhookTokens(db: Db, signedBefore: Date) {
   await db.deleteFrom('mail_webhook_tokens').where('signed_at', '<', signedBefore).execute();
 }
 
+export async function deleteWaitingMails(trx: Db, memberId: string) {
+  await trx.deleteFrom('mail_outbox').where('member_id', '=', memberId).execute();
+}
+
 export async function deleteTraces(trx: Db, memberId: string, addresses: string[]) {
   const toThem = sql<boolean>`address = any(${addresses})`;
   const aboutThem = sql<boolean>`${memberId} = any(about)`;

@@ -4,10 +4,10 @@ import type { Db } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { Problem } from '../../platform/problem.ts';
-import { pushOf, type PushService } from '../push/push.service.ts';
+import type { PushService } from '../push/push.service.ts';
 import { renderLetter } from './layout.ts';
-import type { WriteLetter } from './letter.ts';
-import { deleteTraces, findRecipient } from './mail.queries.ts';
+import type { Letter, WriteLetter } from './letter.ts';
+import { deleteTraces, deleteWaitingMails, findRecipient } from './mail.queries.ts';
 import type { Outbox } from './outbox.ts';
 import { readerOf } from './reader.ts';
 
@@ -41,6 +41,12 @@ const toJson = (value: object) =>
   JSON.stringify(value, (_key, each: unknown) =>
     typeof each === 'string' ? each.toWellFormed() : each,
   );
+
+const pushOf = ({ subject, quote, paragraphs, button }: Letter) => ({
+  title: subject,
+  body: paragraphs[0] ?? quote ?? '',
+  path: button?.path ?? '/',
+});
 
 export type MailService = ReturnType<typeof createMailService>;
 
@@ -81,6 +87,12 @@ export function createMailService(
         { id: newId(), kind, member_id: memberId, address, locale, about, letter: toJson(letter) },
       ]);
       if (alsoPush) await push.send(trx, [{ memberId, about, ...pushOf(letter) }]);
+    },
+
+    /** Drops what was still on its way to a member who has left. */
+    async stopFor(trx: Db, memberId: string) {
+      await deleteWaitingMails(trx, memberId);
+      await push.removeDevicesOf(trx, memberId);
     },
 
     /** Removes all mail and notifications to a member, and those to others that name them. */

@@ -40,6 +40,13 @@ export const devicesOf = (db: Db, memberIds: string[]) =>
     .skipLocked()
     .execute();
 
+export const listDevices = (db: Db, memberId: string) =>
+  db
+    .selectFrom('push_devices')
+    .select(['token', 'seen_at as lastSeenAt'])
+    .where('member_id', '=', memberId)
+    .execute();
+
 export async function deleteDevices(db: Db, tokens: string[]) {
   await db.deleteFrom('push_devices').where('token', '=', anyOf(tokens)).execute();
 }

@@ -3,7 +3,6 @@ import type { Db } from '../../platform/db/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { Problem } from '../../platform/problem.ts';
 import { oneLine } from '../mail/layout.ts';
-import type { Letter } from '../mail/letter.ts';
 import { deliverPushes } from './push.jobs.ts';
 import * as queries from './push.queries.ts';
 
@@ -15,12 +14,6 @@ export interface Push extends Omit<PushMessage, 'token'> {
   memberId: string;
   about: string[];
 }
-
-export const pushOf = ({ subject, quote, paragraphs, button }: Letter) => ({
-  title: subject,
-  body: paragraphs[0] ?? quote ?? '',
-  path: button?.path ?? '/',
-});
 
 const shortLine = (text: string) => Array.from(oneLine(text)).slice(0, MAX_LINE_LENGTH).join('');
 
@@ -42,6 +35,7 @@ export function createPushService({ db, clock, jobs }: Platform, enabled: boolea
     removeDevice: (token: string) => queries.deleteDevices(db, [token]),
     removeDevicesOf: queries.deleteDevicesOf,
     devicesOf,
+    listDevices: (memberId: string) => queries.listDevices(db, memberId),
 
     /** Queues each push for every device of its member. */
     async send(trx: Db, pushes: Push[]) {

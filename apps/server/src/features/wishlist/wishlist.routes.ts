@@ -2,6 +2,7 @@ import {
   addWish,
   editWish,
   exportWishlist,
+  getWish,
   listWishes,
   listWishMatches,
   removeWish,
@@ -12,6 +13,7 @@ import type { WishlistService } from './wishlist.service.ts';
 export function wishlistRoutes({ api }: Platform, wishlist: WishlistService) {
   api.route(listWishes, ({ viewer, query }) => wishlist.list(viewer.id, query));
   api.route(addWish, ({ viewer, body }) => wishlist.add(viewer.id, body));
+  api.route(getWish, ({ viewer, params }) => wishlist.get(viewer.id, params.id));
   api.route(editWish, ({ viewer, params, body }) => wishlist.edit(viewer.id, params.id, body));
   api.route(removeWish, ({ viewer, params }) => wishlist.remove(viewer.id, params.id));
   api.route(listWishMatches, ({ viewer, params, query }) =>

@@ -94,6 +94,8 @@ export function createWishlistService({ db, clock, accounts, ads, catalogue }: N
       return toPage(rows.map(toWish), ({ id }) => id);
     },
 
+    get: (memberId: string, id: string) => view(db, memberId, id),
+
     add: (memberId: string, input: WishInput) =>
       change(memberId, async (trx) => {
         const gameId = await check(trx, memberId, input);

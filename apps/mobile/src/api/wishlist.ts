@@ -1,0 +1,101 @@
+import type { Page } from '@swapshelf/contracts/fields';
+import {
+  addWish,
+  editWish,
+  exportWishlist,
+  getWish,
+  listWishes,
+  listWishMatches,
+  removeWish,
+  type Wish,
+  type WishInput,
+  type WishTerms,
+} from '@swapshelf/contracts/wishlist';
+import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { call } from './client';
+import { byCursor } from './paging';
+import { keptOffline, queryClient } from './query-client';
+import { useSession } from './session';
+
+const listKey = ['wishlist', 'list'];
+
+/** Swaps and want lists are made from wishes too. */
+const refresh = () =>
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => ['wishlist', 'swaps'].includes(String(queryKey[0])),
+  });
+
+/** Shows a change at once, and returns the list as it was in case the server refuses. */
+async function showAtOnce(change: (wishes: Wish[]) => Wish[]) {
+  await queryClient.cancelQueries({ queryKey: listKey });
+  const before = queryClient.getQueryData<InfiniteData<Page<Wish>>>(listKey);
+  const pages = before?.pages.map((page) => ({ ...page, items: change(page.items) }));
+  if (before) queryClient.setQueryData(listKey, { ...before, pages });
+  return before;
+}
+
+function settle(error: Error | null, before: unknown) {
+  if (error) queryClient.setQueryData(listKey, before);
+  void refresh();
+}
+
+export const useWishlist = () =>
+  useInfiniteQuery({
+    queryKey: listKey,
+    queryFn: ({ pageParam, signal }) => call(listWishes, { query: { cursor: pageParam }, signal }),
+    ...byCursor,
+    ...keptOffline,
+  });
+
+export const useWish = (id: string) =>
+  useQuery({
+    queryKey: ['wishlist', 'wish', id],
+    queryFn: ({ signal }) => call(getWish, { params: { id }, signal }),
+  });
+
+export const useWishesFor = (gameId: string) =>
+  useQuery({
+    queryKey: ['wishlist', 'game', gameId],
+    queryFn: async ({ signal }) => (await call(listWishes, { query: { gameId }, signal })).items,
+    enabled: useSession(({ status }) => status === 'signedIn'),
+  });
+
+export const useWishMatches = (id: string) =>
+  useInfiniteQuery({
+    queryKey: ['wishlist', 'matches', id],
+    queryFn: ({ pageParam, signal }) =>
+      call(listWishMatches, { params: { id }, query: { cursor: pageParam }, signal }),
+    ...byCursor,
+  });
+
+export const hasOneWish = async () => (await call(listWishes)).items.length === 1;
+
+export async function saveWish(input: WishInput, id?: string) {
+  const { gameId: _gameId, ...terms } = input;
+  await (id ? call(editWish, { params: { id }, body: terms }) : call(addWish, { body: input }));
+  void refresh();
+}
+
+export const useEditWish = () =>
+  useMutation({
+    mutationFn: ({ id, ...body }: Partial<WishTerms> & { id: string }) =>
+      call(editWish, { params: { id }, body }),
+    onMutate: (edit) =>
+      showAtOnce((wishes) =>
+        wishes.map((wish) => (wish.id === edit.id ? { ...wish, ...edit } : wish)),
+      ),
+    onSettled: (_reply, error, _edit, before) => settle(error, before),
+  });
+
+export const useRemoveWish = (onSuccess: (wish: Wish) => void) =>
+  useMutation({
+    mutationFn: ({ id }: Wish) => call(removeWish, { params: { id } }),
+    onMutate: ({ id }) => showAtOnce((wishes) => wishes.filter((wish) => wish.id !== id)),
+    onSuccess: (_reply, wish) => onSuccess(wish),
+    onSettled: (_reply, error, _wish, before) => settle(error, before),
+  });
+
+export const downloadWishlist = () => call(exportWishlist);
+
+export const reloadWishlist = () =>
+  void queryClient.invalidateQueries({ queryKey: listKey }, { cancelRefetch: false });

@@ -1,0 +1,51 @@
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import Heart from 'lucide-react-native/icons/heart';
+import HeartPlus from 'lucide-react-native/icons/heart-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGame } from '../api/games';
+import { useWishesFor } from '../api/wishlist';
+import { errorMessage } from '../i18n/errors';
+import { requireSignIn } from '../navigation/go';
+import { Button } from '../ui/Button';
+import { toast } from '../ui/toast';
+import type { WishSubject } from './wish/use-wish-form';
+import { WishSheet } from './wish/WishSheet';
+
+interface Props {
+  gameId: string;
+  platformId?: PlatformId | null;
+}
+
+/** Adds a game to the wishlist, or opens the wish that already covers it. */
+export function WishButton({ gameId, platformId = null }: Props) {
+  const { t } = useTranslation();
+  const game = useGame(gameId);
+  const wishes = useWishesFor(gameId);
+  const [subject, setSubject] = useState<WishSubject>();
+
+  const covering = (all = wishes.data) =>
+    all?.find((wish) => wish.platformId === platformId) ??
+    all?.find((wish) => !wish.platformId || !platformId);
+
+  async function open() {
+    // A visitor who has just signed in may turn out to have the wish already.
+    const wish = covering(wishes.data ?? (await wishes.refetch()).data);
+    const { data, error } = game.data ? game : await game.refetch();
+    if (data) setSubject({ game: data, platformId: wish ? wish.platformId : platformId, wish });
+    else toast(errorMessage(error), { tone: 'danger' });
+  }
+
+  const isWished = covering() !== undefined;
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={isWished ? Heart : HeartPlus}
+        label={t(isWished ? 'wishlist.button.added' : 'wishlist.button.add')}
+        onPress={() => requireSignIn(() => void open())}
+      />
+      {subject && <WishSheet subject={subject} onClose={() => setSubject(undefined)} />}
+    </>
+  );
+}

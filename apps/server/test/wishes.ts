@@ -1,0 +1,21 @@
+import { publishAd } from './ads.ts';
+import { ok } from './client.ts';
+import { addGame } from './games.ts';
+import { signUp } from './members.ts';
+
+/** A game of its own, a seller, and a consenting member who wishes for it on these terms. */
+export async function wishedGame(site, terms = {}, { game: fields = {}, ...profile } = {}) {
+  const game = await addGame(site, fields);
+  const seller = await signUp(site, { postcode: '10999' });
+  const wisher = await signUp(site, { emailAlerts: true, ...profile });
+  const wish = await ok(wisher.post('/wishlist', { gameId: game.id, ...terms }));
+  return {
+    game,
+    seller,
+    wisher,
+    wish,
+    publish: (ad = {}) => publishAd(seller, { gameId: game.id, ...ad }),
+    /** Oldest first. */
+    alertLog: async () => (await ok(wisher.get('/wishlist/alerts'))).items.toReversed(),
+  };
+}
