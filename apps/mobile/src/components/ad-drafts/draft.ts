@@ -30,8 +30,8 @@ export interface Draft {
   fields: Omit<AdChanges, AmountField | 'photos' | 'country' | 'postcode'>;
   /** As typed, so that a half-written amount is kept too. */
   amounts: Record<AmountField, string>;
-  /** Names the game in the list of drafts, also offline. */
-  game: GameSummary;
+  /** Null while the seller is offline, or waits for the game to be added to the catalogue. */
+  game: GameSummary | null;
   exchangeGame: GameListing | null;
   /** Left out while the usual place applies, and null while another has yet to be chosen. */
   place?: PlaceInput | null;
@@ -47,7 +47,7 @@ export interface Draft {
 
 /** What a draft starts from: a game, and whatever else is already known. */
 export type AdSeed = Omit<AdChanges, 'photos' | 'country' | 'postcode'> & {
-  game: GameSummary;
+  game: GameSummary | null;
   exchangeGame?: GameListing | null;
   photos?: Photo[];
 };
@@ -58,9 +58,9 @@ export function newDraft(seed: AdSeed, locale: string): Draft {
   return {
     id: uuid(),
     editId: null,
-    game: { id: game.id, title: game.title, coverUrl: game.coverUrl },
+    game: game && { id: game.id, title: game.title, coverUrl: game.coverUrl },
     exchangeGame,
-    fields: { priceMode: 'fixed', exchangeMode: 'off', ...fields, gameId: game.id },
+    fields: { priceMode: 'fixed', exchangeMode: 'off', ...fields, gameId: game?.id },
     amounts: {
       priceCents: centsToInput(priceCents, locale),
       minOfferCents: centsToInput(minOfferCents, locale),
@@ -104,7 +104,9 @@ export function readDraft(
     if (parsed.ok) ad[field] = parsed.cents;
     else errors.push({ field, code: parsed.code });
   }
-  if (!ad.platformId) errors.push({ field: 'platformId', code: 'wizard.game.platformRequired' });
+  if (!ad.gameId) errors.push({ field: 'gameId', code: 'wizard.game.required' });
+  else if (!ad.platformId)
+    errors.push({ field: 'platformId', code: 'wizard.game.platformRequired' });
   if (!ad.condition) errors.push({ field: 'condition', code: 'wizard.condition.required' });
   if (place === null || (!place && !hasUsualPlace))
     errors.push({ field: 'country', code: 'ads.errors.placeRequired' });

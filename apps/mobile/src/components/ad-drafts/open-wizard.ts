@@ -6,7 +6,7 @@ import { useLanguage } from '../../i18n/language';
 import { go } from '../../navigation/go';
 import { newDraft, readDraft, type AdSeed, type Draft } from './draft';
 import { loadDrafts, saveDraft, useDrafts } from './drafts';
-import { firstOpenStep } from './steps';
+import { firstOpenStep, type Step } from './steps';
 
 const draftFrom = (seed: AdSeed) => newDraft(seed, useLanguage.getState().language);
 
@@ -16,18 +16,18 @@ function seedOf(ad: Ad): AdSeed {
 }
 
 /** Opens a draft at the first step that still needs something. */
-export const openDraft = (draft: Draft) =>
-  go('AdWizard', { draft: draft.id, step: firstOpenStep(readDraft(draft).errors) });
+export const openDraft = (draft: Draft, step = firstOpenStep(readDraft(draft).errors)) =>
+  go('AdWizard', { draft: draft.id, step });
 
-function begin(draft: Draft) {
+function begin(draft: Draft, step?: Step) {
   saveDraft(draft);
-  openDraft(draft);
+  openDraft(draft, step);
 }
 
 /** Starts an ad from what is known, with the handover that the seller chose last time. */
-export async function startAd(seed: AdSeed, { kept = false } = {}) {
+export async function startAd(seed: AdSeed, options: { kept?: boolean; step?: Step } = {}) {
   const [handover] = await Promise.all([usualHandover(), loadDrafts()]);
-  begin({ ...draftFrom({ ...handover, ...seed }), kept });
+  begin({ ...draftFrom({ ...handover, ...seed }), kept: options.kept ?? false }, options.step);
 }
 
 /** The new ad is at the seller's usual place, which the old one's town may not be. */
