@@ -1,10 +1,11 @@
-import { createHash } from 'node:crypto';
-import { chmodSync, cpSync, existsSync, globSync, readFileSync, rmSync } from 'node:fs';
-import { statSync, writeFileSync } from 'node:fs';
+import { chmodSync, cpSync, globSync, readFileSync, rmSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
-import { expo, root } from './run.ts';
+import { build as bundleForWeb } from 'vite';
+import { root } from './run.ts';
 
 process.chdir(root);
 
@@ -30,32 +31,17 @@ async function buildServer() {
   chmodSync('dist/cli.js', 0o755);
 }
 
-function hashOfWebSources() {
-  const hash = createHash('sha256');
-  const files = globSync(['package-lock.json', 'apps/mobile/**', 'packages/*/src/**'], {
-    exclude: ['**/node_modules', '**/*.test.*', 'apps/mobile/{ios,android}'],
-  });
-  for (const file of files.sort()) {
-    if (statSync(file).isFile()) hash.update(file).update(readFileSync(file));
-  }
-  const buildSettings = Object.entries(process.env).filter(([name]) => /^EXPO_PUBLIC_/.test(name));
-  return hash.update(JSON.stringify(buildSettings.sort())).digest('hex');
-}
-
-/** The export takes a minute, so it is skipped while its sources are unchanged. */
-function buildWebApp() {
-  const stamp = 'dist/web.sha256';
-  const sources = hashOfWebSources();
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sources) return;
-  rmSync(stamp, { force: true });
-  expo('export', '--platform', 'web', '--output-dir', join(root, 'dist/web'));
-  for (const file of globSync('dist/web/**/*.{js,css,html,json,svg,webmanifest}')) {
-    const content = readFileSync(file);
-    writeFileSync(`${file}.br`, brotliCompressSync(content));
-    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
-  }
-  writeFileSync(stamp, sources);
+async function buildWebApp() {
+  await bundleForWeb({ configFile: 'apps/mobile/vite.config.mts', logLevel: 'warn' });
+  const compressible = globSync('dist/web/**/*.{js,css,html,json,svg,webmanifest}');
+  await Promise.all(
+    compressible.map(async (file) => {
+      const content = await readFile(file);
+      await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+      await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+    }),
+  );
 }
 
 await buildServer();
-if (!process.argv.includes('--server-only')) buildWebApp();
+if (!process.argv.includes('--server-only')) await buildWebApp();

@@ -10,6 +10,7 @@ import { wireDeals } from './wiring/deals.ts';
 import { wireAlerts } from './wiring/alerts.ts';
 import { wireModeration } from './wiring/moderation.ts';
 import { wireCuration } from './wiring/curation.ts';
+import { wireSharing } from './wiring/sharing.ts';
 import { wireSwaps } from './wiring/swaps.ts';
 
 export type Site = Awaited<ReturnType<typeof openSite>>;
@@ -30,6 +31,7 @@ export async function openSite(options: PlatformOptions) {
       .then(wireModeration)
       .then(wireCuration)
       .then(wireSwaps);
+    wireSharing(site);
     statusRoutes(site);
 
     await site.jobs.createQueues();

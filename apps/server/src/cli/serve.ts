@@ -15,6 +15,10 @@ export async function serve(flags: ServeFlags, overrides: Partial<PlatformOption
   const config = readConfig(flags, env);
   const role = flags.jobs === false ? 'server' : 'all';
   const { site, stop } = await runSite({ config, env, role, ...overrides }, async (opened) => {
+    if (config.demo) {
+      const { fillDemo } = await import('../demo/fill-demo.ts');
+      await fillDemo(opened, { ads: flags.demoAds });
+    }
     if (!config.databaseUrl) await acceptCommands(opened, siteCommands);
   });
   stopOnSignal(stop);

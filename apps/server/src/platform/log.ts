@@ -22,4 +22,7 @@ export const scrub = (message: string) =>
   message.slice(0, 2000).replace(ADDRESS_OR_CREDENTIALS, '[hidden]');
 
 export const createLog = (level: string, destination?: DestinationStream): Log =>
-  pino({ level, serializers: { err: describeError } }, destination);
+  pino(
+    { level, serializers: { err: describeError, msg: (message) => scrub(String(message)) } },
+    destination,
+  );

@@ -18,10 +18,14 @@ export async function writeArchive(file: string, fill: (add: AddEntry) => Promis
     throw new OperatorError(`Cannot write ${file}: ${error.message}`);
   });
   const add: AddEntry = (name, content) =>
-    promisify<void>((done) => void tar.entry({ name }, content, done))();
-  const filling = fill(add);
+    promisify<void>((done) => void tar.entry({ name }, content, done).on('error', done))();
+  // When the file fails, so does adding to it, and the file's error is the one that says why.
+  const filling = fill(add).then(
+    () => tar.finalize(),
+    (error: Error) => (target.errored ? writing : Promise.reject(error)),
+  );
   try {
-    await Promise.all([writing, filling.then(() => tar.finalize())]);
+    await Promise.all([writing, filling]);
     await rename(unfinished, file);
   } catch (error) {
     tar.destroy();

@@ -3,7 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import { notFound } from '../problem.ts';
 import { webAppPath } from '../resources.ts';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}\./;
+/** The build puts a hash of its content into the name of each file there. */
+const HASHED_FOLDER = '/static/';
 const FILE_NAME = /\.\w+$/;
 
 /** Serves the built app, with its page at every address that names a screen. */
@@ -18,7 +19,7 @@ export async function serveWebApp(server: FastifyInstance) {
   server.get<{ Params: { '*': string } }>('/*', options, (request, reply) => {
     const path = `/${request.params['*']}`;
     if (path.includes('\0') || /^\/(api|dev)\//.test(path)) throw notFound();
-    const lifetime = HASHED_NAME.test(path) ? { maxAge: '1y', immutable: true } : {};
+    const lifetime = path.startsWith(HASHED_FOLDER) ? { maxAge: '1y', immutable: true } : {};
     return reply.sendFile(FILE_NAME.test(path) ? path : '/index.html', lifetime);
   });
 }

@@ -1,0 +1,51 @@
+import { markup } from '../mail/markup.ts';
+
+/** What link previews and search engines learn about a page without running the app. */
+export interface Preview {
+  title: string;
+  description: string;
+  url: string;
+  image: string;
+  /** The picture that the app will show first, so that it can be there before the app is. */
+  firstPicture?: string;
+  priceEuros?: string;
+  product?: object;
+}
+
+const property = (name: string, content: string | undefined) =>
+  content !== undefined && markup`<meta property="${name}" content="${content}" />`;
+
+/** With `<` escaped, no text inside the JSON can end the script element. */
+const structuredData = (product: object) => {
+  const json = JSON.stringify({ '@context': 'https://schema.org', '@type': 'Product', ...product });
+  return {
+    source: `<script type="application/ld+json">${json.replaceAll('<', '\\u003c')}</script>`,
+  };
+};
+
+/** Puts a preview in the place of the app page's general title and description. */
+export function withPreview(page: string, preview: Preview) {
+  const { title, description, url, image, priceEuros, product } = preview;
+  const head = markup`<title>${title}</title>${[
+    markup`<meta name="description" content="${description}" />`,
+    markup`<link rel="canonical" href="${url}" />`,
+    property('og:site_name', 'Swapshelf'),
+    property('og:type', product ? 'product' : 'website'),
+    property('og:title', title),
+    property('og:description', description),
+    property('og:url', url),
+    property('og:image', image),
+    property('product:price:amount', priceEuros),
+    property('product:price:currency', priceEuros && 'EUR'),
+    markup`<meta name="twitter:card" content="summary" />`,
+    product && structuredData(product),
+  ]}`;
+  const picture =
+    preview.firstPicture &&
+    markup`<img src="${preview.firstPicture}" alt="" fetchpriority="high" />`;
+  const body = markup`<div id="root"><main class="first-paint"><h1>${title}</h1>${picture}</main></div>`;
+  return page
+    .replace('<div id="root"></div>', () => body.source)
+    .replace(/<meta\s+name="description"[^>]*>/, '')
+    .replace(/<title>[^<]*<\/title>/, () => head.source);
+}

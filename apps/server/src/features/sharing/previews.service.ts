@@ -1,0 +1,102 @@
+import type { Ad } from '@swapshelf/contracts/ads';
+import { id, type Locale } from '@swapshelf/contracts/fields';
+import { gameId } from '@swapshelf/contracts/games';
+import { formatCents } from '@swapshelf/contracts/money';
+import { platforms } from '@swapshelf/contracts/platforms';
+import type { Platform } from '../../platform/platform.ts';
+import { Problem } from '../../platform/problem.ts';
+import { translator } from '../../platform/translate.ts';
+import type { AdsService } from '../ads/ads.service.ts';
+import type { CatalogueService } from '../catalogue/catalogue.service.ts';
+import { adRow } from '../mail/ad-row.ts';
+import type { Preview } from './page-head.ts';
+import { askingPrices } from './sharing.queries.ts';
+
+const SUMMARY_LENGTH = 300;
+
+const euros = (cents: number | null) => (cents === null ? undefined : (cents / 100).toFixed(2));
+
+const summary = (text: string) => [...text.replace(/\s+/g, ' ')].slice(0, SUMMARY_LENGTH).join('');
+
+function unlessGone(error: unknown) {
+  if (error instanceof Problem && error.status === 404) return undefined;
+  throw error;
+}
+
+export type Previews = ReturnType<typeof createPreviews>;
+
+/** Previews show what a visitor may see, whoever asks. Undefined means that it has gone. */
+export function createPreviews({
+  db,
+  config,
+  ads,
+  catalogue,
+}: Platform & { ads: AdsService; catalogue: CatalogueService }) {
+  const absolute = (path: string) => new URL(path, config.publicUrl).href;
+  const picture = (url: string | null | undefined) => absolute(url ?? '/icon-512.png');
+
+  function describeAd(ad: Ad, locale: Locale): Preview {
+    const t = translator(locale);
+    const { price = '', details = [] } = adRow(ad, { t, locale, timeZone: 'UTC' });
+    const name = `${ad.title} (${platforms[ad.platformId].shortName})`;
+    const url = absolute(`/ads/${ad.id}`);
+    const image = picture(ad.photos[0]?.url ?? ad.coverUrl);
+    const description = summary([...details, ad.description || ad.game.description].join(' · '));
+    const priceEuros = euros(ad.priceCents ?? (ad.minOfferCents || null));
+    const offers = priceEuros && {
+      '@type': 'Offer',
+      url,
+      price: priceEuros,
+      priceCurrency: 'EUR',
+      availability: `https://schema.org/${ad.reserved ? 'Reserved' : 'InStock'}`,
+      itemCondition: `https://schema.org/${ad.condition === 'new_sealed' ? 'New' : 'Used'}Condition`,
+    };
+    const product = { name, description, image, offers };
+    const firstPicture = ad.photos[0]?.url ?? ad.game.screenshotUrls[0];
+    return {
+      title: `${name} · ${price}`,
+      description,
+      url,
+      image,
+      firstPicture,
+      priceEuros,
+      product,
+    };
+  }
+
+  return {
+    async ofAd(adId: string, locale: Locale) {
+      if (!id.safeParse(adId).success) return undefined;
+      const ad = await ads.view(adId, undefined).catch(unlessGone);
+      return ad && describeAd(ad, locale);
+    },
+
+    async ofGame(wantedId: string, locale: Locale): Promise<Preview | undefined> {
+      const game = gameId.safeParse(wantedId).success && (await catalogue.get(db, wantedId));
+      if (!game) return undefined;
+      const { count, lowest, highest } = await askingPrices(db, game.id);
+      const t = translator(locale);
+      const title =
+        lowest === null
+          ? game.title
+          : t('mail.sharing.gameFrom', { title: game.title, price: formatCents(lowest, locale) });
+      const description = summary(
+        game.description || t('mail.sharing.game', { title: game.title }),
+      );
+      const image = picture(game.coverUrl);
+      const offers =
+        lowest === null
+          ? undefined
+          : {
+              '@type': 'AggregateOffer',
+              offerCount: count,
+              lowPrice: euros(lowest),
+              highPrice: euros(highest),
+              priceCurrency: 'EUR',
+            };
+      const product = { name: game.title, description, image, offers };
+      const url = absolute(`/games/${game.id}`);
+      return { title, description, url, image, priceEuros: euros(lowest), product };
+    },
+  };
+}

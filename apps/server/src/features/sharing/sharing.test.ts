@@ -1,0 +1,90 @@
+import { expect, test } from 'vitest';
+import { publishAd } from '../../../test/ads.ts';
+import { ok } from '../../../test/client.ts';
+import { addGame } from '../../../test/games.ts';
+import { signUp } from '../../../test/members.ts';
+import { uploadPhoto } from '../../../test/photos.ts';
+import { useSite } from '../../../test/site.ts';
+import { HOUR } from '../../adapters/clock.ts';
+
+const FINGERPRINT = Array(32).fill('A1').join(':');
+const site = useSite({
+  env: {
+    IOS_APP_ID: 'ABCDE12345.org.example.swapshelf',
+    ANDROID_PACKAGE: 'org.example.swapshelf',
+    ANDROID_CERT_SHA256: FINGERPRINT,
+  },
+});
+
+async function open(address) {
+  const response = await fetch(site.url + new URL(address, site.url).pathname);
+  const text = await response.text();
+  return {
+    status: response.status,
+    text,
+    tag: (name) => new RegExp(`property="${name}" content="([^"]*)"`).exec(text)?.[1],
+    product: () => JSON.parse(/ld\+json">(.*?)<\/script>/s.exec(text)[1]),
+    locations: () => [...text.matchAll(/<loc>(.*?)<\/loc>/g)].map(([, url]) => url),
+  };
+}
+
+test('an ad’s page has its title, price and picture', async () => {
+  const seller = await signUp(site);
+  const photo = await uploadPhoto(seller);
+  const ad = await publishAd(seller, { priceCents: 2550, photos: [photo.id] });
+  const page = await open(`/ads/${ad.id}`);
+
+  expect(page.tag('og:title')).toMatch(/^Mario Kart 8 Deluxe \(Switch\) · .*25[.,]50/);
+  expect(page.tag('og:image')).toBe(new URL(photo.url, site.config.publicUrl).href);
+  expect(page.tag('product:price:amount')).toBe('25.50');
+  expect(page.product()).toMatchObject({
+    '@type': 'Product',
+    offers: { price: '25.50', priceCurrency: 'EUR' },
+  });
+  expect(page.text).toContain('id="root"');
+  expect(page.text).not.toContain(seller.email);
+});
+
+test('markup and replacement patterns in a description stay text', async () => {
+  const description = `</script><script>alert(1)</script> "quoted" $& $'`;
+  const ad = await publishAd(await signUp(site), { description });
+  const page = await open(`/ads/${ad.id}`);
+
+  expect(page.text).not.toContain('<script>alert');
+  expect(page.product().description).toContain(description);
+});
+
+test('a game’s page gives the range of asking prices', async () => {
+  const [seller, game] = [await signUp(site), await addGame(site)];
+  for (const priceCents of [3000, 1200]) await publishAd(seller, { gameId: game.id, priceCents });
+  const page = await open(`/games/${game.id}`);
+
+  expect(page.tag('og:image')).toBe(game.coverUrl);
+  expect(page.product().offers).toMatchObject({ lowPrice: '12.00', highPrice: '30.00' });
+});
+
+test('a gone ad answers 404 with the app, and leaves the sitemap', async () => {
+  const seller = await signUp(site);
+  const [kept, sold] = [await publishAd(seller), await publishAd(seller)];
+  await ok(seller.post(`/ads/${sold.id}/sold`, {}));
+  await site.advance(2 * HOUR);
+
+  const page = await open(`/ads/${sold.id}`);
+  expect([page.status, page.tag('og:title')]).toEqual([404, undefined]);
+  expect(page.text).toContain('id="root"');
+  expect((await open('/ads/not-an-id')).status).toBe(404);
+
+  const parts = await Promise.all((await open('/sitemap.xml')).locations().map(open));
+  const paths = parts.flatMap((part) => part.locations()).map((url) => new URL(url).pathname);
+  expect(paths).toEqual(expect.arrayContaining([`/ads/${kept.id}`, `/games/${kept.gameId}`]));
+  expect(paths).not.toContain(`/ads/${sold.id}`);
+  expect((await open('/robots.txt')).text).toContain('/sitemap.xml');
+});
+
+test('names the phone apps that may open its addresses', async () => {
+  const apple = JSON.parse((await open('/.well-known/apple-app-site-association')).text);
+  const [android] = JSON.parse((await open('/.well-known/assetlinks.json')).text);
+
+  expect(apple.applinks.details[0].appIDs).toEqual(['ABCDE12345.org.example.swapshelf']);
+  expect(android.target.sha256_cert_fingerprints).toEqual([FINGERPRINT]);
+});

@@ -1,0 +1,48 @@
+import fs from 'node:fs';
+import { sql } from 'kysely';
+import { describe, expect, test, vi } from 'vitest';
+import { useSite } from '../../../test/site.ts';
+import { onPostgres } from '../../../test/stores.ts';
+import { openEmbeddedStore } from './embedded-store.ts';
+import { migrate } from './migrate.ts';
+
+describe.skipIf(onPostgres)('the embedded store', () => {
+  const site = useSite();
+
+  test('syncs every commit to disk', async () => {
+    const fsync = vi.spyOn(fs, 'fsyncSync');
+    for (let at = 0; at < 20; at++) {
+      await site.db
+        .insertInto('secrets')
+        .values({ name: `sync-${at}`, value: '' })
+        .execute();
+    }
+    expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(20);
+    fsync.mockRestore();
+  });
+
+  test('refuses a second user of its folder', async () => {
+    await expect(openEmbeddedStore(site.store.dataDir)).rejects.toThrow(
+      /Another Swapshelf process/,
+    );
+  });
+
+  test('vacuums and analyses tables that have changed', async () => {
+    await sql`insert into secrets select n, '' from generate_series(1, 1000) n`.execute(site.db);
+    await sql`delete from secrets where name ~ '^[0-9]+$'`.execute(site.db);
+    await site.runScheduled('store.vacuum');
+
+    const { rows } = await sql`
+      select n_dead_tup, vacuum_count, analyze_count from pg_stat_user_tables where relname = 'secrets'
+    `.execute(site.db);
+    expect(rows).toEqual([{ n_dead_tup: 0, vacuum_count: 1, analyze_count: 1 }]);
+  });
+
+  test('refuses data that a newer version has migrated', async () => {
+    const upgraded = site.db.transaction().execute(async (trx) => {
+      await sql`insert into migrations values ('999-future.sql')`.execute(trx);
+      await migrate(trx);
+    });
+    await expect(upgraded).rejects.toThrow(/newer Swapshelf \(999-future.sql\)/);
+  });
+});

@@ -1,0 +1,11 @@
+import { appLinkRoutes } from '../features/sharing/app-links.routes.ts';
+import { createPreviews } from '../features/sharing/previews.service.ts';
+import { crawlerRoutes, pageRoutes } from '../features/sharing/sharing.routes.ts';
+import { createSitemaps } from '../features/sharing/sitemaps.service.ts';
+import type { WithAds } from './ads.ts';
+
+export function wireSharing(site: WithAds) {
+  pageRoutes(site, createPreviews(site));
+  crawlerRoutes(site, createSitemaps(site));
+  appLinkRoutes(site);
+}
