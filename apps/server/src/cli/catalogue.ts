@@ -1,4 +1,6 @@
 import { resolve } from 'node:path';
+import { sourceNames } from '../adapters/sources/game-source.ts';
+import { openSource } from '../adapters/sources/open-source.ts';
 import { readCatalogueFile } from '../features/catalogue/import/catalogue-file.ts';
 import type { CatalogueFile } from '../features/catalogue/import/catalogue-file.ts';
 import type { ImportOutcome } from '../features/catalogue/import/importer.ts';
@@ -24,11 +26,16 @@ function faultsOf(name: string, { unit, badRows, badRowCount }: CatalogueFile) {
   return more > 0 ? [...listed, `${name}: ${more} more bad rows`] : listed;
 }
 
-function report({ added, updated, unchanged, renamed }: ImportOutcome, output: Output) {
-  for (const { from, to } of renamed.slice(0, MAX_LISTED_RENAMES)) {
+type Counts = Pick<ImportOutcome, 'added' | 'updated' | 'unchanged'>;
+
+const reportCounts = ({ added, updated, unchanged }: Counts, output: Output) =>
+  output.line(`Games: ${added} added, ${updated} updated, ${unchanged} unchanged.`);
+
+function report(outcome: ImportOutcome, output: Output) {
+  for (const { from, to } of outcome.renamed.slice(0, MAX_LISTED_RENAMES)) {
     output.line(`Renamed by its id: ${from} -> ${to}`);
   }
-  output.line(`Games: ${added} added, ${updated} updated, ${unchanged} unchanged.`);
+  reportCounts(outcome, output);
 }
 
 const importCommand: SiteCommand = {
@@ -68,4 +75,26 @@ const importCommand: SiteCommand = {
   },
 };
 
-export const catalogueCommands = [importCommand];
+const syncCommand: SiteCommand = {
+  name: 'catalogue sync',
+  summary: 'Fetch games from igdb or wikidata, going on from where the last sync stopped',
+  arguments: '<source>',
+  options: { '--full': 'start from the beginning and fetch everything' },
+  async run({ syncCatalogue, clock }, { args, options, env }, output) {
+    const name = sourceNames.find((known) => known === args[0]);
+    if (!name) throw new OperatorError(`The source must be ${sourceNames.join(' or ')}.`);
+    const source = openSource(name, env, clock);
+    const onProgress = output.progress.bind(output);
+    try {
+      reportCounts(
+        await syncCatalogue(source, { full: Boolean(options.full), onProgress }),
+        output,
+      );
+    } catch (error) {
+      if (!(error instanceof OperatorError)) throw error;
+      throw new OperatorError(`${error.message} What was fetched is kept; sync again to go on.`);
+    }
+  },
+};
+
+export const catalogueCommands = [importCommand, syncCommand];

@@ -1,20 +1,20 @@
 import * as z from 'zod';
 import { OperatorError } from '../../platform/operator-error.ts';
 import { readSettings, type Env } from '../../platform/settings.ts';
-import { createSourceClient, sourceFault, statusOf } from './source-client.ts';
+import { baseUrl, createSourceClient, sourceFault, statusOf } from './source-client.ts';
 
 const settings = z.object({
-  GEONAMES_URL: z.url().default('https://download.geonames.org/export/zip'),
+  GEONAMES_URL: baseUrl('https://download.geonames.org/export/zip'),
 });
 
 export function createGeoNames(env: Env) {
   const { GEONAMES_URL } = readSettings(settings, env);
-  const client = createSourceClient({ intervalMs: 250, userAgent: 'Swapshelf' });
+  const client = createSourceClient({ intervalMs: 250 });
   return {
     /** The zip of a country's postcodes. */
     async download(country: string) {
       try {
-        const url = `${GEONAMES_URL.replace(/\/$/, '')}/${country}.zip`;
+        const url = `${GEONAMES_URL}/${country}.zip`;
         return new Uint8Array(await client.get(url).arrayBuffer());
       } catch (error) {
         if (statusOf(error) === 404) throw new OperatorError('GeoNames has no postcodes for it.');

@@ -122,12 +122,20 @@ export function readingsWithTypo(words: Vocabulary, typed: string): Reading[] {
     : near;
 }
 
-/** The search as typed, and with each pair of words joined that a title writes as one. */
+/** "gtav" as "gta v". */
+function initialsAndNumeral(words: Vocabulary, typed: string): string[] | undefined {
+  const [, initials = '', numeral = ''] = /^([a-z]{2,5}?)([ivx]+)$/.exec(typed) ?? [];
+  const fits = otherNumeral(numeral) && exactly(words, INITIALS_MARK + initials);
+  return fits && !exactly(words, typed) ? [initials, numeral] : undefined;
+}
+
+/** The search as typed, and with the spaces that a title has where it has none, or the reverse. */
 export function spacings(words: Vocabulary, typed: string[]): string[][] {
   const joined = typed.slice(1).flatMap((word, index) => {
     const together = typed[index] + word;
     const known = !/\d/.test(together) && !isEmpty(startingWith(words, together));
     return known ? [typed.toSpliced(index, 2, together)] : [];
   });
-  return [typed, ...joined];
+  const parted = typed.flatMap((word) => initialsAndNumeral(words, word) ?? word);
+  return [typed, ...joined, ...(parted.length > typed.length ? [parted] : [])];
 }

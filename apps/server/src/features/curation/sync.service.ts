@@ -1,0 +1,66 @@
+import * as games from '@swapshelf/contracts/games';
+import { line, text } from '@swapshelf/contracts/fields';
+import type * as z from 'zod';
+import type { GameSource, SourceGame } from '../../adapters/sources/game-source.ts';
+import type { Db } from '../../platform/db/database.ts';
+import type { CatalogueService } from '../catalogue/catalogue.service.ts';
+import type { ImportRow } from '../catalogue/import/import-row.ts';
+import type { ImportOptions } from '../catalogue/import/importer.ts';
+import * as queries from './curation.queries.ts';
+
+interface SyncOptions {
+  /** Forgets where the last sync stopped. */
+  full?: boolean;
+  onProgress?: ImportOptions['onProgress'];
+}
+
+const title = line(games.MAX_TITLE_LENGTH, 1);
+const description = text(games.MAX_DESCRIPTION_LENGTH);
+const credit = line(games.MAX_CREDIT_LENGTH);
+
+const valid = (schema: z.ZodType<string>, values: string[], max: number) =>
+  values.flatMap((value) => schema.safeParse(value).data ?? []).slice(0, max);
+
+/** Anyone can edit these sources, so an odd value is left out instead of stopping the sync. */
+function toRow({ name }: GameSource, game: SourceGame): ImportRow[] {
+  const checked = title.safeParse(game.title).data;
+  if (!checked || Object.keys(game.releases).length === 0) return [];
+  const shortened = game.description?.slice(0, games.MAX_DESCRIPTION_LENGTH);
+  return [
+    {
+      origin: name,
+      source: { name, id: game.id },
+      title: checked,
+      releases: game.releases,
+      description: description.safeParse(shortened).data,
+      coverUrl: games.artUrl.safeParse(game.coverUrl).data,
+      screenshotUrls: valid(games.artUrl, game.screenshotUrls ?? [], games.MAX_SCREENSHOTS),
+      videoUrls: valid(games.artUrl, game.videoUrls ?? [], games.MAX_VIDEOS),
+      aliases: valid(title, game.aliases, games.MAX_ALIASES),
+      credits: valid(credit, game.credits, games.MAX_CREDITS),
+      fame: Math.max(0, Math.min(100, Math.round(game.fame) || 0)),
+    },
+  ];
+}
+
+export function createSyncService(
+  { db, catalogue }: { db: Db; catalogue: CatalogueService },
+  signal: AbortSignal,
+) {
+  /** Each page is saved together with its bookmark, so an interrupted sync goes on where it stopped. */
+  return async function sync(source: GameSource, { full, onProgress }: SyncOptions = {}) {
+    const totals = { added: 0, updated: 0, unchanged: 0 };
+    const start = full ? undefined : await queries.bookmarkOf(db, source.name);
+    for await (const { games: found, bookmark, progress } of source.pages(start, signal)) {
+      const outcome = await catalogue.importRows(
+        found.flatMap((game) => toRow(source, game)),
+        { alongside: (trx) => queries.saveBookmark(trx, source.name, bookmark) },
+      );
+      totals.added += outcome.added;
+      totals.updated += outcome.updated;
+      totals.unchanged += outcome.unchanged;
+      if (progress) onProgress?.(progress.label, progress.done, progress.total);
+    }
+    return totals;
+  };
+}
