@@ -13,7 +13,7 @@ export const knownBarcode = (db: Db, barcode: string) =>
     .$castTo<{ game_id: string; platform_id: PlatformId | null }>()
     .executeTakeFirst();
 
-export const votesWhere = (db: Db, which: { barcode?: string; member_id?: string }) =>
+export const votesWhere = (db: Db, which: Partial<BarcodeVote>) =>
   db
     .selectFrom('barcode_votes')
     .selectAll()

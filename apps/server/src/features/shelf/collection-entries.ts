@@ -1,14 +1,14 @@
 import { MAX_EDITION_LENGTH, type Condition } from '@swapshelf/contracts/ad-input';
 import { MAX_TITLE_LENGTH } from '@swapshelf/contracts/games';
+import { platformNamed } from '@swapshelf/contracts/platform-names';
 import type { PlatformId } from '@swapshelf/contracts/platforms';
-import { unescapeCell } from '../../platform/csv.ts';
-import { parsePlatform } from '../catalogue/platform-names.ts';
+import { HEADER_SEARCH_ROWS, type SheetRow } from '../../platform/spreadsheet/sheet-row.ts';
 import { columnsOf, parseCondition, parseYear, type Column } from './collection-words.ts';
 
 export interface Table {
   /** A workbook's sheet, which is often named after a console. */
   name: string | null;
-  rows: { line: number; cells: string[] }[];
+  rows: SheetRow[];
 }
 
 /** One row of a collection, before the catalogue is asked. */
@@ -34,22 +34,20 @@ export interface Entry {
 type Fields = Omit<Entry, 'line' | 'sheet' | 'text' | 'isHeading'>;
 type Columns = Partial<Record<Column, number>>;
 
-const MAX_ROWS_ABOVE_HEADER = 10;
-
 const tidy = (cell: string) =>
-  unescapeCell(cell)
+  cell
     .toWellFormed()
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .slice(0, MAX_TITLE_LENGTH);
 
 const hasLetters = (cell: string) => /\p{L}/u.test(cell);
-const isDetail = (cell: string) => Boolean(parsePlatform(cell) ?? parseCondition(cell));
+const isDetail = (cell: string) => Boolean(platformNamed(cell) ?? parseCondition(cell));
 
 function byColumns(cells: string[], columns: Columns): Fields {
   const cell = (column: Column) => cells[columns[column] ?? -1] || undefined;
   const [platform, state, edition] = [cell('platform'), cell('condition'), cell('edition')];
-  const platformId = platform ? parsePlatform(platform) : undefined;
+  const platformId = platform ? platformNamed(platform) : undefined;
   const condition = state ? parseCondition(state) : undefined;
   const editionFits = (edition?.length ?? 0) <= MAX_EDITION_LENGTH;
   return {
@@ -72,7 +70,7 @@ function byContent(cells: string[], titleColumn: number): Fields {
   const [title = ''] = rest;
   return {
     titles: rest.length > 1 ? [rest.join(', '), title] : [title],
-    platformId: others.map(parsePlatform).find(Boolean),
+    platformId: others.map(platformNamed).find(Boolean),
     condition: others.map(parseCondition).find(Boolean),
     year: others.map(parseYear).find(Boolean),
     unread: [],
@@ -99,9 +97,9 @@ export function entriesOf(table: Table): Entry[] {
   const rows = table.rows
     .map(({ line, cells }) => ({ line, cells: cells.map(tidy) }))
     .filter(({ cells }) => cells.some(Boolean));
-  const header = rows.slice(0, MAX_ROWS_ABOVE_HEADER).findLast(({ cells }) => columnsOf(cells));
+  const header = rows.slice(0, HEADER_SEARCH_ROWS).findLast(({ cells }) => columnsOf(cells));
   const titleColumn = header ? 0 : likeliestTitleColumn(rows.map(({ cells }) => cells));
-  let groupPlatformId = table.name ? parsePlatform(table.name) : undefined;
+  let groupPlatformId = table.name ? platformNamed(table.name) : undefined;
   let layout: { columns: Columns; width: number } | undefined;
 
   return rows.map(({ line, cells }) => {
@@ -109,7 +107,7 @@ export function entriesOf(table: Table): Entry[] {
     const text = filled.join(' · ').slice(0, 2 * MAX_TITLE_LENGTH);
     const row = { line, sheet: table.name, text };
     const columns = columnsOf(cells);
-    const headedPlatform = filled.length === 1 ? parsePlatform(text) : undefined;
+    const headedPlatform = filled.length === 1 ? platformNamed(text) : undefined;
     groupPlatformId = headedPlatform ?? groupPlatformId;
     if (columns) layout = { columns, width: cells.length };
     if (columns || headedPlatform) return { ...row, isHeading: true, titles: [], unread: [] };

@@ -10,7 +10,8 @@ interface Selection {
   limit?: number;
 }
 
-const SORT_TITLE = sql<string>`lower(games.title) collate "C"`;
+/** Short enough for a cursor to hold it, whatever its script. */
+const SORT_TITLE = sql<string>`left(games.title_key, 60)`;
 
 export async function shelfItems(db: Db, memberId: string, selection: Selection = {}) {
   const { id, gameIds, after, limit } = selection;
@@ -64,6 +65,18 @@ export async function shelfSize(db: Db, memberId: string) {
     .where('member_id', '=', memberId)
     .executeTakeFirstOrThrow();
   return count;
+}
+
+/** Those of these releases that exist, which no merge can take away before the commit. */
+export async function lockReleases(db: Db, items: ShelfInput[]) {
+  const rows = await db
+    .selectFrom('games')
+    .innerJoin('game_platforms', 'game_id', 'id')
+    .select(['id', 'platform_id'])
+    .where('id', '=', sql<string>`any(${items.map((item) => item.gameId)}::text[])`)
+    .forKeyShare('games')
+    .execute();
+  return new Set(rows.map((row) => `${row.id} ${row.platform_id}`));
 }
 
 /** Returns the ids of those that were not there yet. */

@@ -1,6 +1,6 @@
 import type { Condition } from '@swapshelf/contracts/ad-input';
+import { platformNamed } from '@swapshelf/contracts/platform-names';
 import type { PlatformId } from '@swapshelf/contracts/platforms';
-import { parsePlatform } from '../catalogue/platform-names.ts';
 import { isCopyNote, parseCondition, parseYear } from './collection-words.ts';
 
 /** One way to part a line into a title and what is said about it. */
@@ -19,7 +19,7 @@ const SORTED_ARTICLE = /^(.+?), (The|A|An|Der|Die|Das)($|:.*| - .*)/i;
 const MAX_PLATFORM_WORDS = 4;
 
 function readNote(note: string): Omit<Reading, 'title'> | undefined {
-  const platformId = parsePlatform(note);
+  const platformId = platformNamed(note);
   if (platformId) return { platformId };
   const condition = parseCondition(note);
   if (condition) return { condition };
@@ -49,10 +49,10 @@ function withoutBarePlatform(reading: Reading): Reading[] {
   const words = reading.title.split(' ');
   const found: Reading[] = [];
   for (let length = Math.min(MAX_PLATFORM_WORDS, words.length - 1); length > 0; length--) {
-    const atEnd = parsePlatform(words.slice(-length).join(' '));
+    const atEnd = platformNamed(words.slice(-length).join(' '));
     const before = words.slice(0, -length).join(' ').replace(JOINING_WORD, '');
     if (atEnd) found.push({ ...reading, title: before, platformId: atEnd });
-    const atStart = parsePlatform(words.slice(0, length).join(' '));
+    const atStart = platformNamed(words.slice(0, length).join(' '));
     const after = words.slice(length).join(' ').replace(LIST_MARK, '');
     if (atStart) found.push({ ...reading, title: after, platformId: atStart });
   }

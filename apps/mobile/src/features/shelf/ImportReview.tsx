@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useImportToShelf } from '../../api/shelf';
+import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { Segmented } from '../../ui/Segmented';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { toast } from '../../ui/toast';
+import { pileOf, toShelfInputs, type Pile, type ReviewRow } from './import-decisions';
+import { ImportRowCard } from './ImportRowCard';
+
+const PILES: Pile[] = ['open', 'ready', 'leftOut'];
+
+interface Props {
+  rows: ReviewRow[];
+  onChange: (row: ReviewRow) => void;
+  onBack: () => void;
+  onAdded: () => void;
+}
+
+/** Every row lies on one of three piles, so none is dropped unseen. */
+export function ImportReview({ rows, onChange, onBack, onAdded }: Props) {
+  const { t } = useTranslation();
+  const rowsOn = (pile: Pile) => rows.filter((row) => pileOf(row) === pile);
+  const [pile, setPile] = useState(PILES.find((each) => rowsOn(each).length > 0) ?? 'open');
+  const save = useImportToShelf();
+  const items = toShelfInputs(rows);
+
+  async function add() {
+    const count = rowsOn('open').length;
+    const isSure =
+      count === 0 ||
+      (await confirm({
+        title: t('shelf.import.undecided.title', { count }),
+        message: t('shelf.import.undecided.message'),
+        confirmLabel: t('shelf.import.add', { count: items.length }),
+        cancelLabel: t('shelf.import.undecided.cancel'),
+      }));
+    if (!isSure) return;
+    save.mutate(items, {
+      onSuccess({ added }) {
+        toast(t('shelf.import.done', { count: added }));
+        onAdded();
+      },
+    });
+  }
+
+  const options = PILES.map((value) => ({
+    value,
+    label: t(`shelf.import.tabs.${value}`, { rows: rowsOn(value).length }),
+  }));
+  return (
+    <Screen
+      title={t('shelf.import.title')}
+      scroll={false}
+      onBack={onBack}
+      top={
+        <Segmented
+          label={t('shelf.import.title')}
+          options={options}
+          value={pile}
+          onChange={setPile}
+        />
+      }
+      footer={
+        <Button
+          label={t('shelf.import.add', { count: items.length })}
+          disabled={items.length === 0}
+          loading={save.isPending}
+          onPress={() => void add()}
+        />
+      }
+    >
+      <FlashList
+        key={pile}
+        data={rowsOn(pile)}
+        keyExtractor={(row) => String(row.index)}
+        renderItem={({ item }) => (
+          <View key={item.index} style={styles.item}>
+            <ImportRowCard row={item} onChange={onChange} />
+          </View>
+        )}
+        ListHeaderComponent={
+          <Text variant="small" color="muted" style={styles.item}>
+            {t('shelf.import.summary', { count: rows.length })}
+          </Text>
+        }
+        ListEmptyComponent={
+          <EmptyState icon={CircleCheck} title={t(`shelf.import.emptyTab.${pile}`)} />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.lg },
+  item: { paddingBottom: space.sm },
+});

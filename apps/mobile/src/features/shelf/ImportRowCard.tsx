@@ -1,0 +1,121 @@
+import type { GameListing } from '@swapshelf/contracts/games';
+import { platforms, type PlatformId } from '@swapshelf/contracts/platforms';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { Cover } from '../../components/Cover';
+import { useGamePicker } from '../../components/use-game-picker';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { ListRow } from '../../ui/ListRow';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { makeStyles, radius, space } from '../../ui/theme';
+import { pileOf, withGame, type ReviewRow } from './import-decisions';
+
+interface Props {
+  row: ReviewRow;
+  onChange: (row: ReviewRow) => void;
+}
+
+/** What a row said, what it was taken for, and the question about it if there is one. */
+export function ImportRowCard({ row, onChange }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const pickGame = useGamePicker();
+  const { status, candidates, line, sheet, text } = row;
+  const [game] = candidates;
+
+  async function search() {
+    const picked = await pickGame({ query: row.title || text });
+    if (picked) onChange(withGame(row, picked.game, picked.platformId));
+  }
+
+  return (
+    <Stack gap="xs" role="group" aria-label={text} style={styles.card}>
+      <Text variant="small" color="muted">
+        {t(sheet ? 'shelf.import.sheetLine' : 'shelf.import.line', { sheet, line, text })}
+      </Text>
+      {row.unread.length > 0 && (
+        <Text variant="small" color="warning">
+          {t('shelf.import.unread', { values: row.unread.join(', ') })}
+        </Text>
+      )}
+      {game && status === 'matched' && <Candidate game={game} row={row} isSettled />}
+      {game && status === 'which_platform' && <Candidate game={game} row={row} />}
+      {status !== 'matched' && <Text variant="label">{t(`shelf.import.status.${status}`)}</Text>}
+      {status === 'which_game' &&
+        candidates.map((candidate) => (
+          <Candidate
+            key={candidate.id}
+            game={candidate}
+            row={row}
+            onPress={() => onChange(withGame(row, candidate))}
+          />
+        ))}
+      {game && status === 'which_platform' && (
+        <Row wrap>
+          {game.platforms.map((platform) => (
+            <Chip
+              key={platform}
+              label={platforms[platform].shortName}
+              onPress={() => onChange(withGame(row, game, platform))}
+            />
+          ))}
+        </Row>
+      )}
+      <Row wrap justify="flex-end">
+        <Button
+          variant="plain"
+          icon={Search}
+          label={t(status === 'matched' ? 'shelf.import.change' : 'shelf.import.find')}
+          onPress={() => void search()}
+        />
+        {pileOf(row) !== 'leftOut' && (
+          <Button
+            variant="plain"
+            label={t('shelf.import.skip')}
+            onPress={() => onChange({ ...row, status: 'skipped' })}
+          />
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+interface CandidateProps {
+  game: GameListing;
+  row: ReviewRow;
+  isSettled?: boolean;
+  onPress?: () => void;
+}
+
+function Candidate({ game, row, isSettled, onPress }: CandidateProps) {
+  const { t } = useTranslation();
+  const named = game.platforms.find((platform) => platform === row.platformId);
+  const shown: PlatformId[] = named ? [named] : game.platforms;
+  const facts = [
+    shown.map((platform) => platforms[platform].shortName).join(', '),
+    (named && game.releaseYears[named]) ?? game.releaseYear,
+    isSettled && row.condition && t(`ads.condition.${row.condition}`),
+    isSettled && row.edition,
+  ];
+  return (
+    <ListRow
+      title={game.title}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      leading={<Cover title={game.title} url={game.coverUrl} platformId={named} width={36} />}
+      onPress={onPress}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));

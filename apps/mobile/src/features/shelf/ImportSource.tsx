@@ -1,0 +1,135 @@
+import { platformIds, platforms, type PlatformId } from '@swapshelf/contracts/platforms';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROWS,
+  MAX_PASTED_LENGTH,
+  type ImportRow,
+} from '@swapshelf/contracts/shelf';
+import { useMutation } from '@tanstack/react-query';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Gamepad from 'lucide-react-native/icons/gamepad-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reviewCollection } from '../../api/shelf';
+import { errorMessage, ReadableError } from '../../i18n/errors';
+import { pickDocument } from '../../platform/files';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { Panel } from '../../ui/Panel';
+import { RadioGroup } from '../../ui/RadioGroup';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+
+interface Props {
+  text: string;
+  onChangeText: (text: string) => void;
+  onRead: (rows: ImportRow[]) => void;
+}
+
+export function ImportSource({ text, onChangeText, onRead }: Props) {
+  const { t } = useTranslation();
+  const [platform, setPlatform] = useState<PlatformId>();
+  const handling = {
+    meta: { silent: true },
+    onSuccess: (review: { rows: ImportRow[] } | null) => review && onRead(review.rows),
+  };
+
+  const fromFile = useMutation({
+    ...handling,
+    async mutationFn() {
+      const file = await pickDocument();
+      if (file && file.bytes.length > MAX_IMPORT_BYTES) {
+        throw new ReadableError(t('shelf.errors.fileTooLarge', { limit: MAX_IMPORT_BYTES / 1e6 }));
+      }
+      return file && reviewCollection(file.bytes, platform);
+    },
+  });
+  const fromText = useMutation({
+    ...handling,
+    mutationFn() {
+      if (!text.trim()) throw new ReadableError(t('shelf.import.pasteRequired'));
+      if (text.length > MAX_PASTED_LENGTH) {
+        throw new ReadableError(t('shelf.errors.tooManyRows', { limit: MAX_IMPORT_ROWS }));
+      }
+      return reviewCollection(text, platform);
+    },
+  });
+
+  return (
+    <Screen
+      title={t('shelf.import.title')}
+      footer={
+        <Button
+          label={t('shelf.import.check')}
+          loading={fromText.isPending}
+          onPress={() => fromText.mutate()}
+        />
+      }
+    >
+      <PlatformChoice value={platform} onChange={setPlatform} />
+      <Panel title={t('shelf.import.fromFile')}>
+        <Text variant="small" color="muted">
+          {t('shelf.import.fileHint', { limit: MAX_IMPORT_ROWS })}
+        </Text>
+        {fromFile.error && <Notice tone="danger" message={errorMessage(fromFile.error)} />}
+        <Button
+          variant="secondary"
+          icon={FileSpreadsheet}
+          label={t('shelf.import.chooseFile')}
+          loading={fromFile.isPending}
+          onPress={() => fromFile.mutate()}
+        />
+      </Panel>
+      <Panel title={t('shelf.import.fromList')}>
+        <TextField
+          multiline
+          label={t('shelf.import.paste')}
+          hint={t('shelf.import.pasteHint')}
+          error={fromText.error ? errorMessage(fromText.error) : undefined}
+          autoCorrect={false}
+          value={text}
+          onChangeText={onChangeText}
+        />
+      </Panel>
+    </Screen>
+  );
+}
+
+function PlatformChoice(props: { value?: PlatformId; onChange: (value?: PlatformId) => void }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const label = t('shelf.import.platform');
+  const options = [
+    { value: undefined, label: t('shelf.import.askPlatform') },
+    ...platformIds.map((value) => ({ value, label: platforms[value].shortName })),
+  ];
+  function choose(value: PlatformId | undefined) {
+    props.onChange(value);
+    setOpen(false);
+  }
+  return (
+    <>
+      <Panel divided>
+        <ListRow
+          icon={Gamepad}
+          title={label}
+          subtitle={options.find((option) => option.value === props.value)?.label}
+          onPress={() => setOpen(true)}
+        />
+      </Panel>
+      <Sheet visible={isOpen} title={label} onClose={() => setOpen(false)}>
+        <RadioGroup
+          hideLabel
+          layout="chips"
+          label={label}
+          options={options}
+          value={props.value}
+          onChange={choose}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { platforms } from '@swapshelf/contracts/platforms';
+import type { ShelfItem } from '@swapshelf/contracts/shelf';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useTranslation } from 'react-i18next';
+import { listSeveral } from '../../components/ad-drafts/open-wizard';
+import { Cover } from '../../components/Cover';
+import { go } from '../../navigation/go';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { makeStyles, radius, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+export const toAdSeed = ({ game, platformId, condition, edition }: ShelfItem) => ({
+  game,
+  platformId,
+  ...(condition && { condition }),
+  ...(edition && { edition }),
+});
+
+interface Props {
+  item: ShelfItem;
+  onPress: () => void;
+}
+
+function Copy({ item: { game, platformId, condition, edition } }: Pick<Props, 'item'>) {
+  const { t } = useTranslation();
+  const facts = [platforms[platformId].shortName, condition && t(`ads.condition.${condition}`)];
+  return (
+    <>
+      <Cover title={game.title} url={game.coverUrl} platformId={platformId} width={54} />
+      <Stack gap="none" grow>
+        <Text variant="strong">{game.title}</Text>
+        <Text variant="small" color="muted">
+          {[...facts, edition].filter(Boolean).join(' · ')}
+        </Text>
+      </Stack>
+    </>
+  );
+}
+
+export function ShelfRow({ item, onPress }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { adId, game } = item;
+  return (
+    <Row style={styles.board}>
+      <Touchable onPress={onPress} style={styles.copy}>
+        <Copy item={item} />
+      </Touchable>
+      <Button
+        compact
+        variant={adId ? 'plain' : 'secondary'}
+        label={t(adId ? 'shelf.listed' : 'shelf.list')}
+        aria-label={t(adId ? 'shelf.listedNamed' : 'shelf.listNamed', { title: game.title })}
+        onPress={() => (adId ? go('Ad', { id: adId }) : listSeveral([toAdSeed(item)]))}
+        style={styles.action}
+      />
+    </Row>
+  );
+}
+
+export function SelectableShelfRow({ item, isSelected, onPress }: Props & { isSelected: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row style={styles.board}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        disabled={item.adId !== null}
+        onPress={onPress}
+        style={styles.copy}
+      >
+        <Copy item={item} />
+        {item.adId ? (
+          <Stack>
+            <Badge label={t('shelf.hasAd')} />
+          </Stack>
+        ) : (
+          <Icon icon={isSelected ? SquareCheck : Square} size={28} color="accent" />
+        )}
+      </Touchable>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  board: {
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    borderRadius: radius.sm,
+    borderBottomWidth: 5,
+    borderColor: colors.shelf,
+    backgroundColor: colors.surface,
+  },
+  copy: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  action: { maxWidth: '40%' },
+}));
