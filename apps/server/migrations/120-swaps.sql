@@ -78,11 +78,12 @@ create index swap_legs_ad on swap_legs (ad_id);
 create index swap_legs_game on swap_legs (game_id);
 create index swap_legs_receiver on swap_legs (receiver_id);
 
--- The matches that a digest has told a member of.
+-- The matches found for a member's digests, so that each is told once.
 create table swap_announcements (
   member_id uuid not null references members,
   ring_key text not null,
-  digest_id uuid not null,
+  rank integer not null,
+  digest_id uuid,
   created_at timestamptz not null,
   primary key (member_id, ring_key)
 );

@@ -151,7 +151,7 @@ export const startSwapDemo = endpoint({
   method: 'POST',
   path: '/swaps/demo',
   access: 'member',
-  summary: 'In the demo only: list two invented games for the member, with a swap and a ring',
+  summary: 'In the demo only: list two games for the member, one in a swap and one in a ring',
 });
 
 const wantedGame = z.object({

@@ -35,8 +35,6 @@ export const prices = {
     noAds: 'Nobody offers this game yet',
     noAdsHint: 'Put it on your wishlist to hear when somebody does.',
     sell: 'Sell mine',
-    share: 'Share this game',
-    about: 'About the game',
-    credits: 'Game data: {{sources}}',
+    own: 'I own this',
   },
 };

@@ -85,8 +85,6 @@ export const swaps = {
     undecided: 'No answer',
     deadline:
       'Everyone must accept by {{date}}. The last acceptance reserves all the games and shows you whom to contact.',
-    agreed: 'Everyone has accepted, and the games are reserved. Your contacts are below.',
-    completed: 'Every game has changed hands.',
     released: '{{reason}} Nothing is reserved for it.',
     accept: 'Accept',
     decline: 'Decline',

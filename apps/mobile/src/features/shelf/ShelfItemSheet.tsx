@@ -15,7 +15,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
-import { toAdSeed } from './ShelfRow';
+import { toAdSeed } from './ShelfItemRow';
 
 export function ShelfItemSheet({ item, onClose }: { item: ShelfItem; onClose: () => void }) {
   const { t } = useTranslation();

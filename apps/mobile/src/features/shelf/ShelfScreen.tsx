@@ -25,7 +25,7 @@ import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
 import { useDebounced } from '../../ui/use-debounced';
 import { ShelfItemSheet } from './ShelfItemSheet';
-import { SelectableShelfRow, ShelfRow, toAdSeed } from './ShelfRow';
+import { SelectableItemRow, ShelfItemRow, toAdSeed } from './ShelfItemRow';
 
 /** A shelf that fits on the screen needs no search. */
 const SEARCH_FROM = 8;
@@ -85,13 +85,13 @@ export function ShelfScreen() {
         header={header}
         renderItem={(item) =>
           selection ? (
-            <SelectableShelfRow
+            <SelectableItemRow
               item={item}
               isSelected={selection.some(({ id }) => id === item.id)}
               onPress={() => toggle(item)}
             />
           ) : (
-            <ShelfRow item={item} onPress={() => setOpened(item)} />
+            <ShelfItemRow item={item} onPress={() => setOpened(item)} />
           )
         }
         empty={<Empty isSearch={total > 0} />}
@@ -165,7 +165,7 @@ function ListSelection({ items, onDone }: { items: ShelfItem[]; onDone: () => vo
   const { t } = useTranslation();
   function list() {
     onDone();
-    listSeveral(items.map(toAdSeed));
+    void listSeveral(items.map(toAdSeed));
   }
   return (
     <Row wrap>

@@ -64,10 +64,9 @@ function Standing({ proposal }: { proposal: SwapProposal }) {
       />
     );
   }
-  const message =
-    status === 'agreed' || status === 'completed'
-      ? t(`swaps.proposal.${status}`)
-      : t('swaps.proposal.deadline', { date: dateTime(expiresAt) });
+  // From here on, the deal says what happens next.
+  if (status !== 'proposed') return null;
+  const message = t('swaps.proposal.deadline', { date: dateTime(expiresAt) });
   return <Notice tone={tone} title={t(text)} message={message} />;
 }
 

@@ -78,17 +78,6 @@ export async function swapSellerIds(db: Db) {
   return rows.map((row) => row.seller_id);
 }
 
-/** The members who have something to swap and have agreed to alerts. */
-export async function digestReaderIds(db: Db) {
-  const rows = await db
-    .selectFrom('members')
-    .select('id')
-    .where('email_alerts', '=', true)
-    .where('id', 'in', swappableAds(db).select('seller_id'))
-    .execute();
-  return rows.map((row) => row.id);
-}
-
 export const recordChange = (db: Db, memberId: string, now: Date) =>
   db.insertInto('swap_changes').values({ member_id: memberId, created_at: now }).execute();
 
@@ -158,3 +147,11 @@ export type LegDetails = Awaited<ReturnType<typeof legDetails>>;
 
 export const deleteSettings = (db: Db, memberId: string) =>
   db.deleteFrom('swap_settings').where('member_id', '=', memberId).execute();
+
+/** For a merge, which rewrites what sellers want without their doing anything. */
+export const recordChangeOfAllWanting = (db: Db, gameId: string, now: Date) =>
+  sql`
+    insert into swap_changes (member_id, created_at)
+    select member_id, ${now}::timestamptz from wishlist_items where game_id = ${gameId}
+    union select seller_id, ${now}::timestamptz from ads where exchange_game_id = ${gameId}
+  `.execute(db);

@@ -1,6 +1,7 @@
 import type { SwapLeg } from '@swapshelf/contracts/swaps';
-import type { LegDetails } from './market.queries.ts';
-import { legsOf } from './ring-rules.ts';
+import type { Db } from '../../platform/db/database.ts';
+import { blocksAmong, legDetails, swapAdsById, type LegDetails } from './market.queries.ts';
+import { isPossibleRing, legsOf, startingAt } from './ring-rules.ts';
 import type { Listing } from './want-graph.ts';
 
 /** The legs of a ring as its members see them, or nothing if one of its ads has gone. */
@@ -20,4 +21,16 @@ export function describeRing(ring: Listing[], details: LegDetails): SwapLeg[] | 
     };
   });
   return legs.length === ring.length ? legs : undefined;
+}
+
+/** Judges one ring by the database alone. Its legs start with the member's, if it is possible. */
+export async function possibleLegs(db: Db, memberId: string, adIds: string[]) {
+  const found = await swapAdsById(db, adIds, memberId);
+  const ring = adIds.flatMap((adId) => found.filter(({ listing }) => listing.id === adId));
+  const listings = ring.map(({ listing }) => listing);
+  const members = listings.map((listing) => listing.sellerId);
+  const own = members.indexOf(memberId);
+  if (own < 0 || ring.length < adIds.length || !isPossibleRing(ring)) return undefined;
+  if ((await blocksAmong(db, members)).length > 0) return undefined;
+  return describeRing(startingAt(listings, own), await legDetails(db, adIds));
 }

@@ -1,8 +1,10 @@
+import type { EndReason } from '@swapshelf/contracts/offer-lifecycle';
 import type { DissolveReason } from '@swapshelf/contracts/swaps';
 import type { Trx } from '../../platform/db/database.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
 import type { Platform } from '../../platform/platform.ts';
-import type { AdRecord } from '../ads/ads.tables.ts';
+import type { AdChange } from '../ads/ad-ledger.ts';
+import type { DealEnded } from '../deals/deals.service.ts';
 import type { LiveService } from '../live/live.service.ts';
 import type { MailService } from '../mail/mail.service.ts';
 import { lapseOf, proposalViewer } from './proposal-view.ts';
@@ -32,11 +34,10 @@ const AGREED_TERMS = [
   'lng',
 ] as const;
 
-interface AdChange {
-  before: AdRecord | null;
-  after: AdRecord;
-  reason: string;
-}
+const DEAL_ENDINGS: Partial<Record<EndReason, DissolveReason>> = {
+  ad_changed: 'ad_changed',
+  member_unavailable: 'unavailable',
+};
 
 function lapseFrom({ before, after, reason }: AdChange): DissolveReason | undefined {
   if (before?.status !== 'active' || before.reserved || before.exchangeMode === 'off') return;
@@ -112,11 +113,11 @@ export function createProposalEndings({ db, clock, jobs, mail, live }: Needs) {
       }
     },
 
-    async dealEnded(trx: Trx, dealId: string, reason: DissolveReason | null) {
+    async dealEnded(trx: Trx, { dealId, status, reason }: DealEnded) {
       const proposal = await queries.findProposal(trx, dealId, { lock: true });
       if (proposal?.status !== 'agreed') return;
-      if (reason) await dissolve(trx, proposal, reason);
-      else await queries.updateProposal(trx, dealId, { status: 'completed' });
+      if (status === 'completed') await queries.updateProposal(trx, dealId, { status });
+      else await dissolve(trx, proposal, reason ? (DEAL_ENDINGS[reason] ?? 'ad_gone') : 'backed_out');
     },
   };
 }

@@ -2,6 +2,7 @@ import type { DissolveReason, SwapProposal } from '@swapshelf/contracts/swaps';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
 import type { Proposal } from './proposals.queries.ts';
+import { startingAt } from './ring-rules.ts';
 
 /** Why a waiting proposal is over, which holds whether or not a job has noticed yet. */
 export function lapseOf(proposal: Proposal, now: Date): DissolveReason | undefined {
@@ -33,7 +34,7 @@ export async function proposalViewer(db: Db, proposals: Proposal[], now: Date) {
   return (proposal: Proposal, readerId: string): SwapProposal => {
     const lapse = lapseOf(proposal, now);
     const own = proposal.legs.findIndex((leg) => leg.giver_id === readerId);
-    const legs = [...proposal.legs.slice(own), ...proposal.legs.slice(0, own)].map((leg) => {
+    const legs = startingAt(proposal.legs, own).map((leg) => {
       const named = names.get(`${proposal.id} ${leg.position}`);
       const giver = named?.status === 'deleted' ? undefined : named;
       return {

@@ -16,12 +16,12 @@ import type { AccountsService } from '../accounts/accounts.service.ts';
 import type { AdsService } from '../ads/ads.service.ts';
 import type { DealsService } from '../deals/deals.service.ts';
 import type { LiveService } from '../live/live.service.ts';
-import { blocksAmong, legDetails, swapAdsById } from './market.queries.ts';
-import { describeRing } from './match-view.ts';
+import { blocksAmong } from './market.queries.ts';
+import { possibleLegs } from './match-view.ts';
 import type { ProposalEndings } from './proposal-endings.ts';
 import { lapseOf, proposalViewer } from './proposal-view.ts';
 import * as queries from './proposals.queries.ts';
-import { isPossibleRing, ringKey } from './ring-rules.ts';
+import { ringKey } from './ring-rules.ts';
 
 const DAY_MS = 86_400_000;
 const PROPOSALS_A_DAY = {
@@ -66,7 +66,7 @@ export type ProposalsService = ReturnType<typeof createProposalsService>;
 /** Every write locks the ads first, in the order of their ids, and the proposal last. */
 export function createProposalsService(needs: Needs) {
   const { db, clock, limits, accounts, ads, deals, live, endings } = needs;
-  const hooks = { proposed: createHook<[trx: Trx, proposalId: string]>() };
+  const hooks = { accepted: createHook<[trx: Trx, proposalId: string]>() };
 
   async function find(within: Db, memberId: string, id: string, { lock = false } = {}) {
     const proposal = await queries.findProposal(within, id, { lock });
@@ -100,6 +100,7 @@ export function createProposalsService(needs: Needs) {
     const members = proposal.legs.map((leg) => leg.giver_id);
     if ((await blocksAmong(trx, members)).length > 0) throw noLongerPossible();
     await queries.acceptLeg(trx, id, memberId);
+    await hooks.accepted.run(trx, id);
     if (proposal.legs.some((leg) => !leg.accepted && leg.giver_id !== memberId)) {
       return live.notify(trx, members);
     }
@@ -114,22 +115,6 @@ export function createProposalsService(needs: Needs) {
     await deals.open(trx, { id, kind: 'ring', legs });
     await queries.updateProposal(trx, id, { status: 'agreed', deal_id: id });
     await endings.announce(trx, { ...proposal, status: 'agreed' });
-  }
-
-  async function possibleLegs(trx: Trx, memberId: string, adIds: string[]) {
-    const found = await swapAdsById(trx, adIds, memberId);
-    const ring = adIds.flatMap((adId) => found.filter(({ listing }) => listing.id === adId));
-    const listings = ring.map(({ listing }) => listing);
-    const members = listings.map((listing) => listing.sellerId);
-    // One answer for every cause, so that trying rings reveals no private wish and no block.
-    const isPossible =
-      ring.length === adIds.length &&
-      members.includes(memberId) &&
-      isPossibleRing(ring) &&
-      (await blocksAmong(trx, members)).length === 0;
-    const legs = isPossible && describeRing(listings, await legDetails(trx, adIds));
-    if (!legs) throw noLongerPossible();
-    return legs;
   }
 
   async function create(trx: Trx, memberId: string, key: string, legs: SwapLeg[]) {
@@ -148,7 +133,6 @@ export function createProposalsService(needs: Needs) {
     };
     await queries.insertProposal(trx, proposal);
     await endings.announce(trx, proposal, { except: memberId });
-    await hooks.proposed.run(trx, id);
     return id;
   }
 
@@ -172,6 +156,8 @@ export function createProposalsService(needs: Needs) {
         await accounts.requireTerms(trx, memberId);
         await ads.lock(trx, adIds);
         const legs = await possibleLegs(trx, memberId, adIds);
+        // One answer for every cause, so that trying rings reveals no private wish and no block.
+        if (!legs) throw noLongerPossible();
         const key = ringKey(adIds);
         const earlier = () => queries.proposalsOfRing(trx, key, memberId);
         for (const proposal of await earlier()) await endings.settle(trx, proposal.id);
@@ -205,7 +191,7 @@ export function createProposalsService(needs: Needs) {
           ? 'declined'
           : 'backed_out';
         if (proposal.status === 'proposed') await endings.dissolve(trx, proposal, reason);
-        else await deals.callOff(trx, id, { by: memberId, reason: 'called_off' });
+        else await deals.callOff(trx, id, { by: memberId });
       });
       return get(memberId, id);
     },

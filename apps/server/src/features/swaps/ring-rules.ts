@@ -41,10 +41,17 @@ function topUpReceived(own: Listing, other: Listing) {
   return own.topUpCents - other.topUpCents;
 }
 
+export const startingAt = <Item>(ring: Item[], start: number) => [
+  ...ring.slice(start),
+  ...ring.slice(0, start),
+];
+
+export const adIdsOfKey = (key: string) => key.split('_');
+
 /** The same for all members of a ring, wherever they start it. */
 export function ringKey(adIds: string[]): string {
   const start = adIds.indexOf(adIds.reduce((least, id) => (id < least ? id : least)));
-  return [...adIds.slice(start), ...adIds.slice(0, start)].join('_');
+  return startingAt(adIds, start).join('_');
 }
 
 // Above any real gap, so that a ring with an unpriced game follows those that can be compared.

@@ -3,7 +3,6 @@ import { platforms } from '@swapshelf/contracts/platforms';
 import {
   sidesOf,
   type SwapLeg,
-  type SwapMatch,
   type SwapProposal,
 } from '@swapshelf/contracts/swaps';
 import type { AdRow, Letter, Reader, Section } from '../mail/letter.ts';
@@ -54,12 +53,12 @@ export function proposalLetter(proposal: SwapProposal, reader: Reader): Letter {
   };
 }
 
-export function matchesSection(matches: SwapMatch[], reader: Reader): Section {
+export function matchesSection(matches: SwapLeg[][], reader: Reader): Section {
   const { t } = reader;
   return {
     heading: t('mail.swaps.digest.heading'),
     paragraphs: [t('mail.swaps.digest.intro')],
-    ads: matches.map(({ legs }) => {
+    ads: matches.map((legs) => {
       const { given, received } = sidesOf(legs);
       const values = { given: given.game.title, members: legs.length };
       const role = t(`mail.swaps.digest.${legs.length === 2 ? 'swap' : 'ring'}`, values);

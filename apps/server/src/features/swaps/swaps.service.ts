@@ -1,7 +1,6 @@
 import type { WantedGame } from '@swapshelf/contracts/swaps';
 import * as z from 'zod';
 import { decodeCursor, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
-import type { Db } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/api.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { AdsService } from '../ads/ads.service.ts';
@@ -10,7 +9,6 @@ import type { Market } from './market.ts';
 import { describeRing } from './match-view.ts';
 import { findRings } from './ring-finder.ts';
 import type { Rank } from './ring-rules.ts';
-import type { WantGraph } from './want-graph.ts';
 import { wantsOfAd } from './wants.queries.ts';
 
 /** Keeps one search from holding up the process. The benchmark reports how often it bites. */
@@ -30,12 +28,11 @@ type Needs = Pick<Platform, 'db' | 'clock'> & { ads: AdsService; market: Market 
 export type SwapsService = ReturnType<typeof createSwapsService>;
 
 export function createSwapsService({ db, clock, ads, market }: Needs) {
-  /** `graph` is passed in so that a caller in a transaction can fetch it beforehand. */
-  async function search(within: Db, graph: Promise<WantGraph>, memberId: string, after?: Rank) {
+  async function search(memberId: string, after?: Rank) {
     const [wantGraph, own, context] = await Promise.all([
-      graph,
-      queries.swapAdsOfSellers(within, [memberId], memberId),
-      queries.searchContext(within, memberId),
+      market.current(),
+      queries.swapAdsOfSellers(db, [memberId], memberId),
+      queries.searchContext(db, memberId),
     ]);
     const blocked = new Set(context.blocked.map((other) => pairKey(memberId, other)));
     const selection = {
@@ -52,8 +49,8 @@ export function createSwapsService({ db, clock, ads, market }: Needs) {
       const found = [...new Set(rings.flatMap((ring) => ring.ads))];
       if (found.length === 0) return { own, context, rings: [] };
       const [details, blocks] = await Promise.all([
-        queries.legDetails(within, [...new Set(found.map((ad) => ad.id))]),
-        queries.blocksAmong(within, [...new Set(found.map((ad) => ad.sellerId))]),
+        queries.legDetails(db, [...new Set(found.map((ad) => ad.id))]),
+        queries.blocksAmong(db, [...new Set(found.map((ad) => ad.sellerId))]),
       ]);
       const known = blocked.size;
       for (const block of blocks) blocked.add(pairKey(block.blocker_id, block.blocked_id));
@@ -63,8 +60,8 @@ export function createSwapsService({ db, clock, ads, market }: Needs) {
     }
   }
 
-  async function matches(within: Db, graph: Promise<WantGraph>, memberId: string, after?: Rank) {
-    const { own, context, rings } = await search(within, graph, memberId, after);
+  async function list(memberId: string, cursor?: string) {
+    const { own, context, rings } = await search(memberId, decodeCursor(rankCursor, cursor));
     const page = toPage(rings, ({ size, km, gap, key }) => ({ size, km, gap, key }));
     const wantsNothing = own.every((ad) => ad.wants.length === 0);
     return {
@@ -76,12 +73,7 @@ export function createSwapsService({ db, clock, ads, market }: Needs) {
   }
 
   return {
-    matches,
-
-    list: (memberId: string, cursor?: string) => {
-      const after = decodeCursor(rankCursor, cursor);
-      return matches(db, market.current(), memberId, after);
-    },
+    list,
 
     async setMaxKm(memberId: string, maxKm: number) {
       await db.transaction().execute(async (trx) => {

@@ -47,7 +47,8 @@ declare module '../../platform/db/database.ts' {
     swap_announcements: {
       member_id: string;
       ring_key: string;
-      digest_id: string;
+      rank: number;
+      digest_id: string | null;
       created_at: Date;
     };
   }

@@ -42,7 +42,7 @@ function Copy({ item: { game, platformId, condition, edition } }: Pick<Props, 'i
   );
 }
 
-export function ShelfRow({ item, onPress }: Props) {
+export function ShelfItemRow({ item, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { adId, game } = item;
@@ -56,14 +56,14 @@ export function ShelfRow({ item, onPress }: Props) {
         variant={adId ? 'plain' : 'secondary'}
         label={t(adId ? 'shelf.listed' : 'shelf.list')}
         aria-label={t(adId ? 'shelf.listedNamed' : 'shelf.listNamed', { title: game.title })}
-        onPress={() => (adId ? go('Ad', { id: adId }) : listSeveral([toAdSeed(item)]))}
+        onPress={() => (adId ? go('Ad', { id: adId }) : void listSeveral([toAdSeed(item)]))}
         style={styles.action}
       />
     </Row>
   );
 }
 
-export function SelectableShelfRow({ item, isSelected, onPress }: Props & { isSelected: boolean }) {
+export function SelectableItemRow({ item, isSelected, onPress }: Props & { isSelected: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

@@ -1,0 +1,126 @@
+import type { Game } from '@swapshelf/contracts/games';
+import { platforms, type PlatformId } from '@swapshelf/contracts/platforms';
+import Library from 'lucide-react-native/icons/library';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAdsOfGame } from '../../api/browse';
+import { useGame } from '../../api/games';
+import { useAddToShelf } from '../../api/shelf';
+import { startAd } from '../../components/ad-drafts/open-wizard';
+import { dotted } from '../../components/ad-labels';
+import { AdShelves } from '../../components/AdShelves';
+import { Cover } from '../../components/Cover';
+import { GameAbout } from '../../components/GameAbout';
+import { PriceGuide } from '../../components/PriceGuide';
+import { ShareButton } from '../../components/ShareButton';
+import { WishButton } from '../../components/WishButton';
+import { requireSignIn } from '../../navigation/go';
+import type { ScreenProps } from '../../navigation/screens';
+import { Chip } from '../../ui/Chip';
+import { EmptyState } from '../../ui/EmptyState';
+import { QueryState } from '../../ui/QueryState';
+import { RadioGroup } from '../../ui/RadioGroup';
+import { Screen } from '../../ui/Screen';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/theme';
+import { toast } from '../../ui/toast';
+
+export function GameScreen({ params }: ScreenProps<'Game'>) {
+  const { t } = useTranslation();
+  const query = useGame(params.id);
+  const game = query.data;
+  return (
+    <Screen
+      title={t('prices.game.title')}
+      pageTitle={game?.title}
+      width="wide"
+      scroll={!game}
+      actions={game && <ShareButton title={game.title} path={`/games/${game.id}`} />}
+    >
+      <QueryState query={query}>
+        {(loaded) => <GamePage game={loaded} linkedPlatform={params.platform} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function GamePage({ game, linkedPlatform }: { game: Game; linkedPlatform?: string }) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const [platformId, setPlatformId] = useState(
+    game.platforms.find((platform) => platform === linkedPlatform || game.platforms.length === 1),
+  );
+  const ads = useAdsOfGame(game.id, platformId);
+  const Columns = isWide ? Row : Stack;
+  const platformOptions = [
+    { value: undefined, label: t('prices.game.allPlatforms') },
+    ...game.platforms.map((value) => ({ value, label: platforms[value].shortName })),
+  ];
+
+  const header = (
+    <Stack gap="lg">
+      <Columns gap={isWide ? 'xl' : 'lg'} align={isWide ? 'flex-start' : undefined}>
+        <Stack gap="lg" grow={isWide}>
+          <Summary game={game} platformId={platformId} />
+          {game.platforms.length > 1 && (
+            <RadioGroup
+              hideLabel
+              layout="chips"
+              label={t('prices.game.platform')}
+              options={platformOptions}
+              value={platformId}
+              onChange={setPlatformId}
+            />
+          )}
+          <WishButton gameId={game.id} platformId={platformId} />
+          <GameAbout game={game} />
+        </Stack>
+        <Stack grow={isWide}>
+          <PriceGuide gameId={game.id} platformId={platformId} />
+        </Stack>
+      </Columns>
+      <Text variant="heading">{t('prices.game.ads')}</Text>
+    </Stack>
+  );
+  const empty = (
+    <EmptyState icon={Tag} title={t('prices.game.noAds')} message={t('prices.game.noAdsHint')} />
+  );
+  return <AdShelves query={ads} header={header} empty={empty} />;
+}
+
+function Summary({ game, platformId }: { game: Game; platformId?: PlatformId }) {
+  const { t } = useTranslation();
+  const add = useAddToShelf();
+  const year = platformId ? game.releaseYears[platformId] : game.releaseYear;
+
+  function own(chosen: PlatformId) {
+    const onSuccess = () => toast(t('shelf.added', { title: game.title }));
+    add.mutate({ gameId: game.id, platformId: chosen }, { onSuccess });
+  }
+
+  return (
+    <Row gap="lg" align="flex-start">
+      <Cover title={game.title} url={game.coverUrl} platformId={platformId} width={112} />
+      <Stack gap="sm" grow>
+        <Text variant="title">{game.title}</Text>
+        <Text color="muted">{dotted(platformId && platforms[platformId].name, year?.toString())}</Text>
+        {platformId && (
+          <Row wrap>
+            <Chip
+              icon={Tag}
+              label={t('prices.game.sell')}
+              onPress={() => requireSignIn(() => void startAd({ game, platformId }))}
+            />
+            <Chip
+              icon={Library}
+              label={t('prices.game.own')}
+              onPress={() => requireSignIn(() => own(platformId))}
+            />
+          </Row>
+        )}
+      </Stack>
+    </Row>
+  );
+}
