@@ -10,7 +10,12 @@ import { deleteItems, moveItemsToGame } from '../features/shelf/shelf.queries.ts
 import { shelfRoutes } from '../features/shelf/shelf.routes.ts';
 import { createShelfService } from '../features/shelf/shelf.service.ts';
 import { forgetMember } from '../features/swaps/announcements.queries.ts';
-import { deleteSettings, recordChange, recordChangeOfAllWanting, searchContext } from '../features/swaps/market.queries.ts';
+import {
+  deleteSettings,
+  recordChange,
+  recordChangeOfAllWanting,
+  searchContext,
+} from '../features/swaps/market.queries.ts';
 import { createMarket } from '../features/swaps/market.ts';
 import { createProposalEndings } from '../features/swaps/proposal-endings.ts';
 import { moveLegsToGame } from '../features/swaps/proposals.queries.ts';

@@ -42,7 +42,11 @@ export const shelf = {
     platform: 'Console for rows that name none',
     askPlatform: 'Ask me',
     check: 'Check the list',
-    tabs: { open: 'To check {{rows, number}}', ready: 'Ready {{rows, number}}', leftOut: 'Left out {{rows, number}}' },
+    tabs: {
+      open: 'To check {{rows, number}}',
+      ready: 'Ready {{rows, number}}',
+      leftOut: 'Left out {{rows, number}}',
+    },
     summary_one: '{{count, number}} row was read. Nothing is saved until you add the games.',
     summary_other: '{{count, number}} rows were read. Nothing is saved until you add the games.',
     line: 'Line {{line, number}}: {{text}}',

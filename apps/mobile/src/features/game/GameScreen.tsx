@@ -105,7 +105,9 @@ function Summary({ game, platformId }: { game: Game; platformId?: PlatformId }) 
       <Cover title={game.title} url={game.coverUrl} platformId={platformId} width={112} />
       <Stack gap="sm" grow>
         <Text variant="title">{game.title}</Text>
-        <Text color="muted">{dotted(platformId && platforms[platformId].name, year?.toString())}</Text>
+        <Text color="muted">
+          {dotted(platformId && platforms[platformId].name, year?.toString())}
+        </Text>
         {platformId && (
           <Row wrap>
             <Chip

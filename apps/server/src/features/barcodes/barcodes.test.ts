@@ -49,7 +49,9 @@ test('a moderator confirms one member’s word, and settles a dispute', async ()
 
   await name(ann, barcode, first);
   expect(await question()).toMatchObject({ current: null, suggestions: [{ members: 1 }] });
-  await ok(moderator.put(`/moderation/barcodes/${barcode}`, { gameId: first.id, platformId: 'ps5' }));
+  await ok(
+    moderator.put(`/moderation/barcodes/${barcode}`, { gameId: first.id, platformId: 'ps5' }),
+  );
   expect([await scan(barcode), await question()]).toEqual([first.id, undefined]);
 
   await name(ann, barcode, second);

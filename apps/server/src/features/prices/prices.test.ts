@@ -77,11 +77,15 @@ test('demand nearby is hidden below three other members', async () => {
   expect((await pricesOf(game)).wantedNearby).toBeNull();
 });
 
-test('the chart holds every sale in at most seven bars', () => {
+test('the chart holds every sale in at most seven bars', async () => {
   const prices = fc.array(fc.integer({ min: 1, max: 500_000 }), { minLength: 5, maxLength: 40 });
-  fc.assert(
+  await fc.assert(
     fc.property(prices, (all) => {
-      const sales = all.map((priceCents, at) => ({ priceCents, sellerId: `s${at}`, buyerId: `b${at}` }));
+      const sales = all.map((priceCents, at) => ({
+        priceCents,
+        sellerId: `s${at}`,
+        buyerId: `b${at}`,
+      }));
       const { bars, medianCents } = summarisePaid(sales);
       expect(bars.length).toBeLessThanOrEqual(7);
       expect(bars.reduce((sum, bar) => sum + bar.count, 0)).toBe(all.length);
@@ -93,7 +97,13 @@ test('the chart holds every sale in at most seven bars', () => {
 });
 
 test('a top-up is suggested only from two figures, and what was paid comes first', () => {
-  const range = (medianCents) => ({ count: 5, lowCents: 1, medianCents, highCents: 9000, bars: [] });
+  const range = (medianCents) => ({
+    count: 5,
+    lowCents: 1,
+    medianCents,
+    highCents: 9000,
+    bars: [],
+  });
   const none = { asking: null, paid: null, wantedNearby: null };
   const cheap = { ...none, asking: range(1500) };
   const dear = { ...none, asking: range(6000), paid: range(2749) };

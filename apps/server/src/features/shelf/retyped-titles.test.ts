@@ -43,12 +43,18 @@ describe.runIf(hasSharedData)('200 real titles as people write them', () => {
   test('at least 95% are matched, and none wrongly without asking', async () => {
     const file = sharedData('catalogue', 'games.csv');
     await site.command('catalogue import', [file]);
-    const releases = Papa.parse(await readFile(file, 'utf8'), { header: true, skipEmptyLines: true }).data;
+    const releases = Papa.parse(await readFile(file, 'utf8'), {
+      header: true,
+      skipEmptyLines: true,
+    }).data;
     const dice = fc.array(fc.nat(99), { minLength: HABITS.length, maxLength: HABITS.length });
-    const draws = fc.sample(fc.noBias(fc.tuple(fc.nat(releases.length - 1), fc.nat(3), dice)), {
-      seed: Number(process.env.TITLES_SEED ?? 7),
-      numRuns: 200,
-    });
+    const draws = await fc.sample(
+      fc.noBias(fc.tuple(fc.nat(releases.length - 1), fc.nat(3), dice)),
+      {
+        seed: Number(process.env.TITLES_SEED ?? 7),
+        numRuns: 200,
+      },
+    );
     const cases = draws.map(([index, style, rolls]) => {
       const { title, platforms: platform } = releases[index];
       const typed = HABITS.reduce(
@@ -63,8 +69,16 @@ describe.runIf(hasSharedData)('200 real titles as people write them', () => {
     const { rows } = await ok(member.post('/shelf/import/text', { text }));
     const outcomes = cases.map(({ title, platform, line }, at) => {
       const { status, candidates, platformId } = rows[at];
-      const isRight = titleKey(candidates[0]?.title ?? '') === titleKey(title) && platformId === platform;
-      return { line, title, isRight, isAsked: !['matched', 'repeated'].includes(status), status, got: candidates.map((c) => c.title).join('|') };
+      const isRight =
+        titleKey(candidates[0]?.title ?? '') === titleKey(title) && platformId === platform;
+      return {
+        line,
+        title,
+        isRight,
+        isAsked: !['matched', 'repeated'].includes(status),
+        status,
+        got: candidates.map((c) => c.title).join('|'),
+      };
     });
 
     if (process.env.TITLES_SEED) console.log(outcomes.filter((o) => o.isAsked || !o.isRight));

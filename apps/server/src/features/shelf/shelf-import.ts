@@ -20,7 +20,8 @@ const REVIEWS_AN_HOUR = {
 const ROWS_BETWEEN_PAUSES = 10;
 
 const isHeader = (cells: string[]) => columnsOf(cells) !== undefined;
-const readFile = (bytes: Uint8Array) => readAllSheets(bytes, { maxRows: MAX_IMPORT_ROWS, isHeader });
+const readFile = (bytes: Uint8Array) =>
+  readAllSheets(bytes, { maxRows: MAX_IMPORT_ROWS, isHeader });
 
 /** In a pasted list, commas and quotes belong to the titles, unless a header says that it is CSV. */
 async function readText(text: string): Promise<Table[]> {

@@ -2,6 +2,7 @@ import type { GameListing } from '@swapshelf/contracts/games';
 import type { PlatformId } from '@swapshelf/contracts/platforms';
 import type { ImportRow } from '@swapshelf/contracts/shelf';
 import { titleKey, titleWords } from '@swapshelf/contracts/titles';
+import { distance } from 'fastest-levenshtein';
 import type { TitleMatch } from '../catalogue/title-search/title-search.ts';
 import type { Entry } from './collection-entries.ts';
 import { readingsOf, type Reading } from './title-readings.ts';
@@ -26,7 +27,8 @@ const partsOf = (title: string) => title.split(/:|\s[-–—]\s/);
 function isNearEnough(typed: string, { game, fit }: TitleMatch) {
   const key = looseKey(typed);
   if (numbersIn(typed) !== numbersIn(game.title)) return false;
-  if (fit === 'close') return key.length >= MIN_LENGTH_FOR_TYPO;
+  if (fit === 'close' || distance(key, looseKey(game.title)) <= 1)
+    return key.length >= MIN_LENGTH_FOR_TYPO;
   if (keyWords(typed).length < 2) return false;
   if (fit === 'exact') return true;
   const [main = '', ...subtitles] = partsOf(game.title);

@@ -18,7 +18,9 @@ export async function readerIds(db: Db) {
 export async function remember(db: Db, memberId: string, keys: string[], now: Date) {
   const added = await db
     .insertInto('swap_announcements')
-    .values(keys.map((ring_key, rank) => ({ member_id: memberId, ring_key, rank, created_at: now })))
+    .values(
+      keys.map((ring_key, rank) => ({ member_id: memberId, ring_key, rank, created_at: now })),
+    )
     .onConflict((conflict) => conflict.doNothing())
     .returning('ring_key')
     .execute();

@@ -117,7 +117,8 @@ export function createProposalEndings({ db, clock, jobs, mail, live }: Needs) {
       const proposal = await queries.findProposal(trx, dealId, { lock: true });
       if (proposal?.status !== 'agreed') return;
       if (status === 'completed') await queries.updateProposal(trx, dealId, { status });
-      else await dissolve(trx, proposal, reason ? (DEAL_ENDINGS[reason] ?? 'ad_gone') : 'backed_out');
+      else
+        await dissolve(trx, proposal, reason ? (DEAL_ENDINGS[reason] ?? 'ad_gone') : 'backed_out');
     },
   };
 }

@@ -126,9 +126,9 @@ function merits(ring: Listing[]) {
 }
 
 describe('on generated markets', () => {
-  it('agrees with exhaustive search, best first, however the list is paged', () => {
+  it('agrees with exhaustive search, best first, however the list is paged', async () => {
     const sizesSeen = new Set<number>();
-    fc.assert(
+    await fc.assert(
       fc.property(markets, seller, fc.integer({ min: 1, max: 9 }), (market, member, limit) => {
         const { ads, isBlocked } = market;
         const own = graphOf(ads).adsOf(member);
@@ -149,8 +149,8 @@ describe('on generated markets', () => {
     expect([...sizesSeen].sort()).toEqual([2, 3, 4]);
   });
 
-  it('forgets what a seller had before', () => {
-    fc.assert(
+  it('forgets what a seller had before', async () => {
+    await fc.assert(
       fc.property(markets, markets, (before, { ads }) => {
         const graph = graphOf(before.ads);
         for (const id of SELLERS) {

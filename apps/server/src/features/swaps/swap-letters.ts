@@ -1,10 +1,6 @@
 import { formatCents } from '@swapshelf/contracts/money';
 import { platforms } from '@swapshelf/contracts/platforms';
-import {
-  sidesOf,
-  type SwapLeg,
-  type SwapProposal,
-} from '@swapshelf/contracts/swaps';
+import { sidesOf, type SwapLeg, type SwapProposal } from '@swapshelf/contracts/swaps';
 import type { AdRow, Letter, Reader, Section } from '../mail/letter.ts';
 
 const nameOf = (leg: SwapLeg, { t }: Reader) => leg.giver.displayName ?? t('accounts.deletedUser');

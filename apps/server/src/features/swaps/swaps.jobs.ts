@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { defineJob } from '../../platform/jobs/job.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { inSlices } from '../../platform/slices.ts';
-import type { AlertsService } from '../alerts/alerts.service.ts';
+import type { createAlertMail } from '../alerts/alert-mail.ts';
 import * as announcements from './announcements.queries.ts';
 import { searchContext } from './market.queries.ts';
 import type { Market } from './market.ts';
@@ -18,8 +18,10 @@ const MEMBERS_PER_JOB = 50;
 const MATCHES_IN_A_DIGEST = 5;
 const TOLD_AGAIN_AFTER_DAYS = 180;
 
+type AlertMail = ReturnType<typeof createAlertMail>;
+
 interface Needs extends Pick<Platform, 'db' | 'clock' | 'jobs'> {
-  alerts: AlertsService;
+  alerts: Pick<AlertMail, 'requestDigest'> & { hooks: Pick<AlertMail, 'digesting'> };
   market: Market;
   swaps: SwapsService;
   endings: ProposalEndings;

@@ -16,7 +16,7 @@ const site = useSite();
 
 const answer = (member, { id }, action) => member.post(`/swaps/proposals/${id}/${action}`);
 const read = (member, { id }) => ok(member.get(`/swaps/proposals/${id}`));
-const block = (member, other) => ok(member.put(`/me/blocks/${other.id}`));
+const block = (member, other) => ok(member.put(`/blocks/${other.id}`));
 const reserved = ({ members, adIds }) =>
   Promise.all(adIds.map(async (id, at) => (await ok(members[at].get(`/ads/${id}`))).reserved));
 
@@ -143,21 +143,28 @@ describe('matches', () => {
 
   test('the digest tells of a new match once, and not of one that has gone', async () => {
     const profile = { emailAlerts: true };
-    const [kept, gone] = [await ringOf(site, [{ profile }, {}]), await ringOf(site, [{ profile }, {}])];
+    const [kept, gone] = [
+      await ringOf(site, [{ profile }, {}]),
+      await ringOf(site, [{ profile }, {}]),
+    ];
     async function nextMorning(overnight?) {
       await site.runScheduled('swaps.daily');
       await overnight?.();
-      await site.advance(2 * DAY);
-      await site.runScheduled('mail.due');
+      for (let half = 0; half < 3; half++) {
+        await site.advance(DAY / 2);
+        await site.runScheduled('mail.due');
+      }
     }
     const digests = async ({ email }) =>
-      (await inbox(site, email)).filter((mail) => mail.text.toLowerCase().includes('new swaps'));
+      (await inbox(site, email)).filter((mail) => mail.subject === 'New swaps for you');
 
     await nextMorning(() => ok(gone.members[1].post(`/ads/${gone.adIds[1]}/pause`)));
     await nextMorning();
     const [digest, ...more] = await digests(kept.members[0]);
     expect(digest.text).toContain(kept.games[1].title);
-    expect([more, await digests(kept.members[1]), await digests(gone.members[0])].flat()).toEqual([]);
+    expect([more, await digests(kept.members[1]), await digests(gone.members[0])].flat()).toEqual(
+      [],
+    );
   });
 });
 
@@ -190,21 +197,26 @@ describe('proposals', () => {
     backed_out: ({ members, proposal }) => answer(members[0], proposal, 'decline'),
     ad_gone: ({ members, adIds }) => members[1].post(`/ads/${adIds[1]}/pause`),
     ad_changed: ({ members, adIds }) => members[1].patch(`/ads/${adIds[1]}`, { condition: 'worn' }),
-    unavailable: ({ members }) => members[1].put(`/me/blocks/${members[2].id}`),
+    unavailable: ({ members }) => members[1].put(`/blocks/${members[2].id}`),
     expired: () => site.advance(7 * DAY).then(() => ({ status: 200 })),
   };
 
   test.each(Object.keys(endings))('%s: dissolves at once, and everyone is told', async (reason) => {
     const ring = await proposedRing();
     await ok(endings[reason](ring));
-    expect(await read(ring.members[2], ring.proposal)).toMatchObject({ status: 'dissolved', reason });
+    expect(await read(ring.members[2], ring.proposal)).toMatchObject({
+      status: 'dissolved',
+      reason,
+    });
     expect((await answer(ring.members[2], ring.proposal, 'accept')).status).toBe(409);
     expect((await ok(ring.members[2].get('/swaps/proposals'))).items).toEqual([]);
 
     await site.runScheduled('swaps.expire');
     await site.runScheduled('swaps.expire');
     for (const member of ring.members) {
-      expect((await subjectsOf(member)).filter((subject) => /is off$/.test(subject))).toHaveLength(1);
+      expect((await subjectsOf(member)).filter((subject) => /is off$/.test(subject))).toHaveLength(
+        1,
+      );
     }
     const comesBack = ['backed_out', 'ad_changed', 'expired'].includes(reason);
     expect(await matchesOf(ring.members[0])).toHaveLength(comesBack ? 1 : 0);
@@ -231,7 +243,7 @@ describe('proposals', () => {
     expect((await ok(members[1].get('/me/export'))).swaps).toMatchObject([{ id: proposal.id }]);
     await ok(members[1].delete('/me'));
     await site.advance(30 * DAY);
-    await site.runScheduled('accounts.purge');
+    await site.runJobs();
 
     const seen = await read(members[0], proposal);
     expect(seen.status).toBe('dissolved');
@@ -242,7 +254,9 @@ describe('proposals', () => {
 describe.runIf(onPostgres)('with two servers on PostgreSQL', () => {
   test('two rings and an offer that race for one ad reserve it once, without a deadlock', async () => {
     const other = await startSite({ beside: site });
-    const [ann, ben, cem, dan, buyer] = await Promise.all(Array.from({ length: 5 }, () => signUp(site)));
+    const [ann, ben, cem, dan, buyer] = await Promise.all(
+      Array.from({ length: 5 }, () => signUp(site)),
+    );
     const viaOther = (member) => createClient(other.url, member.tokens.idToken);
 
     for (let round = 0; round < 12; round++) {
@@ -255,7 +269,9 @@ describe.runIf(onPostgres)('with two servers on PostgreSQL', () => {
         ads.push((await publishAd(member, { ...open, gameId: game.id })).id);
         for (const { id } of [a, b, c]) await ok(member.post('/wishlist', { gameId: id }));
       }
-      expect((await ok(viaOther(ann).get('/swaps'))).items).toEqual((await ok(ann.get('/swaps'))).items);
+      expect((await ok(viaOther(ann).get('/swaps'))).items).toEqual(
+        (await ok(ann.get('/swaps'))).items,
+      );
       const first = await propose(ann, [ads[0], ads[1], ads[2]]);
       const second = await propose(ann, [ads[3], ads[1], ads[0]]);
       for (const proposal of [first, second]) await ok(answer(ben, proposal, 'accept'));
@@ -270,8 +286,17 @@ describe.runIf(onPostgres)('with two servers on PostgreSQL', () => {
       expect(replies.map((reply) => reply.status).sort()).toEqual([200, 409, 409]);
       expect(replies.map((reply) => reply.body.code)).not.toContain('common.errors.conflict');
 
-      const legs = await site.db.selectFrom('deal_legs').select('ad_id').where('ad_id', 'in', ads).execute();
-      const taken = await site.db.selectFrom('ads').select('id').where('id', 'in', ads).where('reserved', '=', true).execute();
+      const legs = await site.db
+        .selectFrom('deal_legs')
+        .select('ad_id')
+        .where('ad_id', 'in', ads)
+        .execute();
+      const taken = await site.db
+        .selectFrom('ads')
+        .select('id')
+        .where('id', 'in', ads)
+        .where('reserved', '=', true)
+        .execute();
       expect(legs.filter((leg) => leg.ad_id === ads[0])).toHaveLength(1);
       expect(taken.map((ad) => ad.id).sort()).toEqual(legs.map((leg) => leg.ad_id).sort());
     }
