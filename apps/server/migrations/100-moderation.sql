@@ -2,9 +2,8 @@
 create table moderation_cases (
   id uuid primary key,
   target_type text not null check (target_type in ('ad', 'member', 'message')),
-  -- Neither id is a foreign key: a new ad is held before its row is written.
   target_id uuid not null,
-  ad_id uuid,
+  ad_id uuid references ads on delete set null,
   subject_id uuid not null references members,
   status text not null default 'open' check (status in ('open', 'actioned', 'dismissed')),
   evidence jsonb not null,
@@ -15,6 +14,7 @@ create table moderation_cases (
 );
 create unique index moderation_cases_open on moderation_cases (target_id) where status = 'open';
 create index moderation_cases_queue on moderation_cases (status, changed_at, id);
+create index moderation_cases_ad on moderation_cases (ad_id);
 create index moderation_cases_subject on moderation_cases (subject_id);
 
 create table reports (

@@ -24,13 +24,15 @@ export async function signInClient(site) {
 /** A client for this address, new or known. Like the app, it refreshes a token that is refused. */
 export async function signIn(site, email) {
   const provider = await signInClient(site);
-  const challenge = await provider.start(email);
-  const { tokens } = await provider.answer(challenge, await lastCode(site, email));
+  async function enterCode() {
+    const challenge = await provider.start(email);
+    return (await provider.answer(challenge, await lastCode(site, email))).tokens;
+  }
+  const tokens = await enterCode();
 
   let refreshing;
   const refresh = () =>
-    (refreshing ??= provider
-      .refresh(tokens.refreshToken)
+    (refreshing ??= (tokens.refreshToken ? provider.refresh(tokens.refreshToken) : enterCode())
       .then((fresh) => Object.assign(tokens, fresh))
       .finally(() => (refreshing = undefined)));
 

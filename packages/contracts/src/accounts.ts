@@ -12,7 +12,7 @@ export const memberSummary = z.object({
 export type MemberSummary = z.infer<typeof memberSummary>;
 
 // A name is shown to everybody, and no address may be visible before a deal.
-const displayName = line(30, 2)
+export const displayName = line(30, 2)
   .refine((name) => !/\S@\S+\.\S/.test(name), 'accounts.errors.nameIsAddress')
   .refine((name) => /[\p{L}\p{N}]/u.test(name), 'accounts.errors.nameUnreadable');
 
@@ -163,3 +163,5 @@ export const unblockMember = endpoint({
 
 export const sitePages = ['terms', 'privacy', 'contact'] as const;
 export type SitePage = (typeof sitePages)[number];
+
+export const sitePagePath = (page: SitePage) => `/legal/${page}`;

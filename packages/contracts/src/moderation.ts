@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { memberSummary } from './accounts.ts';
+import { adCard } from './ads.ts';
 import { endpoint } from './endpoint.ts';
 import { email, id, idParams, line, pageOf, pageQuery, text, timestamp } from './fields.ts';
 
-const targetType = z.enum(['ad', 'member', 'message']);
+export const targetType = z.enum(['ad', 'member', 'message']);
 export type TargetType = z.infer<typeof targetType>;
 
 const reportReason = z.enum([
@@ -25,46 +26,35 @@ export const reportReasons: Record<TargetType, ReportReason[]> = {
 };
 
 export const newReport = z.object({
-  reason: reportReason,
+  reason: z.enum(reportReason.options, 'moderation.errors.reasonRequired'),
   note: text(1000).nullish(),
   /** Where a visitor is told the outcome. A member's own address is used instead. */
   email: email.optional(),
 });
 export type NewReport = z.infer<typeof newReport>;
 
-const reporting = {
-  method: 'POST',
-  params: idParams,
-  body: newReport,
-  response: z.object({ id, status: z.literal('open') }),
-  status: 201,
-} as const;
+const reporting = (path: string, access: 'public' | 'member', summary: string) =>
+  endpoint({
+    method: 'POST',
+    path,
+    access,
+    summary,
+    params: idParams,
+    body: newReport,
+    response: z.object({ id, status: z.literal('open') }),
+    status: 201,
+  });
 
-export const reportAd = endpoint({
-  ...reporting,
-  path: '/ads/:id/reports',
-  access: 'public',
-  summary: 'Report an ad; a visitor gives an e-mail address',
-});
+export const report = {
+  ad: reporting('/ads/:id/reports', 'public', 'Report an ad; a visitor gives an e-mail address'),
+  member: reporting('/members/:id/reports', 'member', 'Report a member'),
+  message: reporting('/messages/:id/reports', 'member', 'Report a message that one has received'),
+};
 
-export const reportMember = endpoint({
-  ...reporting,
-  path: '/members/:id/reports',
-  access: 'member',
-  summary: 'Report a member',
-});
-
-export const reportMessage = endpoint({
-  ...reporting,
-  path: '/messages/:id/reports',
-  access: 'member',
-  summary: 'Report a message that one has received',
-});
-
-const moderationAction = z.enum(['hide', 'dismiss', 'restore', 'suspend', 'reinstate']);
+export const moderationAction = z.enum(['hide', 'dismiss', 'restore', 'suspend', 'reinstate']);
 export type ModerationAction = z.infer<typeof moderationAction>;
 
-const caseStatus = z.enum(['open', 'actioned', 'dismissed']);
+export const caseStatus = z.enum(['open', 'actioned', 'dismissed']);
 export type CaseStatus = z.infer<typeof caseStatus>;
 
 /** The target as it stood when it was reported, so that a quick edit hides nothing. */
@@ -84,6 +74,8 @@ const queueItem = z.object({
   targetType,
   targetId: id,
   adId: id.nullable(),
+  /** The ad concerned as it is now, unless it was deleted. */
+  ad: adCard.nullable(),
   /** The member who is reported, or who wrote what is. */
   subject: memberSummary.extend({ suspended: z.boolean() }),
   evidence,
@@ -160,7 +152,6 @@ export const listAuditLog = endpoint({
 });
 
 const listedWord = z.object({ id, word: z.string() });
-export type ListedWord = z.infer<typeof listedWord>;
 
 export const listWords = endpoint({
   method: 'GET',

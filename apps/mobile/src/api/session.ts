@@ -1,4 +1,33 @@
+import { endsSession, type Tokens } from '@swapshelf/contracts/sign-in';
+import { onlineManager } from '@tanstack/react-query';
+import { isTimeoutError } from 'ky';
 import { create } from 'zustand';
+import { i18n } from '../i18n/i18n';
+import { secureStorage } from '../platform/secure-storage';
+import { storage } from '../platform/storage';
+import { ApiError } from './api-error';
+import { clearPrivateData, queryClient } from './query-client';
+import { providerAt, type Provider } from './sign-in-provider';
+
+const SESSION_KEY = 'session';
+/** Whose drafts and cached replies are on this device. It outlasts a session that expires. */
+const OWNER_KEY = 'last-member';
+const REFRESH_EARLY_MS = 60_000;
+const PAUSE_AFTER_TIMEOUT_MS = 30_000;
+
+interface Member {
+  memberId: string;
+  isModerator: boolean;
+}
+
+interface Credentials {
+  provider: Provider;
+  idToken: string;
+  refreshToken: string;
+  expiresAt: number;
+  /** Missing until a newcomer has given a name and accepted the terms. */
+  member?: Member;
+}
 
 interface Session {
   status: 'loading' | 'signedOut' | 'signedIn';
@@ -6,12 +35,146 @@ interface Session {
   isModerator: boolean;
 }
 
-export const useSession = create<Session>(() => ({
-  status: 'signedOut',
-  memberId: null,
-  isModerator: false,
-}));
+const NOBODY = { memberId: null, isModerator: false };
 
-export function getIdToken(_options: { refresh?: boolean } = {}): Promise<string | null> {
-  return Promise.resolve(null);
+export const useSession = create<Session>(() => ({ status: 'loading', ...NOBODY }));
+
+let current: Credentials | undefined;
+let restoring: Promise<void> | undefined;
+let refreshing: Promise<void> | undefined;
+let pausedUntil = 0;
+const signOutTasks = new Set<() => unknown>();
+
+function adopt(credentials: Credentials | undefined) {
+  current = credentials;
+  const member = credentials?.member;
+  useSession.setState(
+    member ? { status: 'signedIn', ...member } : { status: 'signedOut', ...NOBODY },
+  );
+}
+
+async function load() {
+  const [saved, owner] = await Promise.all([
+    secureStorage.getItem(SESSION_KEY),
+    storage.getItem(OWNER_KEY),
+  ]);
+  // The iOS keychain outlives an uninstall, and a fresh install starts signed out.
+  return saved && owner ? (JSON.parse(saved) as Credentials) : undefined;
+}
+
+async function save(credentials: Credentials) {
+  current = credentials;
+  if (!credentials.member) return;
+  // A keychain that refuses costs only the next start a new code.
+  await secureStorage.setItem(SESSION_KEY, JSON.stringify(credentials)).catch(() => undefined);
+}
+
+const withExpiry = ({ expiresInSeconds, ...tokens }: Tokens) => ({
+  ...tokens,
+  // By this device's clock, which may disagree with the token's.
+  expiresAt: Date.now() + expiresInSeconds * 1000,
+});
+
+export function restoreSession() {
+  return (restoring ??= load()
+    .catch(() => undefined)
+    .then((saved) => {
+      restoring = undefined;
+      if (useSession.getState().status === 'loading') adopt(saved);
+    }));
+}
+
+/** Ends a session that the member did not mean to end. Their drafts stay. */
+export async function expireSession() {
+  adopt(undefined);
+  await secureStorage.removeItem(SESSION_KEY);
+}
+
+function unavailable() {
+  if (!onlineManager.isOnline()) return new ApiError(0);
+  const code = 'accounts.errors.signInUnavailable';
+  const detail = i18n.t(code);
+  return new ApiError(503, { type: '', title: detail, status: 503, detail, code, errors: [] });
+}
+
+async function renew(stale: Credentials) {
+  // Another tab may have used up the refresh token already.
+  const saved = await load().catch(() => undefined);
+  const isSameMember = saved && saved.member?.memberId === stale.member?.memberId;
+  const { refreshToken } = isSameMember && saved.expiresAt > stale.expiresAt ? saved : stale;
+  const isStillCurrent = () => current?.refreshToken === stale.refreshToken;
+  if (Date.now() < pausedUntil) throw unavailable();
+  try {
+    const tokens = await providerAt(stale.provider).refresh(refreshToken);
+    if (current && isStillCurrent()) await save({ ...current, ...withExpiry(tokens) });
+  } catch (error) {
+    // Browse would otherwise wait out a hanging provider before each of its requests.
+    if (isTimeoutError(error)) pausedUntil = Date.now() + PAUSE_AFTER_TIMEOUT_MS;
+    if (!endsSession(error)) throw unavailable();
+    if (!isStillCurrent()) return;
+    if (saved && !isSameMember) adopt(undefined);
+    else await expireSession();
+  }
+}
+
+/** Null for a visitor. Callers share one refresh, since each refresh token works only once. */
+export async function getIdToken({ refresh = false } = {}): Promise<string | null> {
+  if (useSession.getState().status === 'loading') await restoreSession();
+  if (current && (refresh || current.expiresAt - REFRESH_EARLY_MS < Date.now())) {
+    await (refreshing ??= renew(current).finally(() => (refreshing = undefined)));
+  }
+  return current?.idToken ?? null;
+}
+
+/**
+ * Registers the clearing of something private. It runs when a member signs out on purpose, while
+ * their token still works, and when another member signs in on this device.
+ */
+export function onSignOut(task: () => unknown) {
+  signOutTasks.add(task);
+  return () => void signOutTasks.delete(task);
+}
+
+const runSignOutTasks = () => Promise.allSettled([...signOutTasks].map(async (task) => task()));
+
+/** From here requests carry the token. `openSession` then tells the rest of the app. */
+export const holdTokens = (provider: Provider, tokens: Tokens) =>
+  save({ provider, ...withExpiry(tokens) });
+
+export async function openSession(member: Member) {
+  const owner = await storage.getItem(OWNER_KEY);
+  if (owner && owner !== member.memberId) {
+    await runSignOutTasks();
+    await clearPrivateData();
+  }
+  if (!current) return;
+  await storage.setItem(OWNER_KEY, member.memberId);
+  await save({ ...current, member });
+  adopt(current);
+  void queryClient.invalidateQueries();
+}
+
+export async function setModerator(isModerator: boolean) {
+  if (!current?.member || current.member.isModerator === isModerator) return;
+  await save({ ...current, member: { ...current.member, isModerator } });
+  adopt(current);
+}
+
+/** A site that has moved to another provider no longer honours the tokens of the old one. */
+export async function followProvider(provider: Provider) {
+  if (current?.provider.clientId === provider.clientId) current.provider = provider;
+  else if (current) await expireSession();
+}
+
+export async function signOut() {
+  await runSignOutTasks();
+  const ended = current;
+  await expireSession();
+  await Promise.all([storage.removeItem(OWNER_KEY), clearPrivateData()]);
+  // Signing out must work offline too. The token is gone from the device either way.
+  if (ended) {
+    providerAt(ended.provider)
+      .revoke(ended.refreshToken)
+      .catch(() => undefined);
+  }
 }

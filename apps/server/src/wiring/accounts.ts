@@ -13,6 +13,7 @@ import {
   purgeJob,
 } from '../features/accounts/rights.service.ts';
 import { siteConfigRoutes } from '../features/accounts/site-config.routes.ts';
+import { sitePagesRoutes } from '../features/accounts/site-pages.routes.ts';
 import { createCodeMail, type CodeMail } from '../features/sign-in/code-mail.ts';
 import { createDigests, type Digests } from '../features/sign-in/one-time-codes.ts';
 import { createSignInTokens } from '../features/sign-in/sign-in-tokens.ts';
@@ -27,6 +28,8 @@ export type WithAccounts = Awaited<ReturnType<typeof wireAccounts>>;
 const builtInSettings = z.object({
   SIGN_IN_CODES_PER_HOUR: z.coerce.number().int().positive().optional(),
 });
+
+const pagesSettings = z.object({ LEGAL_PAGES_DIR: z.string().optional() });
 
 async function wireSignIn(site: WithCatalogue, codeMail: CodeMail, digests: Digests) {
   const { db, clock, env, config } = site;
@@ -62,6 +65,7 @@ export async function wireAccounts(site: WithCatalogue) {
   api.authenticateWith(createAuthenticator(site, provider));
   accountsRoutes(api, { profile, blocks, rights });
   siteConfigRoutes(site, { provider, push: site.push.enabled });
+  await sitePagesRoutes(site, readSettings(pagesSettings, site.env).LEGAL_PAGES_DIR);
   site.checks.add('Sign-in', () => provider.check());
 
   jobs.work(deleteProviderUserJob, ({ memberId }) => rights.deleteProviderUser(memberId));

@@ -45,5 +45,4 @@ export const moderation = {
     dismiss: 'A moderator has looked at it and taken no action, for this reason:',
     gone: 'The member has deleted their account, and what you reported has gone with it.',
   },
-  heldReason: 'A word in this ad needs a moderator’s review',
 };

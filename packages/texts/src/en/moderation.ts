@@ -48,7 +48,6 @@ export const moderation = {
     visitor: 'A visitor',
     otherParty: 'The other member',
     photo: 'Photo {{number}} of the ad',
-    openAd: 'Open the ad',
     openMember: 'Open the page of {{name}}',
     catalogue: 'Catalogue',
   },
@@ -71,7 +70,10 @@ export const moderation = {
         'The member is locked out, their ads leave Browse and their deals end. They and the reporters are e-mailed your reason.',
       reinstate: 'The member can sign in again and is e-mailed your reason.',
     },
+    confirm: 'Confirm and send',
     done: 'Decision saved',
+    discardQuestion: 'Discard what you have written?',
+    discard: 'Discard',
   },
   words: {
     title: 'Word list',

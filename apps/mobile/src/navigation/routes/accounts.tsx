@@ -1,8 +1,71 @@
+import { useSessionUpkeep } from '../../api/session-upkeep';
 import type { Routes } from '../screens';
 
-export const accountsRoutes: Routes = {};
+declare module '../screens' {
+  interface Screens {
+    SignIn: undefined;
+    Account: undefined;
+    Profile: undefined;
+    ContactAddress: undefined;
+    BlockedMembers: undefined;
+    DeleteAccount: undefined;
+    Moderation: undefined;
+    WordList: undefined;
+    AuditLog: undefined;
+  }
+}
+
+export const accountsRoutes: Routes = {
+  SignIn: {
+    path: 'sign-in',
+    load: async () => (await import('../../features/account/SignInScreen')).SignInScreen,
+  },
+  Account: {
+    path: 'account',
+    load: async () => (await import('../../features/account/AccountScreen')).AccountScreen,
+  },
+  Profile: {
+    path: 'account/profile',
+    access: 'member',
+    load: async () => (await import('../../features/account/ProfileScreen')).ProfileScreen,
+  },
+  ContactAddress: {
+    path: 'account/contact',
+    access: 'member',
+    load: async () =>
+      (await import('../../features/account/ContactAddressScreen')).ContactAddressScreen,
+  },
+  BlockedMembers: {
+    path: 'account/blocked',
+    access: 'member',
+    load: async () =>
+      (await import('../../features/account/BlockedMembersScreen')).BlockedMembersScreen,
+  },
+  DeleteAccount: {
+    path: 'account/delete',
+    access: 'member',
+    load: async () =>
+      (await import('../../features/account/DeleteAccountScreen')).DeleteAccountScreen,
+  },
+  Moderation: {
+    path: 'moderation',
+    access: 'moderator',
+    load: async () => (await import('../../features/moderation/ModerationScreen')).ModerationScreen,
+  },
+  WordList: {
+    path: 'moderation/words',
+    access: 'moderator',
+    load: async () => (await import('../../features/moderation/WordListScreen')).WordListScreen,
+  },
+  AuditLog: {
+    path: 'moderation/log',
+    access: 'moderator',
+    load: async () => (await import('../../features/moderation/AuditLogScreen')).AuditLogScreen,
+  },
+};
 
 /** Mounted once, for as long as the app runs. */
 export function AccountsListeners() {
+  useSessionUpkeep();
   return null;
 }

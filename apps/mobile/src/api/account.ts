@@ -1,0 +1,42 @@
+import {
+  deleteMe,
+  exportMe,
+  requestContactAddress,
+  resetContactAddress,
+  verifyContactAddress,
+} from '@swapshelf/contracts/accounts';
+import { useMutation } from '@tanstack/react-query';
+import { saveFile } from '../platform/files';
+import { call } from './client';
+import { rememberMe } from './me';
+import { signOut } from './session';
+
+const EXPORT_TIMEOUT_MS = 120_000;
+
+export const useRequestContactAddress = () =>
+  useMutation({
+    mutationFn: (email: string) => call(requestContactAddress, { body: { email } }),
+    meta: { silent: true },
+  });
+
+export const useVerifyContactAddress = () =>
+  useMutation({
+    mutationFn: (code: string) => call(verifyContactAddress, { body: { code } }),
+    onSuccess: rememberMe,
+    meta: { silent: true },
+  });
+
+export const useResetContactAddress = () =>
+  useMutation({ mutationFn: () => call(resetContactAddress), onSuccess: rememberMe });
+
+export const useExportData = () =>
+  useMutation({
+    async mutationFn() {
+      const data = await call(exportMe, { timeoutMs: EXPORT_TIMEOUT_MS });
+      const bytes = new TextEncoder().encode(JSON.stringify(data, null, 2));
+      await saveFile({ name: 'swapshelf-my-data.json', mimeType: 'application/json', bytes });
+    },
+  });
+
+export const useDeleteAccount = (onDeleted: () => void) =>
+  useMutation({ mutationFn: () => call(deleteMe), onSuccess: () => signOut().then(onDeleted) });

@@ -1,0 +1,62 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+import { useIsBlocked, useSetBlocked } from '../api/blocks';
+import { useSession } from '../api/session';
+import { Button } from '../ui/Button';
+import { confirm } from '../ui/confirm';
+import { toast } from '../ui/toast';
+
+interface Props {
+  memberId: string;
+  name: string;
+}
+
+export function UnblockButton({ memberId, name }: Props) {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useSetBlocked(memberId, () =>
+    toast(t('accounts.blocks.unblocked', { name })),
+  );
+  return (
+    <Button
+      variant="secondary"
+      compact
+      label={t('accounts.blocks.unblock')}
+      aria-label={t('accounts.blocks.unblockMember', { name })}
+      loading={isPending}
+      onPress={() => mutate(false)}
+    />
+  );
+}
+
+/** Blocks or unblocks. Draws nothing for a visitor or for the member themselves. */
+export function BlockButton({ memberId, name }: Props) {
+  const { t } = useTranslation();
+  const ownId = useSession((session) => session.memberId);
+  const isBlocked = useIsBlocked(memberId);
+  const { mutate, isPending } = useSetBlocked(memberId, () =>
+    toast(t('accounts.blocks.blocked', { name })),
+  );
+
+  async function block() {
+    const isSure = await confirm({
+      title: t('accounts.blocks.question', { name }),
+      message: t('accounts.blocks.effect'),
+      confirmLabel: t('accounts.blocks.block'),
+      danger: true,
+    });
+    if (isSure) mutate(true);
+  }
+
+  if (!ownId || ownId === memberId) return null;
+  if (isBlocked) return <UnblockButton memberId={memberId} name={name} />;
+  return (
+    <Button
+      variant="plain"
+      compact
+      icon={Ban}
+      label={t('accounts.blocks.block')}
+      loading={isPending}
+      onPress={() => void block()}
+    />
+  );
+}

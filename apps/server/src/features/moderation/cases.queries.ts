@@ -1,0 +1,177 @@
+import type { CaseStatus, Evidence } from '@swapshelf/contracts/moderation';
+import { sql, type Insertable } from 'kysely';
+import { PAGE_LOOKAHEAD } from '../../platform/cursor.ts';
+import type { Db, Tables } from '../../platform/db/database.ts';
+import { jsonb } from '../../platform/db/json-rows.ts';
+import { newId } from '../../platform/ids.ts';
+import type { Target } from './moderation.tables.ts';
+
+const SHOWN_REPORTS = 10;
+
+/** Gives the target's open case, locked, after opening one if there was none. */
+export const ensureOpenCase = (db: Db, target: Target, now: Date) =>
+  db
+    .insertInto('moderation_cases')
+    .values({
+      ...target,
+      id: newId(),
+      evidence: jsonb(target.evidence),
+      created_at: now,
+      changed_at: now,
+    })
+    .onConflict((conflict) =>
+      conflict
+        .column('target_id')
+        .where('status', '=', sql.lit('open'))
+        .doUpdateSet({ status: 'open' }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const saveEvidence = (db: Db, id: string, evidence: Evidence, held_for: string[]) =>
+  db
+    .updateTable('moderation_cases')
+    .set({ evidence: jsonb(evidence), held_for })
+    .where('id', '=', id)
+    .execute();
+
+const byId = (db: Db, id: string) =>
+  db.selectFrom('moderation_cases').selectAll().where('id', '=', id);
+
+export const findCase = (db: Db, id: string) => byId(db, id).executeTakeFirst();
+
+export const lockCase = (db: Db, id: string) => byId(db, id).forUpdate().executeTakeFirst();
+
+export const closeCase = (db: Db, id: string, status: CaseStatus, now: Date) =>
+  db
+    .updateTable('moderation_cases')
+    .set({ status, changed_at: now })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const deleteUnreportedCase = (db: Db, targetId: string) =>
+  db
+    .deleteFrom('moderation_cases')
+    .where('target_id', '=', targetId)
+    .where('status', '=', sql.lit('open'))
+    .where(sql<boolean>`not exists (select from reports where case_id = moderation_cases.id)`)
+    .execute();
+
+export function pageOfCases(db: Db, status: CaseStatus, after?: { at: string; id: string }) {
+  const [direction, beyond] =
+    status === 'open' ? (['asc', '>'] as const) : (['desc', '<'] as const);
+  return db
+    .selectFrom('moderation_cases')
+    .selectAll()
+    .where('status', '=', status)
+    .$if(after !== undefined, (query) =>
+      query.where(sql`(changed_at, id)`, beyond, sql`(${after?.at}, ${after?.id})`),
+    )
+    .orderBy('changed_at', direction)
+    .orderBy('id', direction)
+    .limit(PAGE_LOOKAHEAD)
+    .execute();
+}
+
+/** Reporting the same thing twice replaces the first report. */
+export const saveReport = (db: Db, report: Insertable<Tables['reports']>) =>
+  db
+    .insertInto('reports')
+    .values(report)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['case_id', report.reporter_id ? 'reporter_id' : 'visitor_email'])
+        .doUpdateSet({ reason: report.reason, note: report.note }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+export const latestReports = (db: Db, caseIds: string[]) =>
+  db
+    .selectFrom(
+      db
+        .selectFrom('reports')
+        .selectAll()
+        .select([
+          sql<number>`(count(*) over (partition by case_id))::int`.as('total'),
+          sql<number>`(row_number() over (partition by case_id order by id desc))::int`.as('rank'),
+        ])
+        .where('case_id', '=', sql<string>`any(${caseIds}::uuid[])`)
+        .as('ranked'),
+    )
+    .selectAll()
+    .where('rank', '<=', SHOWN_REPORTS)
+    .orderBy('rank')
+    .execute();
+
+export const reportersOf = (db: Db, caseId: string) =>
+  db
+    .selectFrom('reports')
+    .select(['reporter_id', 'visitor_email', 'locale'])
+    .where('case_id', '=', caseId)
+    .execute();
+
+export const forgetVisitors = (db: Db, caseId: string) =>
+  db.updateTable('reports').set({ visitor_email: null }).where('case_id', '=', caseId).execute();
+
+/** How each case's subject and target stand now. */
+export const standingsOf = (db: Db, caseIds: string[]) =>
+  db
+    .selectFrom('moderation_cases as cases')
+    .innerJoin('members', 'members.id', 'cases.subject_id')
+    .leftJoin('ads', 'ads.id', 'cases.target_id')
+    .leftJoin('messages', 'messages.id', 'cases.target_id')
+    .select([
+      'cases.id',
+      'members.status as subject',
+      'ads.status as ad',
+      'messages.hidden as messageHidden',
+    ])
+    .where('cases.id', '=', sql<string>`any(${caseIds}::uuid[])`)
+    .execute();
+export type Standing = Awaited<ReturnType<typeof standingsOf>>[number];
+
+export const openCasesAbout = (db: Db, memberId: string) =>
+  db
+    .selectFrom('moderation_cases')
+    .selectAll()
+    .where('subject_id', '=', memberId)
+    .where('status', '=', 'open')
+    .execute();
+
+export const reportsBy = (db: Db, memberId: string) =>
+  db
+    .selectFrom('reports')
+    .innerJoin('moderation_cases as cases', 'cases.id', 'reports.case_id')
+    .select([
+      'target_type as targetType',
+      'target_id as targetId',
+      'reason',
+      'note',
+      'status',
+      'reports.created_at as createdAt',
+    ])
+    .where('reporter_id', '=', memberId)
+    .execute();
+
+export async function purgeMember(db: Db, memberId: string, addresses: string[]) {
+  await db.deleteFrom('moderation_cases').where('subject_id', '=', memberId).execute();
+  // Only a message's recipient can report it, and its context quotes them.
+  await db
+    .updateTable('moderation_cases')
+    .set({ evidence: sql`jsonb_set(evidence, '{context}', '[]')` })
+    .where(
+      'id',
+      'in',
+      db.selectFrom('reports').select('case_id').where('reporter_id', '=', memberId),
+    )
+    .execute();
+  await db
+    .updateTable('reports')
+    .set({ note: null, visitor_email: null })
+    .where((row) =>
+      row('reporter_id', '=', memberId).or('visitor_email', '=', sql<string>`any(${addresses})`),
+    )
+    .execute();
+}

@@ -1,0 +1,74 @@
+import type { Evidence, TargetType } from '@swapshelf/contracts/moderation';
+import type { Db } from '../../platform/db/database.ts';
+import type { AccountsService } from '../accounts/accounts.service.ts';
+import type { AdsService } from '../ads/ads.service.ts';
+import type { AdRecord } from '../ads/ads.tables.ts';
+import { photoUrls } from '../photos/photo-urls.ts';
+import * as queries from './evidence.queries.ts';
+import type { Target } from './moderation.tables.ts';
+
+const NOTHING: Evidence = { title: null, texts: [], photos: [], context: [] };
+const MAX_KEPT = 16;
+
+/** Everything in an ad that its seller wrote. */
+export const textsOf = ({ edition, description, town }: AdRecord) =>
+  [edition ?? '', description, town].filter((text) => text !== '');
+
+export async function adAsTarget(db: Db, ad: AdRecord): Promise<Target> {
+  const { title } = await queries.findGameTitle(db, ad.gameId);
+  const photoIds = await queries.findPhotoIds(db, ad.id);
+  const photos = photoIds.map(({ photo_id }) => photoUrls(photo_id).url);
+  return {
+    target_type: 'ad',
+    target_id: ad.id,
+    ad_id: ad.id,
+    subject_id: ad.sellerId,
+    evidence: { ...NOTHING, title, texts: textsOf(ad), photos },
+  };
+}
+
+/** What a target has gained since its case was opened is added, and what it has lost is kept. */
+export function mergeEvidence(earlier: Evidence, later: Evidence): Evidence {
+  const merge = (field: 'texts' | 'photos') => {
+    const lost = earlier[field].filter((each) => !later[field].includes(each));
+    return [...lost.slice(0, MAX_KEPT), ...later[field]];
+  };
+  return { ...later, texts: merge('texts'), photos: merge('photos') };
+}
+
+type Finder = (db: Db, id: string, readerId?: string) => Promise<Target | undefined>;
+
+/** Each finds a target that this reader can have seen. */
+export const targetFinders = (
+  accounts: AccountsService,
+  ads: AdsService,
+): Record<TargetType, Finder> => ({
+  async ad(db, id) {
+    const ad = await ads.find(db, id);
+    return ad && ['active', 'paused', 'sold'].includes(ad.status) ? adAsTarget(db, ad) : undefined;
+  },
+
+  async member(db, id) {
+    const name = (await accounts.summaries(db, [id])).get(id)?.displayName;
+    if (!name) return undefined;
+    const evidence = { ...NOTHING, texts: [name] };
+    return { target_type: 'member', target_id: id, ad_id: null, subject_id: id, evidence };
+  },
+
+  async message(db, id, readerId) {
+    const message = readerId ? await queries.findMessage(db, id, readerId) : undefined;
+    if (!message?.sender_id || !message.body || message.hidden) return undefined;
+    const earlier = await queries.findMessagesBefore(db, message.thread_id, message.position);
+    const context = earlier.toReversed().map(({ sender_id, body }) => ({
+      bySubject: sender_id === message.sender_id,
+      text: body,
+    }));
+    return {
+      target_type: 'message',
+      target_id: id,
+      ad_id: message.ad_id,
+      subject_id: message.sender_id,
+      evidence: { ...NOTHING, texts: [message.body], context },
+    };
+  },
+});

@@ -1,0 +1,66 @@
+import type { CaseStatus, QueueItem } from '@swapshelf/contracts/moderation';
+import { decodeCursor, toPage } from '../../platform/cursor.ts';
+import type { Db } from '../../platform/db/database.ts';
+import type { Platform } from '../../platform/platform.ts';
+import type { AccountsService } from '../accounts/accounts.service.ts';
+import type { AdsService } from '../ads/ads.service.ts';
+import { possibleActions } from './case-rules.ts';
+import * as queries from './cases.queries.ts';
+import type { Case } from './moderation.tables.ts';
+import { position } from './position.ts';
+
+export type QueueService = ReturnType<typeof createQueueService>;
+
+/** Cases as a moderator sees them. */
+export function createQueueService(
+  platform: Platform,
+  { accounts, ads }: { accounts: AccountsService; ads: AdsService },
+) {
+  async function describe(db: Db, cases: Case[]): Promise<QueueItem[]> {
+    const ids = cases.map(({ id }) => id);
+    const reports = await queries.latestReports(db, ids);
+    const standings = await queries.standingsOf(db, ids);
+    const cards = await ads.cards(db, [...new Set(cases.flatMap(({ ad_id }) => ad_id ?? []))]);
+    const members = await accounts.summaries(db, [
+      ...cases.map(({ subject_id }) => subject_id),
+      ...reports.flatMap(({ reporter_id }) => reporter_id ?? []),
+    ]);
+
+    return cases.flatMap((each) => {
+      const standing = standings.find(({ id }) => id === each.id);
+      const subject = members.get(each.subject_id);
+      if (!standing || !subject) return [];
+      const own = reports.filter(({ case_id }) => case_id === each.id);
+      return {
+        id: each.id,
+        status: each.status,
+        targetType: each.target_type,
+        targetId: each.target_id,
+        adId: each.ad_id,
+        ad: cards.find(({ id, status }) => id === each.ad_id && status !== 'deleted') ?? null,
+        subject: { ...subject, suspended: standing.subject === 'suspended' },
+        evidence: each.evidence,
+        heldFor: each.held_for,
+        reportCount: own[0]?.total ?? 0,
+        reports: own.map(({ id, reason, note, reporter_id, created_at }) => ({
+          id,
+          reason,
+          note,
+          reporter: members.get(reporter_id ?? '') ?? null,
+          createdAt: created_at.toISOString(),
+        })),
+        actions: possibleActions(each.status, standing),
+        createdAt: each.created_at.toISOString(),
+      };
+    });
+  }
+
+  return {
+    describe,
+    async list(status: CaseStatus, cursor?: string) {
+      const rows = await queries.pageOfCases(platform.db, status, decodeCursor(position, cursor));
+      const page = toPage(rows, ({ changed_at: at, id }) => ({ at, id }));
+      return { ...page, items: await describe(platform.db, page.items) };
+    },
+  };
+}
