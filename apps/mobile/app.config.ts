@@ -55,6 +55,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    googleServicesFile: env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',

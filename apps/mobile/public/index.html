@@ -39,11 +39,32 @@
         color: #fff;
         font: italic 700 22px sans-serif;
       }
+      /* What the server writes into an ad's page, shown until the app replaces it. */
+      .first-paint h1 {
+        margin: 0;
+        padding: 15px 16px;
+        border-bottom: 4px solid #ffd21f;
+        background: #10249a;
+        color: #fff;
+        font: italic 700 22px sans-serif;
+      }
+      .first-paint img {
+        display: block;
+        width: calc(100% - 32px);
+        max-width: 688px;
+        aspect-ratio: 4 / 3;
+        margin: 16px auto;
+        object-fit: contain;
+        background: #040824;
+      }
       /* Two rings, so that one of them shows on blue, on yellow and on white. */
-      :focus-visible:not(input, textarea) {
+      :focus-visible:not(input, textarea, main) {
         outline: 3px solid #ffd21f;
         outline-offset: -3px;
         box-shadow: 0 0 0 2px #0a1247;
+      }
+      main {
+        outline: none;
       }
       @media (prefers-color-scheme: dark) {
         body {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useEffect, type ComponentProps, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus } from '../platform/screen-focus';
 import { Header } from './Header';
 import { PullToRefresh } from './PullToRefresh';
 import { columnWidth, makeStyles, space, useIsWide } from './theme';
@@ -27,7 +28,7 @@ interface Props {
   scrollRef?: ComponentProps<typeof ScrollView>['ref'];
   width?: keyof typeof columnWidth;
   onRefresh?: () => Promise<unknown>;
-  /** Replaces what the back arrow does. */
+  /** Replaces what the back arrow and Android's back button do. */
   onBack?: () => void;
 }
 
@@ -47,12 +48,14 @@ export function Screen({
   const { bottom, left, right } = useSafeAreaInsets();
   const maxWidth = columnWidth[width];
   const column = [styles.column, { maxWidth }];
+  const focusProps = useScreenFocus(props.onBack);
   const pageTitle = props.pageTitle ?? title;
   useEffect(() => navigation.setOptions({ title: pageTitle }), [navigation, pageTitle]);
 
   return (
     <View
       role="main"
+      {...focusProps}
       style={[
         styles.screen,
         { paddingLeft: left, paddingRight: right, paddingBottom: isTab && !isWide ? 0 : bottom },

@@ -1,0 +1,23 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, type FocusEvent } from 'react';
+
+/** A screen that comes to the front takes the keyboard's focus, where it was left if it can. */
+export function useScreenFocus(): object {
+  const ref = useRef<HTMLElement>(null);
+  const lastFocused = useRef<HTMLElement>(null);
+  useFocusEffect(
+    useCallback(() => {
+      const focused = document.activeElement;
+      const isLost = focused === document.body || focused?.getClientRects().length === 0;
+      const target = lastFocused.current?.isConnected ? lastFocused.current : ref.current;
+      if (isLost) target?.focus({ preventScroll: true });
+    }, []),
+  );
+
+  function onFocus({ target }: FocusEvent<HTMLElement>) {
+    // Returning to a text field would raise a phone's keyboard unasked.
+    lastFocused.current = target.matches('input, textarea') ? null : target;
+  }
+
+  return { ref, tabIndex: -1, onFocus };
+}
