@@ -35,7 +35,7 @@ const libraryPatches = [
   // Only Node reaches this `eval`, but its presence stops names from being shortened.
   patch(/\/uuid\/uuid\.web\.js$/, (code) => code.replaceAll("eval('require')", 'undefined')),
   // Metro's chunk loader has another, and is of no use here.
-  patch(/\/async-require\/setup\.js$/, () => ''),
+  patch(/\/async-require\/index\.js$/, () => ''),
   // `Animated` would bring in React Native's own lists, and the app uses FlashList.
   patch(/\/Animated(Flat|Section)List\.js$/, () => 'export default undefined;'),
 ];

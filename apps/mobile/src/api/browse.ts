@@ -1,4 +1,5 @@
 import { browseAds, type BrowsePage, type BrowseQuery } from '@swapshelf/contracts/browse';
+import type { PlatformId } from '@swapshelf/contracts/platforms';
 import {
   keepPreviousData,
   skipToken,
@@ -68,7 +69,8 @@ function useAdsQuery(
   return { ...result, refetch };
 }
 
-export const useAdsOfGame = (gameId: string) => useAdsQuery({ gameId });
+export const useAdsOfGame = (gameId: string, platformId?: PlatformId) =>
+  useAdsQuery({ gameId, platform: platformId && [platformId] });
 
 /** Browse's ads. When they cannot be loaded, it gives the last page shown, with that page's filters. */
 export function useBrowse(filters: Filters) {

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { devicePosition } from '../platform/location';
 import { storage } from '../platform/storage';
+import { useMe } from './me';
 
 interface Origins {
   /** Held in memory alone. */
@@ -27,9 +28,20 @@ export async function locateDevice({ ask }: { ask: boolean }) {
   return device !== null;
 }
 
+/** The place that the viewer typed or, without that and a device position, their profile's. */
+export function useOriginPlace(): Place | null {
+  const { device, place } = useOrigins();
+  const me = useMe().data;
+  if (place || device || !me) return place;
+  const { country, postcode, town, lat, lng } = me;
+  return country && town && lat !== null && lng !== null
+    ? { country, postcode, town, lat, lng }
+    : null;
+}
+
 /** The position that distances are measured from, if there is one. */
 export function useOrigin(): Position | undefined {
-  const { device, place } = useOrigins();
-  const origin = place ?? device;
+  const device = useOrigins((origins) => origins.device);
+  const origin = useOriginPlace() ?? device;
   return origin ? roundPosition(origin) : undefined;
 }

@@ -1,14 +1,22 @@
 import type { Ad } from '@swapshelf/contracts/ads';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useAdDetail } from '../../api/ad-detail';
 import { hasStatus } from '../../api/api-error';
 import { useAdLabels } from '../../components/ad-labels';
+import { AdBuyerActions } from '../../components/AdBuyerActions';
+import { AdOwnerActions } from '../../components/AdOwnerActions';
 import { AdPresentation } from '../../components/AdPresentation';
+import { ReportButton } from '../../components/ReportButton';
 import { ShareButton } from '../../components/ShareButton';
+import { WantList } from '../../components/WantList';
+import { WishButton } from '../../components/WishButton';
 import { useFormat } from '../../i18n/format';
+import { go } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/screens';
 import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
 import { Panel } from '../../ui/Panel';
 import { QueryState, StaleNotice } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
@@ -24,6 +32,8 @@ export function AdScreen({ params: { id } }: ScreenProps<'Ad'>) {
   const ad = query.data;
   if (hasStatus(query.error, 400, 404)) return <GoneAd id={id} />;
 
+  const isListed = ad?.status === 'active';
+  const hasFooter = isListed && !ad.isOwn && !isWide;
   const skeleton = (
     <>
       <Skeleton height={260} />
@@ -36,7 +46,8 @@ export function AdScreen({ params: { id } }: ScreenProps<'Ad'>) {
       pageTitle={ad?.title}
       width={isWide ? 'wide' : 'narrow'}
       onRefresh={query.refetch}
-      actions={ad && <ShareButton title={ad.title} path={`/ads/${ad.id}`} />}
+      actions={isListed && <ShareButton title={ad.title} path={`/ads/${ad.id}`} />}
+      footer={hasFooter && <AdBuyerActions ad={ad} />}
     >
       <StaleNotice query={query} />
       <QueryState query={query} skeleton={skeleton}>
@@ -45,7 +56,14 @@ export function AdScreen({ params: { id } }: ScreenProps<'Ad'>) {
             ad={loaded}
             twoColumns={isWide}
             viewer={loaded.isOwn ? 'seller' : 'buyer'}
-            belowTerms={<Seller ad={loaded} />}
+            belowSummary={!hasFooter && <Actions ad={loaded} />}
+            belowTerms={
+              <>
+                <WantList ad={loaded} />
+                <Seller ad={loaded} />
+              </>
+            }
+            belowGame={<MoreAboutGame ad={loaded} />}
           />
         )}
       </QueryState>
@@ -53,16 +71,63 @@ export function AdScreen({ params: { id } }: ScreenProps<'Ad'>) {
   );
 }
 
+function Actions({ ad }: { ad: Ad }) {
+  const { t } = useTranslation();
+  if (ad.isOwn) return <AdOwnerActions ad={ad} />;
+  return (
+    <>
+      {ad.status !== 'active' && (
+        <Notice
+          tone="warning"
+          title={t(`ads.status.${ad.status}`)}
+          message={t('adDetail.gone.title')}
+        />
+      )}
+      <AdBuyerActions ad={ad} />
+    </>
+  );
+}
+
 function Seller({ ad }: { ad: Ad }) {
   const { t } = useTranslation();
   const { date } = useFormat();
+  const { id, displayName } = ad.seller;
   return (
     <Panel title={t('adDetail.seller')} divided>
-      <ListRow icon={UserRound} title={ad.seller.displayName} subtitle={useAdLabels().place(ad)}>
+      <ListRow
+        icon={UserRound}
+        title={displayName}
+        subtitle={useAdLabels().place(ad)}
+        href={`/members/${id}`}
+        onPress={() => go('Member', { id })}
+      >
         <Text variant="small" color="muted">
           {t('adDetail.posted', { date: date(ad.createdAt) })}
         </Text>
       </ListRow>
     </Panel>
+  );
+}
+
+function MoreAboutGame({ ad }: { ad: Ad }) {
+  const { t } = useTranslation();
+  const { gameId, platformId } = ad;
+  return (
+    <>
+      <Panel divided>
+        <ListRow
+          icon={ChartLine}
+          title={t('adDetail.gamePage')}
+          href={`/games/${gameId}?platform=${platformId}`}
+          onPress={() => go('Game', { id: gameId, platform: platformId })}
+        />
+      </Panel>
+      {!ad.isOwn && (
+        <>
+          <WishButton gameId={gameId} platformId={platformId} />
+          <ReportButton target={{ type: 'ad', id: ad.id }} />
+        </>
+      )}
+    </>
   );
 }

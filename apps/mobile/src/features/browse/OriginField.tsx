@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { locateDevice, useOrigin, useOrigins } from '../../api/origin';
+import { locateDevice, useOrigin, useOriginPlace, useOrigins } from '../../api/origin';
+import { PlaceField } from '../../components/PlaceField';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Row, Stack } from '../../ui/Stack';
@@ -10,7 +11,8 @@ import { Row, Stack } from '../../ui/Stack';
 /** Where distances are measured from: the device, or else a postcode or town. */
 export function OriginField({ isNeeded }: { isNeeded: boolean }) {
   const { t } = useTranslation();
-  const { device, place } = useOrigins();
+  const device = useOrigins((origins) => origins.device);
+  const place = useOriginPlace();
   const isMissing = !useOrigin() && isNeeded;
   const [prefersTyping, setPrefersTyping] = useState(false);
   const {
@@ -42,6 +44,13 @@ export function OriginField({ isNeeded }: { isNeeded: boolean }) {
       {isLocated === false && !place && (
         <Notice tone="warning" message={t('browse.origin.unavailable')} />
       )}
+      <PlaceField
+        value={place}
+        onChange={(typed) => {
+          setPrefersTyping(true);
+          useOrigins.setState({ place: typed });
+        }}
+      />
       {isMissing && <Notice message={t('browse.origin.missing')} />}
       <Row>
         <Button
