@@ -1,10 +1,49 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { getAd } from '@swapshelf/contracts/ads';
+import { browseAds } from '@swapshelf/contracts/browse';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { answer } from '../test/api';
+import { anAd, aPage } from '../test/browse-ads';
+import { currentRoute } from '../test/render';
+import { useSession } from './api/session';
 import { App } from './App';
+import { requireSignIn } from './navigation/go';
+
+jest.mock('expo-video', () => ({}));
+jest.mock('react-native-webview', () => ({}));
+
+async function launch(url: string) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
+  answer(browseAds, aPage([anAd({ title: 'Okami' })]));
+  await render(<App />);
+}
+
+test('a link opens its ad, with Browse behind it', async () => {
+  answer(getAd, anAd());
+  await launch('swapshelf://ads/ad-1');
+  await screen.findByText('Ann');
+  await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(await screen.findByText('Okami')).toBeOnTheScreen();
+});
 
 test('a link to nowhere says so and leads back to Browse', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('swapshelf://no/such/page');
-  await render(<App />);
+  await launch('swapshelf://no/such/page');
   await fireEvent.press(await screen.findByRole('button', { name: 'Browse games' }));
   expect(await screen.findByRole('link', { name: 'Browse', selected: true })).toBeOnTheScreen();
+});
+
+test('an action waits for sign-in, unless the visitor backs out', async () => {
+  await launch('swapshelf://');
+  await screen.findByText('Okami');
+  const [dropped, kept] = [jest.fn(), jest.fn()];
+
+  await act(() => requireSignIn(dropped));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+  await act(() => requireSignIn(kept));
+  expect(currentRoute().name).toBe('SignIn');
+  await act(() => useSession.setState({ status: 'signedIn' }));
+
+  expect(currentRoute().name).toBe('Browse');
+  expect(kept).toHaveBeenCalledTimes(1);
+  expect(dropped).not.toHaveBeenCalled();
 });
