@@ -29,12 +29,11 @@ export async function startStack(store, { env: extraEnv = {}, flags = {} } = {})
     ...extraEnv,
   };
   const serve = () => startProcess(store, { env, flags: { ...flags, jobs: false } });
-  const [worker, ...started] = await Promise.all([
-    // The port goes into the links of its mail.
-    startProcess(store, { env, command: 'worker', flags: { ...flags, port: String(port) } }),
-    serve(),
-    serve(),
-  ]);
+  // The port goes into the links of its mail.
+  const work = () =>
+    startProcess(store, { env, command: 'worker', flags: { ...flags, port: String(port) } });
+  const [firstWorker, ...started] = await Promise.all([work(), serve(), serve()]);
+  let worker = firstWorker;
   servers.push(...started);
   const everyone = () => [worker, ...servers];
   const url = `http://localhost:${port}`;
@@ -45,10 +44,19 @@ export async function startStack(store, { env: extraEnv = {}, flags = {} } = {})
     store,
     visitor: createClient(url),
     advance: (ms) => Promise.all(everyone().map((each) => each.advance(ms))),
-    runScheduled: worker.runScheduled,
+    runScheduled: (name) => worker.runScheduled(name),
+    async crashServer(at) {
+      await servers[at].stop('SIGKILL');
+      servers[at] = await serve();
+    },
+    async crashWorker() {
+      await worker.stop('SIGKILL');
+      worker = await work();
+    },
+    /** Resolves with each process's exit code. */
     async stop() {
       balancer.close().closeAllConnections();
-      await Promise.all(everyone().map((each) => each.stop()));
+      return Promise.all(everyone().map((each) => each.stop()));
     },
   };
 }

@@ -51,7 +51,7 @@ export async function holdsOwnData(trx: Trx) {
   const { rows } = await sql`
     select where exists (select from members)
       or exists (select from moderators)
-      or exists (select from catalogue_state where revision > 1)
+      or exists (select from games where origins ->> 'title' <> 'starter')
       or exists (select from place_countries where postcodes = 'all')
   `.execute(trx);
   return rows.length > 0;

@@ -13,6 +13,7 @@ import type { Log } from '../log.ts';
 import { notFound } from '../problem.ts';
 import { acceptJson, MAX_JSON_BYTES } from './bodies.ts';
 import { limitClients } from './client-limit.ts';
+import { guardDiskSpace } from './disk-space.ts';
 import { shedLoad } from './load-shedding.ts';
 import { replyWithProblem } from './problem-reply.ts';
 import { sendSecurityHeaders } from './security-headers.ts';
@@ -55,6 +56,7 @@ export async function createServer({ config, db, clock, log, socket }: ServerOpt
 
   const allowOrigin = sendSecurityHeaders(server, config.publicUrl);
   shedLoad(server, config.maxOpenRequests);
+  if (!config.databaseUrl) guardDiskSpace(server, config.dataDir);
   const shared = config.databaseUrl ? db : undefined;
   await limitClients(server, { max: config.requestsPerMinute, clock, shared });
   if (config.corsOrigins) {
