@@ -43,8 +43,8 @@ describe('parseMoney', () => {
     },
   );
 
-  it('reads back what a field starts with, so that saving never changes a price', () => {
-    fc.assert(
+  it('reads back what a field starts with, so that saving never changes a price', async () => {
+    await fc.assert(
       fc.property(amounts, languages, (cents, language) => {
         expect(parseMoney(centsToInput(cents, language))).toEqual({ ok: true, cents });
       }),
@@ -52,8 +52,8 @@ describe('parseMoney', () => {
     );
   });
 
-  it('reads a pasted price rightly in any language, or calls it ambiguous', () => {
-    fc.assert(
+  it('reads a pasted price rightly in any language, or calls it ambiguous', async () => {
+    await fc.assert(
       fc.property(amounts, languages, (cents, language) => {
         const euros = new Intl.NumberFormat(language, { style: 'currency', currency: 'EUR' });
         expect(parseMoney(euros.format(cents / 100))).toEqual({ ok: true, cents });
@@ -66,9 +66,9 @@ describe('parseMoney', () => {
     );
   });
 
-  it('gives whole cents or a reason for any text', () => {
+  it('gives whole cents or a reason for any text', async () => {
     const nearMoney = fc.string({ unit: fc.constantFrom(...'0123456789.,- €'), maxLength: 45 });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.oneof(nearMoney, fc.string({ unit: 'binary' })), (typed) => {
         const parsed = parseMoney(typed);
         if (!parsed.ok) expect(parsed.code).toMatch(/^ads\.money\./);

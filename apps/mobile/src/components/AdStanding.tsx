@@ -11,15 +11,10 @@ export function AdStanding({ status, standing }: { status: AdStatus; standing: S
   const { date } = useFormat();
   const { expired, expiresAt, moderationReason: reason } = standing;
 
-  if (status === 'hidden' || status === 'held') {
-    const explanation = t(`ads.standing.${status}`);
-    return (
-      <Notice
-        tone={status === 'hidden' ? 'danger' : 'warning'}
-        title={reason ? explanation : undefined}
-        message={reason ? t('ads.standing.reason', { reason }) : explanation}
-      />
-    );
+  if (status === 'held') return <Notice tone="warning" message={t('ads.standing.held')} />;
+  if (status === 'hidden') {
+    const message = t('ads.standing.reason', { reason });
+    return <Notice tone="danger" title={t('ads.standing.hidden')} message={message} />;
   }
   if (status !== 'active' && status !== 'paused') return null;
   return (

@@ -43,7 +43,7 @@ export const ads = {
     listedUntil: 'Listed until {{date}}',
     paused: 'Paused. Buyers do not see it and cannot make offers.',
     expired: 'Expired after 60 days. Renew it to return to the top of Browse.',
-    held: 'A moderator will look at this ad before it is listed.',
+    held: 'This ad contains a word that our moderators check. It is listed once one of them has approved it.',
     hidden: 'A moderator has hidden this ad. Only a moderator can bring it back.',
     reason: 'Reason: {{reason}}',
   },

@@ -134,8 +134,6 @@ export const wizard = {
     discarded: 'Changes discarded',
     offline: 'Publishing needs a connection. Your draft is saved on this device.',
     photosFailed: 'A photo could not be uploaded. Retry it or remove it',
-    terms: 'I accept the terms of use',
-    termsRequired: 'Accept the terms to publish',
     publish: 'Publish',
     save: 'Save changes',
     published: 'Your ad is live',

@@ -1,0 +1,36 @@
+import type { GameSummary } from '@swapshelf/contracts/games';
+import { platforms, type PlatformId } from '@swapshelf/contracts/platforms';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { Cover } from '../../components/Cover';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+
+interface Props {
+  game: GameSummary | null;
+  platformId?: PlatformId | null;
+  /** What pressing the row does, or another line about the game. */
+  note?: string;
+  onPress?: () => void;
+}
+
+export function ChosenGame({ game, platformId, note, onPress }: Props) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      title={game?.title ?? t('wizard.game.none')}
+      subtitle={platformId ? platforms[platformId].name : undefined}
+      icon={game ? undefined : Search}
+      leading={
+        game && <Cover title={game.title} platformId={platformId} url={game.coverUrl} width={54} />
+      }
+      onPress={onPress}
+    >
+      {!!note && (
+        <Text variant="small" color="accent">
+          {note}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,127 @@
+import { adInput } from '@swapshelf/contracts/ad-input';
+import { MAX_ADS_AT_ONCE } from '@swapshelf/contracts/ads';
+import { useMutation } from '@tanstack/react-query';
+import Library from 'lucide-react-native/icons/library';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { publishAds } from '../../api/my-ads';
+import { readDraft, type Draft } from '../../components/ad-drafts/draft';
+import { withChange, type DraftChange } from '../../components/ad-drafts/drafts';
+import { useSeveral } from '../../components/ad-drafts/open-wizard';
+import { errorMessage } from '../../i18n/errors';
+import { go } from '../../navigation/go';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { FieldError } from '../../ui/FieldError';
+import { Panel } from '../../ui/Panel';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { toast } from '../../ui/toast';
+import { ToggleRow } from '../../ui/ToggleRow';
+import { draftForm } from './draft-form';
+import { QuickAd } from './QuickAd';
+import { ShowWishlist } from './steps/ExchangeStep';
+import { HandoverStep } from './steps/HandoverStep';
+import { useUsualPlace } from './use-usual-place';
+import { leaveForMyAds } from './wizard-stack';
+
+const changeWhere = (isMeant: (draft: Draft) => boolean) => (change: DraftChange) =>
+  useSeveral.setState(({ drafts }) => ({
+    drafts: drafts.map((draft) => (isMeant(draft) ? withChange(draft, change) : draft)),
+  }));
+
+/** The short way for games from the shelf: a price each, and the same terms for all. */
+export function ListSeveralScreen() {
+  const { t } = useTranslation();
+  const drafts = useSeveral((state) => state.drafts);
+  const usualPlace = useUsualPlace(null);
+  const [isChecked, setChecked] = useState(false);
+  const read = drafts.map((draft) => ({ draft, ...readDraft(draft, usualPlace.exists) }));
+  const hasErrors = read.some(({ errors }) => errors.length > 0);
+
+  const publishing = useMutation({
+    meta: { silent: true },
+    async mutationFn() {
+      await usualPlace.adopt(drafts[0]?.place);
+      for (let from = 0; from < read.length; from += MAX_ADS_AT_ONCE) {
+        const part = read.slice(from, from + MAX_ADS_AT_ONCE);
+        await publishAds(
+          part.map(({ ad, draft }) => ({ ...adInput.parse(ad), idempotencyKey: draft.id })),
+        );
+      }
+    },
+    onSuccess() {
+      toast(t('wizard.several.published', { count: drafts.length }));
+      leaveForMyAds('active');
+      useSeveral.setState({ drafts: [] });
+    },
+  });
+
+  function publish() {
+    setChecked(true);
+    if (!hasErrors) publishing.mutate();
+  }
+
+  const [first] = read;
+  if (!first) {
+    const toShelf = { label: t('ui.nav.Shelf'), onPress: () => go('Shelf') };
+    return (
+      <Screen title={t('ui.nav.Sell')}>
+        <EmptyState
+          icon={Library}
+          title={t('wizard.several.empty')}
+          message={t('wizard.several.emptyBody')}
+          action={toShelf}
+        />
+      </Screen>
+    );
+  }
+
+  const count = drafts.length;
+  const shared = draftForm(
+    first.draft,
+    isChecked ? first.errors : [],
+    changeWhere(() => true),
+  );
+  const failure = publishing.error ? errorMessage(publishing.error) : undefined;
+  const footer = (
+    <>
+      <FieldError message={isChecked && hasErrors ? t('wizard.several.check') : failure} />
+      <Button
+        label={t('wizard.several.publish', { count })}
+        loading={publishing.isPending}
+        onPress={publish}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('wizard.several.title', { count })} footer={footer}>
+      <Text color="muted">{t('wizard.several.body', { count })}</Text>
+      {read.map(({ draft, errors }) => (
+        <QuickAd
+          key={draft.id}
+          isAlone={count === 1}
+          form={draftForm(
+            draft,
+            isChecked ? errors : [],
+            changeWhere(({ id }) => id === draft.id),
+          )}
+          onLeaveOut={() =>
+            useSeveral.setState({ drafts: drafts.filter((each) => each !== draft) })
+          }
+        />
+      ))}
+      <Panel>
+        <ToggleRow
+          label={t('wizard.several.swap')}
+          hint={t('wizard.exchange.about.any')}
+          value={shared.fields.exchangeMode === 'any'}
+          onChange={(isOn) => shared.set({ exchangeMode: isOn ? 'any' : 'off' })}
+        />
+        {shared.fields.exchangeMode === 'any' && <ShowWishlist form={shared} />}
+      </Panel>
+      <HandoverStep form={shared} />
+    </Screen>
+  );
+}

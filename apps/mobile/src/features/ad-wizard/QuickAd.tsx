@@ -1,0 +1,58 @@
+import { conditions } from '@swapshelf/contracts/ad-input';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { MoneyField } from '../../components/MoneyField';
+import { PriceGuide } from '../../components/PriceGuide';
+import { IconButton } from '../../ui/IconButton';
+import { Panel } from '../../ui/Panel';
+import { RadioGroup } from '../../ui/RadioGroup';
+import { Row, Stack } from '../../ui/Stack';
+import type { StepProps } from './draft-form';
+import { ChosenGame } from './ChosenGame';
+
+interface Props extends StepProps {
+  isAlone: boolean;
+  onLeaveOut: () => void;
+}
+
+/** All that one of several ads needs of its own. */
+export function QuickAd({
+  form: { draft, fields, set, amount, errorOf },
+  isAlone,
+  onLeaveOut,
+}: Props) {
+  const { t } = useTranslation();
+  const { gameId, platformId } = fields;
+  const title = draft.game?.title;
+  return (
+    <Panel>
+      <Row align="flex-start">
+        <Stack grow>
+          <ChosenGame game={draft.game} platformId={platformId} />
+        </Stack>
+        {!isAlone && (
+          <IconButton
+            icon={X}
+            label={t('wizard.several.leaveOut', { title })}
+            onPress={onLeaveOut}
+          />
+        )}
+      </Row>
+      <MoneyField
+        label={t('wizard.price.price')}
+        aria-label={t('wizard.several.price', { title })}
+        autoFocus={isAlone}
+        {...amount('priceCents')}
+      />
+      {isAlone && !!gameId && platformId && <PriceGuide gameId={gameId} platformId={platformId} />}
+      <RadioGroup
+        layout="chips"
+        label={t('wizard.steps.condition')}
+        options={conditions.map((value) => ({ value, label: t(`ads.condition.${value}`) }))}
+        value={fields.condition}
+        onChange={(condition) => set({ condition })}
+        error={errorOf('condition')}
+      />
+    </Panel>
+  );
+}

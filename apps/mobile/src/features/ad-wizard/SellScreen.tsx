@@ -1,0 +1,102 @@
+import { useFocusEffect } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usualHandover } from '../../api/my-ads';
+import type { Draft } from '../../components/ad-drafts/draft';
+import { loadDrafts, updateDraft, useDrafts } from '../../components/ad-drafts/drafts';
+import { openDraft, startAd } from '../../components/ad-drafts/open-wizard';
+import { useGamePicker } from '../../components/use-game-picker';
+import { useFormat } from '../../i18n/format';
+import { go } from '../../navigation/go';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { Panel } from '../../ui/Panel';
+import { Screen } from '../../ui/Screen';
+import { Row, Stack } from '../../ui/Stack';
+import { toast } from '../../ui/toast';
+import { ChosenGame } from './ChosenGame';
+
+export function SellScreen() {
+  const { t } = useTranslation();
+  const pickGame = useGamePicker();
+  const drafts = Object.values(useDrafts((state) => state.drafts) ?? {})
+    .filter((draft) => draft.kept)
+    .sort((a, b) => b.savedAt.localeCompare(a.savedAt));
+
+  useFocusEffect(
+    useCallback(() => {
+      void loadDrafts();
+      // Fetched now, so that the wizard opens at once when a game is picked.
+      void usualHandover();
+    }, []),
+  );
+
+  async function start() {
+    const picked = await pickGame();
+    if (!picked) return;
+    await startAd(picked, { kept: true });
+  }
+
+  return (
+    <Screen
+      title={t('ui.nav.Sell')}
+      footer={<Button icon={Search} label={t('wizard.home.start')} onPress={() => void start()} />}
+    >
+      {drafts.length > 0 && (
+        <Panel title={t('wizard.home.drafts')} divided>
+          {drafts.map((draft) => (
+            <DraftRow key={draft.id} draft={draft} />
+          ))}
+        </Panel>
+      )}
+      <EmptyState icon={Tag} title={t('wizard.home.heading')} message={t('wizard.home.body')}>
+        <Row wrap justify="center">
+          <Button
+            variant="plain"
+            label={t('wizard.home.gameLater')}
+            onPress={() => void startAd({ game: null }, { step: 'condition' })}
+          />
+          <Button variant="plain" label={t('wizard.home.fromShelf')} onPress={() => go('Shelf')} />
+          <Button variant="plain" label={t('ads.mine.title')} onPress={() => go('MyAds')} />
+        </Row>
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function DraftRow({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const { age } = useFormat();
+
+  function remove() {
+    updateDraft(draft.id, { kept: false });
+    toast(t('wizard.home.draftDeleted'), { undo: () => updateDraft(draft.id, { kept: true }) });
+  }
+
+  return (
+    <Row gap="xs">
+      <Stack grow>
+        <ChosenGame
+          game={draft.game}
+          platformId={draft.fields.platformId}
+          note={
+            draft.editId
+              ? t('wizard.home.changes')
+              : t('wizard.home.saved', { when: age(draft.savedAt) })
+          }
+          onPress={() => openDraft(draft)}
+        />
+      </Stack>
+      <IconButton
+        icon={Trash}
+        color="danger"
+        label={t('wizard.home.deleteDraft', { title: draft.game?.title ?? t('wizard.game.none') })}
+        onPress={remove}
+      />
+    </Row>
+  );
+}

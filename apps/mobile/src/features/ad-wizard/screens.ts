@@ -1,0 +1,3 @@
+export { ListSeveralScreen } from './ListSeveralScreen';
+export { SellScreen } from './SellScreen';
+export { WizardScreen } from './WizardScreen';

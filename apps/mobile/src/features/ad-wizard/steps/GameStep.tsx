@@ -1,0 +1,69 @@
+import { MAX_EDITION_LENGTH, regions } from '@swapshelf/contracts/ad-input';
+import { platforms } from '@swapshelf/contracts/platforms';
+import { useTranslation } from 'react-i18next';
+import { useGame } from '../../../api/games';
+import { useGamePicker } from '../../../components/use-game-picker';
+import { FieldError } from '../../../ui/FieldError';
+import { Notice } from '../../../ui/Notice';
+import { Panel } from '../../../ui/Panel';
+import { RadioGroup } from '../../../ui/RadioGroup';
+import { TextField } from '../../../ui/TextField';
+import type { StepProps } from '../draft-form';
+import { ChosenGame } from '../ChosenGame';
+
+export function GameStep({ form: { draft, fields, set, change, errorOf } }: StepProps) {
+  const { t } = useTranslation();
+  const pickGame = useGamePicker();
+  const releases = useGame(draft.game?.id).data?.platforms ?? [];
+
+  async function changeGame() {
+    const picked = await pickGame();
+    if (!picked) return;
+    const { id, title, coverUrl } = picked.game;
+    change({ game: { id, title, coverUrl } });
+    set({ gameId: id, platformId: picked.platformId });
+  }
+
+  return (
+    <>
+      <Panel divided>
+        <ChosenGame
+          game={draft.game}
+          platformId={fields.platformId}
+          note={t(draft.game ? 'wizard.game.change' : 'wizard.game.choose')}
+          onPress={() => void changeGame()}
+        />
+      </Panel>
+      <FieldError message={errorOf('gameId')} />
+      {draft.game && (releases.length > 1 || !fields.platformId) && (
+        <RadioGroup
+          layout="chips"
+          label={t('wizard.game.platform')}
+          options={releases.map((value) => ({ value, label: platforms[value].shortName }))}
+          value={fields.platformId}
+          onChange={(platformId) => set({ platformId })}
+          error={errorOf('platformId')}
+        />
+      )}
+      <TextField
+        label={t('wizard.game.edition')}
+        hint={t('wizard.game.editionHint')}
+        maxLength={MAX_EDITION_LENGTH}
+        value={fields.edition ?? ''}
+        onChangeText={(edition) => set({ edition })}
+        error={errorOf('edition')}
+      />
+      <RadioGroup
+        layout="chips"
+        label={t('wizard.game.region')}
+        options={[null, ...regions].map((value) => ({
+          value,
+          label: value ?? t('wizard.notStated'),
+        }))}
+        value={fields.region ?? null}
+        onChange={(region) => set({ region })}
+      />
+      {!!draft.editId && <Notice message={t('wizard.declinesOffers')} />}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { PlaceInput } from '@swapshelf/contracts/places';
+import { useMe, useUpdateMe } from '../../api/me';
+
+/** Where an ad is unless its draft names a place: the profile's, or that of the ad being edited. */
+export function useUsualPlace(editId: string | null) {
+  const { data: me } = useMe();
+  const updateMe = useUpdateMe({ silent: true });
+  // Until the profile has loaded, the seller is not asked for what it probably holds.
+  const exists = editId !== null || me?.country !== null;
+
+  return {
+    exists,
+    town: me?.town,
+
+    /** The place of a first ad becomes the profile's, so that the next ad need not ask. */
+    async adopt(place?: PlaceInput | null) {
+      if (exists || !place) return;
+      const { country, postcode, town } = place;
+      await updateMe.mutateAsync({ country, postcode, town });
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { CommonActions, StackActions } from '@react-navigation/native';
+import type { MyAdTab } from '@swapshelf/contracts/ads';
+import type { Step } from '../../components/ad-drafts/steps';
+import { go, navigationRef } from '../../navigation/go';
+
+// Each step is a screen of the app's stack, so a swipe or a back button returns to the last one.
+
+const stack = () => navigationRef.getRootState()?.routes ?? [];
+
+function popWhile(isToGo: (name: string) => boolean) {
+  const count = [...stack()].reverse().findIndex(({ name }) => !isToGo(name));
+  if (count > 0) navigationRef.dispatch(StackActions.pop(count));
+}
+
+/** Returns to the step if it is already in the stack. */
+export function openStep(draft: string, step: Step) {
+  const depth = [...stack()].reverse().findIndex(({ name, params }) => {
+    const opened = params as { draft?: string; step?: string } | undefined;
+    return name === 'AdWizard' && opened?.draft === draft && opened.step === step;
+  });
+  if (depth < 0) go('AdWizard', { draft, step });
+  else if (depth > 0) navigationRef.dispatch(StackActions.pop(depth));
+}
+
+export const leaveWizard = () => popWhile((name) => name === 'AdWizard');
+
+const FINISHED = ['AdWizard', 'ListSeveral', 'Sell', 'MyAds'];
+
+/** Going back from there skips the wizard, and returns to where the ad was started. */
+export function leaveForMyAds(tab: MyAdTab) {
+  const routes = [
+    ...stack().filter(({ name }) => !FINISHED.includes(name)),
+    { name: 'MyAds', params: { tab } },
+  ];
+  const state = { index: routes.length - 1, routes };
+  navigationRef.dispatch(CommonActions.reset(state as Parameters<typeof CommonActions.reset>[0]));
+}
