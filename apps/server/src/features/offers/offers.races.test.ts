@@ -1,0 +1,127 @@
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { createClient, ok } from '../../../test/client.ts';
+import { answerOffer, askAbout, proposePrice, proposeSwap, publishOpenAd, readOffer } from '../../../test/deals.ts';
+import { signUp } from '../../../test/members.ts';
+import { startSite, useSite } from '../../../test/site.ts';
+import { onPostgres } from '../../../test/stores.ts';
+
+const ROUNDS = 8;
+
+// The embedded store has one connection, so nothing can race there.
+describe.runIf(onPostgres)('racing requests on PostgreSQL', () => {
+  const site = useSite();
+  let seller, buyer, rival;
+  beforeAll(async () => {
+    [seller, buyer, rival] = await Promise.all([signUp(site), signUp(site), signUp(site)]);
+  });
+
+  /** Starts the requests together, in an order that changes with the round. Gives their statuses. */
+  async function race(round, starts) {
+    const running = [];
+    for (const offset of starts.keys()) {
+      const at = (round + offset) % starts.length;
+      running[at] = starts[at]();
+    }
+    const replies = await Promise.all(running);
+    // A deadlock or a broken constraint would show as this general refusal.
+    expect(replies.filter(({ body }) => body?.code === 'common.errors.conflict')).toEqual([]);
+    return replies.map(({ status }) => status);
+  }
+
+  const inRounds = (name, run) =>
+    test(name, async () => {
+      for (let round = 0; round < ROUNDS; round++) await run(round, await publishOpenAd(seller));
+    });
+  const act = (member, offer, action) => () => member.post(`/offers/${offer.id}/${action}`);
+  const readAd = (ad) => site.ads.find(site.db, ad.id);
+
+  inRounds('two accepts on one ad leave one accepted offer', async (round, ad) => {
+    const offers = [await proposePrice(buyer, ad), await proposePrice(rival, ad)];
+    const statuses = await race(round, offers.map((offer) => act(seller, offer, 'accept')));
+    expect(statuses.sort()).toEqual([200, 409]);
+    const { items } = await ok(seller.get(`/offers?adId=${ad.id}`));
+    expect(items.map(({ status }) => status).sort()).toEqual(['accepted', 'pending']);
+  });
+
+  inRounds('ten offers from one buyer leave one pending', async (round, ad) => {
+    const send = () => buyer.post(`/ads/${ad.id}/offers`, { type: 'price', amountCents: 1500 });
+    const statuses = await race(round, Array(10).fill(send));
+    expect(statuses.sort()).toEqual([201, ...Array(9).fill(409)]);
+    expect((await ok(seller.get(`/offers?adId=${ad.id}`))).items).toHaveLength(1);
+  });
+
+  inRounds('of accept and withdraw exactly one happens', async (round, ad) => {
+    const offer = await proposePrice(buyer, ad);
+    const statuses = await race(round, [act(seller, offer, 'accept'), act(buyer, offer, 'withdraw')]);
+    const outcome = [statuses, (await readOffer(buyer, offer)).status, (await readAd(ad)).reserved];
+    expect(outcome).toBeOneOf([
+      [[200, 409], 'accepted', true],
+      [[409, 200], 'withdrawn', false],
+    ]);
+  });
+
+  inRounds('accept against sold leaves a sold ad without a deal', async (round, ad) => {
+    const offer = await proposePrice(buyer, ad);
+    const sell = () => seller.post(`/ads/${ad.id}/sold`, {});
+    const statuses = await race(round, [act(seller, offer, 'accept'), sell]);
+    const { status, dealStatus } = await readOffer(buyer, offer);
+    expect([statuses, status, dealStatus]).toBeOneOf([
+      [[200, 200], 'cancelled', 'cancelled'],
+      [[409, 200], 'declined', null],
+    ]);
+    expect(await readAd(ad)).toMatchObject({ status: 'sold', reserved: false });
+  });
+
+  inRounds('two members who offer each other the same swap make one deal', async (round, ad) => {
+    const own = await publishOpenAd(buyer);
+    const [there, back] = [await proposeSwap(buyer, ad, own), await proposeSwap(seller, own, ad)];
+    const statuses = await race(round, [act(seller, there, 'accept'), act(buyer, back, 'accept')]);
+    expect(statuses.sort()).toEqual([200, 409]);
+  });
+
+  inRounds('a swap is accepted while both of its ads go, without a deadlock', async (round, ad) => {
+    const own = await publishOpenAd(buyer);
+    const offer = await proposeSwap(buyer, ad, own);
+    await proposeSwap(seller, own, ad);
+    const [, ...statuses] = await race(round, [
+      act(seller, offer, 'accept'),
+      () => seller.post(`/ads/${ad.id}/sold`, {}),
+      () => buyer.delete(`/ads/${own.id}`),
+      () => buyer.post(`/threads/${offer.threadId}/messages`, { body: 'Sorry!' }),
+    ]);
+    expect(statuses).toEqual([200, 204, 201]);
+    expect((await readOffer(buyer, offer)).status).toBeOneOf(['cancelled', 'declined']);
+  });
+
+  inRounds('of completing and calling off exactly one happens', async (round, ad) => {
+    const own = await publishOpenAd(buyer);
+    const offer = await answerOffer(seller, await proposeSwap(buyer, ad, own), 'accept');
+    const sell = () => seller.post(`/ads/${ad.id}/sold`, { offerId: offer.id });
+    const statuses = await race(round, [sell, act(buyer, offer, 'cancel')]);
+    expect([statuses, (await readAd(ad)).status, (await readAd(own)).status]).toBeOneOf([
+      [[200, 409], 'sold', 'sold'],
+      [[409, 200], 'active', 'active'],
+    ]);
+  });
+
+  inRounds('a message sent several times at once is stored once', async (round, ad) => {
+    const { thread } = await askAbout(buyer, ad);
+    const body = { body: 'Still there?', clientId: crypto.randomUUID() };
+    const send = () => buyer.post(`/threads/${thread.id}/messages`, body);
+    expect(await race(round, [send, send, send])).toEqual([201, 201, 201]);
+    expect((await ok(seller.get(`/threads/${thread.id}/messages`))).items).toHaveLength(2);
+  });
+
+  test('a member who waits on one server hears of an offer made on another', async () => {
+    const second = await startSite({ beside: site });
+    onTestFinished(() => second.close());
+    const there = createClient(second.url, seller.tokens.idToken);
+    const ad = await publishOpenAd(seller);
+    const { version } = await ok(there.get('/live'));
+    const waiting = ok(there.get(`/live?since=${version}`));
+    await proposePrice(buyer, ad);
+    const heard = await waiting;
+    expect(heard.version).not.toBe(version);
+    expect(await ok(seller.get('/live'))).toEqual(heard);
+  });
+});
