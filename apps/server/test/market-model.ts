@@ -12,7 +12,8 @@ export class MarketModel {
   statusOf = (offer) =>
     offer.status === 'pending' && this.now - offer.madeAt >= LIFETIME_MS ? 'expired' : offer.status;
 
-  dealOn = (ad) => this.offers.find((offer) => offer.deal === 'open' && [offer.ad, offer.linked].includes(ad));
+  dealOn = (ad) =>
+    this.offers.find((offer) => offer.deal === 'open' && [offer.ad, offer.linked].includes(ad));
 
   isListedOrPaused = (ad) => ['active', 'paused'].includes(ad.status);
 
@@ -23,11 +24,24 @@ export class MarketModel {
 
   offer(buyer, ad, linked?) {
     const hasOne = this.offers.some(
-      (each) => each.ad === ad && each.buyer === buyer && ['pending', 'accepted'].includes(this.statusOf(each)),
+      (each) =>
+        each.ad === ad &&
+        each.buyer === buyer &&
+        ['pending', 'accepted'].includes(this.statusOf(each)),
     );
     if (ad.status !== 'active' || ad.seller === buyer || hasOne) return false;
-    if (linked && (linked.seller !== buyer || linked.status !== 'active' || this.dealOn(linked))) return false;
-    this.offers.push({ ad, linked, buyer, author: buyer, status: 'pending', madeAt: this.now, deal: null, raters: [] });
+    if (linked && (linked.seller !== buyer || linked.status !== 'active' || this.dealOn(linked)))
+      return false;
+    this.offers.push({
+      ad,
+      linked,
+      buyer,
+      author: buyer,
+      status: 'pending',
+      madeAt: this.now,
+      deal: null,
+      raters: [],
+    });
     return true;
   }
 
@@ -69,7 +83,8 @@ export class MarketModel {
   }
 
   rate(member, offer) {
-    if (!this.isParty(member, offer) || offer.deal !== 'completed' || offer.raters.includes(member)) return false;
+    if (!this.isParty(member, offer) || offer.deal !== 'completed' || offer.raters.includes(member))
+      return false;
     offer.raters.push(member);
     return true;
   }
@@ -118,7 +133,8 @@ export class MarketModel {
 
   #declinePending(ad) {
     for (const offer of this.offers) {
-      const isAffected = [offer.ad, offer.linked].includes(ad) && this.statusOf(offer) === 'pending';
+      const isAffected =
+        [offer.ad, offer.linked].includes(ad) && this.statusOf(offer) === 'pending';
       if (isAffected) offer.status = 'declined';
     }
   }

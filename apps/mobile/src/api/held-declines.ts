@@ -5,10 +5,9 @@ import { toast, useToast } from '../ui/toast';
 import { isTemporary } from './api-error';
 import { call } from './client';
 import { refetchAfterTrade } from './refetch';
-import { createStoredList } from './stored-list';
+import { heldDeclines as held } from './unsent';
 
-/** A decline is mailed and is final, so it is held back for as long as its toast offers undo. */
-const held = createStoredList<string>('held-declines');
+/** Those that can still be undone, or are on their way. */
 const busy = new Set<string>();
 
 export const useIsDeclining = (offerId: string) => held.useItems((ids) => ids.includes(offerId));
@@ -32,6 +31,7 @@ export async function sendHeldDeclines() {
   }
 }
 
+/** A decline is mailed and is final, so it is held back for as long as its toast offers undo. */
 export async function declineWithUndo(offerId: string) {
   busy.add(offerId);
   await held.change((ids) => [...ids, offerId]);

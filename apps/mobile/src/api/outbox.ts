@@ -4,18 +4,7 @@ import { uuid } from '../platform/uuid';
 import { hasStatus, isTemporary } from './api-error';
 import { call } from './client';
 import { queryClient } from './query-client';
-import { createStoredList } from './stored-list';
-
-export interface OutgoingMessage {
-  /** The server keeps one message per id, however often it is sent. */
-  clientId: string;
-  threadId: string;
-  body: string;
-  /** Why the server refused it. It then waits for its author to try again or discard it. */
-  refusal?: string;
-}
-
-const outbox = createStoredList<OutgoingMessage>('outbox');
+import { outbox, type OutgoingMessage } from './unsent';
 
 export const useOutbox = outbox.useItems;
 

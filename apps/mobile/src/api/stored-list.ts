@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 import { storage } from '../platform/storage';
-import { onSignOut } from './session';
 
-/** A member's list that survives a killed app, and goes when they sign out. */
+/** A list that survives a killed app. */
 export function createStoredList<Item>(key: string) {
   const useItems = create<Item[]>(() => []);
   let lastChange: Promise<unknown> = Promise.resolve();
@@ -21,6 +20,5 @@ export function createStoredList<Item>(key: string) {
     return changed;
   }
 
-  onSignOut(() => void change(() => []));
   return { useItems, change, read: () => change((items) => items) };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { discardMessage, type OutgoingMessage, retryMessage } from '../../api/outbox';
+import { discardMessage, retryMessage } from '../../api/outbox';
+import type { OutgoingMessage } from '../../api/unsent';
 import { useOnline } from '../../platform/use-online';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/FieldError';

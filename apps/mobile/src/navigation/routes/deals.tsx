@@ -1,8 +1,83 @@
+import type { Condition } from '@swapshelf/contracts/ad-input';
+import type { OfferType } from '@swapshelf/contracts/offers';
+import type { PlatformId } from '@swapshelf/contracts/platforms';
+import { useEffect } from 'react';
+import { onSignOut, useSession } from '../../api/session';
+import { useUnread } from '../../api/unread';
+import { forgetUnsent } from '../../api/unsent';
 import type { Routes } from '../screens';
 
-export const dealsRoutes: Routes = {};
+declare module '../screens' {
+  interface Screens {
+    Offers: { tab?: 'received' | 'sent' | 'messages' } | undefined;
+    WaitingOffers: { adId: string };
+    OfferSheet: {
+      adId: string;
+      type?: OfferType;
+      offeredGameId?: string;
+      offeredPlatformId?: PlatformId;
+      offeredCondition?: Condition;
+      linkedAdId?: string;
+    };
+    CounterOffer: { id: string };
+    Thread: { id: string };
+    Deal: { id: string };
+    Member: { id: string };
+  }
+}
+
+export const dealsRoutes: Routes = {
+  Offers: {
+    path: 'offers',
+    access: 'member',
+    useBadge: () => useUnread((unread) => unread.total),
+    load: async () => (await import('../../features/offers/OffersScreen')).OffersScreen,
+  },
+  WaitingOffers: {
+    path: 'ads/:adId/offers',
+    access: 'member',
+    load: async () =>
+      (await import('../../features/offers/WaitingOffersScreen')).WaitingOffersScreen,
+  },
+  OfferSheet: {
+    path: 'ads/:adId/offer',
+    access: 'member',
+    load: async () => (await import('../../features/offer-sheet/OfferScreen')).OfferScreen,
+  },
+  CounterOffer: {
+    path: 'offers/:id/counter',
+    access: 'member',
+    load: async () => (await import('../../features/offer-sheet/CounterScreen')).CounterScreen,
+  },
+  Thread: {
+    path: 'threads/:id',
+    access: 'member',
+    load: async () => (await import('../../features/offers/ThreadScreen')).ThreadScreen,
+  },
+  Deal: {
+    path: 'deals/:id',
+    access: 'member',
+    load: async () => (await import('../../features/offers/DealScreen')).DealScreen,
+  },
+  Member: {
+    path: 'members/:id',
+    load: async () => (await import('../../features/member/MemberScreen')).MemberScreen,
+  },
+};
 
 /** Mounted once, for as long as the app runs. */
 export function DealsListeners() {
+  const memberId = useSession((session) => session.memberId);
+  useEffect(() => onSignOut(forgetUnsent), []);
+  useEffect(() => {
+    if (!memberId) return;
+    const signedIn = new AbortController();
+    // A download that fails offline is made again at the next start.
+    import('../../api/live').then(
+      ({ stayUpToDate }) => stayUpToDate(signedIn.signal),
+      () => undefined,
+    );
+    return () => signedIn.abort();
+  }, [memberId]);
   return null;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ok } from '../../../test/client.ts';
 import { publishOpenAd } from '../../../test/deals.ts';
@@ -19,23 +19,47 @@ const offerRequests = {
   withdraw: onOffer('withdraw'),
   cancel: onOffer('cancel'),
   counter: (member, { id, linked }) =>
-    member.post(`/offers/${id}/counter`, linked ? { topUpAmountCents: 300, topUpPayer: 'seller' } : { amountCents: 1800 }),
+    member.post(
+      `/offers/${id}/counter`,
+      linked ? { topUpAmountCents: 300, topUpPayer: 'seller' } : { amountCents: 1800 },
+    ),
   sellTo: (member, offer) => member.post(`/ads/${offer.ad.id}/sold`, { offerId: offer.id }),
   rate: (member, offer) => member.post(`/deals/${offer.dealId ?? offer.id}/ratings`, { stars: 4 }),
 };
 const adRequests = {
   offer: (member, ad, linked) =>
-    member.post(`/ads/${ad.id}/offers`, linked ? { type: 'exchange', offeredAdId: linked.id } : { type: 'price', amountCents: 1500 }),
+    member.post(
+      `/ads/${ad.id}/offers`,
+      linked ? { type: 'exchange', offeredAdId: linked.id } : { type: 'price', amountCents: 1500 },
+    ),
   pause: (member, ad) => member.post(`/ads/${ad.id}/pause`),
   resume: (member, ad) => member.post(`/ads/${ad.id}/resume`),
   sellElsewhere: (member, ad) => member.post(`/ads/${ad.id}/sold`, {}),
   delete: (member, ad) => member.delete(`/ads/${ad.id}`),
-  changeCondition: (member, ad) => member.patch(`/ads/${ad.id}`, { condition: ad.isWorn ? 'good' : 'worn' }),
+  changeCondition: (member, ad) =>
+    member.patch(`/ads/${ad.id}`, { condition: ad.isWorn ? 'good' : 'worn' }),
 };
 
-const weights = { offer: 12, accept: 7, counter: 3, decline: 1, withdraw: 1, cancel: 2, sellTo: 3, rate: 3, pause: 1, resume: 2, sellElsewhere: 1, delete: 1, changeCondition: 1, wait: 2 };
+const weights = {
+  offer: 12,
+  accept: 7,
+  counter: 3,
+  decline: 1,
+  withdraw: 1,
+  cancel: 2,
+  sellTo: 3,
+  rate: 3,
+  pause: 1,
+  resume: 2,
+  sellElsewhere: 1,
+  delete: 1,
+  changeCondition: 1,
+  wait: 2,
+};
 const step = fc.record({
-  action: fc.constantFrom(...Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name))),
+  action: fc.constantFrom(
+    ...Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name)),
+  ),
   dice: fc.array(fc.nat(9999), { minLength: 5, maxLength: 5 }),
 });
 
@@ -72,16 +96,29 @@ test('random actions by four members keep every rule while the clock moves', asy
 
   function chooseForOffer(action, [first, second]) {
     const deal = { cancel: 'open', sellTo: 'open', rate: 'completed' }[action];
-    const offer = mostly(model.offers, (each) => (deal ? each.deal === deal : model.statusOf(each) === 'pending'), first);
+    const offer = mostly(
+      model.offers,
+      (each) => (deal ? each.deal === deal : model.statusOf(each) === 'pending'),
+      first,
+    );
     const isEntitled = (member) =>
-      model.isParty(member, offer) && (deal || (member === offer.author) === (action === 'withdraw'));
+      model.isParty(member, offer) &&
+      (deal || (member === offer.author) === (action === 'withdraw'));
     return offer && [mostly(members, isEntitled, second), offer];
   }
 
   function chooseForAd(action, [first, second, third, fourth]) {
-    const ad = mostly(model.ads, ({ status }) => status === (action === 'resume' ? 'paused' : 'active'), first);
+    const ad = mostly(
+      model.ads,
+      ({ status }) => status === (action === 'resume' ? 'paused' : 'active'),
+      first,
+    );
     const member = mostly(members, (each) => (each === ad.seller) !== (action === 'offer'), second);
-    const own = mostly(model.ads, (each) => each.seller === member && each.status === 'active', third);
+    const own = mostly(
+      model.ads,
+      (each) => each.seller === member && each.status === 'active',
+      third,
+    );
     return [member, ad, action === 'offer' && fourth % 2 ? own : undefined];
   }
 
@@ -90,7 +127,9 @@ test('random actions by four members keep every rule while the clock moves', asy
     if (!chosen) return;
     const { status, body } = await { ...offerRequests, ...adRequests }[action](...chosen);
     const isAllowed = model[action](...chosen);
-    expect(status, JSON.stringify(body)).toBeOneOf(isAllowed ? [200, 201, 204] : [403, 404, 409, 422]);
+    expect(status, JSON.stringify(body)).toBeOneOf(
+      isAllowed ? [200, 201, 204] : [403, 404, 409, 422],
+    );
     if (!isAllowed) return;
     succeeded.add(action);
     if (status === 201 && action !== 'rate') model.offers.at(-1).id = body.id;
@@ -99,25 +138,41 @@ test('random actions by four members keep every rule while the clock moves', asy
 
   async function compare(member, { everyPage }) {
     const seen = [];
-    for (let query = ''; query !== null; ) {
+    for (let query = ''; query !== null;) {
       const { items, nextCursor } = await ok(member.get(`/offers${query}`));
       seen.push(...items);
       query = everyPage && nextCursor ? `?cursor=${nextCursor}` : null;
     }
     const expected = model.offers.filter((offer) => model.isParty(member, offer)).reverse();
-    expect(seen.map(({ id, status, dealStatus, contactEmail }) => ({ id, status, dealStatus, contactEmail }))).toEqual(
+    expect(
+      seen.map(({ id, status, dealStatus, contactEmail }) => ({
+        id,
+        status,
+        dealStatus,
+        contactEmail,
+      })),
+    ).toEqual(
       expected.slice(0, everyPage ? undefined : 20).map((offer) => ({
         id: offer.id,
         status: model.statusOf(offer),
         dealStatus: offer.deal,
-        contactEmail: offer.status === 'accepted' ? (member === offer.buyer ? offer.ad.seller : offer.buyer).email : null,
+        contactEmail:
+          offer.status === 'accepted'
+            ? (member === offer.buyer ? offer.ad.seller : offer.buyer).email
+            : null,
       })),
     );
-    const ads = await site.db.selectFrom('ads').select(['id', 'status', 'reserved']).orderBy('id').execute();
-    expect(ads).toEqual(model.ads.map((ad) => ({ id: ad.id, status: ad.status, reserved: !!model.dealOn(ad) })));
+    const ads = await site.db
+      .selectFrom('ads')
+      .select(['id', 'status', 'reserved'])
+      .orderBy('id')
+      .execute();
+    expect(ads).toEqual(
+      model.ads.map((ad) => ({ id: ad.id, status: ad.status, reserved: !!model.dealOn(ad) })),
+    );
   }
 
-  const steps = fc.sample(fc.noBias(step), { seed: SEED, numRuns: STEPS });
+  const steps = await fc.sample(fc.noBias(step), { seed: SEED, numRuns: STEPS });
   for (const [index, { action, dice }] of steps.entries()) {
     try {
       await restock();

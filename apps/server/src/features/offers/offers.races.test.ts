@@ -1,6 +1,13 @@
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createClient, ok } from '../../../test/client.ts';
-import { answerOffer, askAbout, proposePrice, proposeSwap, publishOpenAd, readOffer } from '../../../test/deals.ts';
+import {
+  answerOffer,
+  askAbout,
+  proposePrice,
+  proposeSwap,
+  publishOpenAd,
+  readOffer,
+} from '../../../test/deals.ts';
 import { signUp } from '../../../test/members.ts';
 import { startSite, useSite } from '../../../test/site.ts';
 import { onPostgres } from '../../../test/stores.ts';
@@ -37,7 +44,10 @@ describe.runIf(onPostgres)('racing requests on PostgreSQL', () => {
 
   inRounds('two accepts on one ad leave one accepted offer', async (round, ad) => {
     const offers = [await proposePrice(buyer, ad), await proposePrice(rival, ad)];
-    const statuses = await race(round, offers.map((offer) => act(seller, offer, 'accept')));
+    const statuses = await race(
+      round,
+      offers.map((offer) => act(seller, offer, 'accept')),
+    );
     expect(statuses.sort()).toEqual([200, 409]);
     const { items } = await ok(seller.get(`/offers?adId=${ad.id}`));
     expect(items.map(({ status }) => status).sort()).toEqual(['accepted', 'pending']);
@@ -52,7 +62,10 @@ describe.runIf(onPostgres)('racing requests on PostgreSQL', () => {
 
   inRounds('of accept and withdraw exactly one happens', async (round, ad) => {
     const offer = await proposePrice(buyer, ad);
-    const statuses = await race(round, [act(seller, offer, 'accept'), act(buyer, offer, 'withdraw')]);
+    const statuses = await race(round, [
+      act(seller, offer, 'accept'),
+      act(buyer, offer, 'withdraw'),
+    ]);
     const outcome = [statuses, (await readOffer(buyer, offer)).status, (await readAd(ad)).reserved];
     expect(outcome).toBeOneOf([
       [[200, 409], 'accepted', true],
