@@ -13,6 +13,7 @@ import { signUp } from '../apps/server/test/members.ts';
 import { uploadPhoto } from '../apps/server/test/photos.ts';
 import { actAs, signedIn } from './support/members.ts';
 import { pickGame } from './support/picker.ts';
+import { startSite } from './support/site.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
@@ -245,12 +246,18 @@ test('a message written offline is sent once, even when the reply to it is lost'
   expect(items.map(({ body }) => body)).toEqual(['Written in a tunnel', 'Hello']);
 });
 
-test('10: a pending offer older than seven days shows as expired', async ({ page, site }) => {
-  const seller = await signUp(site);
-  await proposePrice(await signUp(site), await publishOpenAd(seller));
-  await site.advance(8 * DAY);
-  await actAs(page, site, seller);
-  await page.goto('/offers');
-  await expect(text(page, 'Expired')).toBeVisible();
-  await expect(button(page, 'Accept')).toHaveCount(0);
+test('10: a pending offer older than seven days shows as expired', async ({ page }) => {
+  // A site of its own, since the other tests' clock must stay the browser's.
+  const site = await startSite();
+  try {
+    const seller = await signUp(site);
+    await proposePrice(await signUp(site), await publishOpenAd(seller));
+    await site.advance(8 * DAY);
+    await actAs(page, site, seller);
+    await page.goto(`${site.url}/offers`);
+    await expect(text(page, 'Expired')).toBeVisible();
+    await expect(button(page, 'Accept')).toHaveCount(0);
+  } finally {
+    await site.close();
+  }
 });
