@@ -39,7 +39,6 @@ export const wishlist = {
     maxKm: 'Maximum distance',
     anyDistance: 'Any distance',
     km: '{{km, number}} km',
-    place: 'Your postcode or town',
     alerts: 'Alert me about new ads',
     add: 'Add to wishlist',
     remove: 'Remove from wishlist',

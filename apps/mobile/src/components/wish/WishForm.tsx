@@ -89,7 +89,6 @@ export function WishForm({ subject, onClose, onRemoved }: WishFormProps) {
       />
       {form.needsPlace && (
         <PlaceField
-          label={t('wishlist.sheet.place')}
           value={values.place}
           onChange={(place) => change({ place })}
           error={errors.place}
