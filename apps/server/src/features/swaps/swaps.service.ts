@@ -12,7 +12,7 @@ import type { Rank } from './ring-rules.ts';
 import { wantsOfAd } from './wants.queries.ts';
 
 /** Keeps one search from holding up the process. The benchmark reports how often it bites. */
-export const MAX_SEARCH_STEPS = 500_000;
+const MAX_SEARCH_STEPS = 500_000;
 
 const rankCursor = z.object({
   size: z.int().min(2).max(4),
