@@ -29,7 +29,19 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
     },
   },
-  { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: unannotated,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"]',
+          message: 'Without await, a failing property does not fail its test.',
+        },
+      ],
+    },
+  },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   {
     // The type checker already resolves every import, and dependency-cruiser checks their direction.
     files: ['apps/mobile/**'],

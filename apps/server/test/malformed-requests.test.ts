@@ -70,9 +70,8 @@ test.each(rows)('%s never answers 5xx', async (route, row) => {
   const template = route.split(' ')[1].replace(/:(\w+)/g, '{$1}');
   const { owner, method, ...valid } = await prepareRow(site, route, row);
   const operation = openApi.paths[template][method.toLowerCase()];
-  const isWaiting = /live/.test(route);
 
-  for (let sent = 0; sent < PER_ROUTE && !isWaiting; sent++) {
+  for (let sent = 0; sent < PER_ROUTE; sent++) {
     const { path, body, headers } = spoil(template, operation, valid);
     const { status } = await owner.request(method, path, body, headers);
     expect(status, `${path} ${JSON.stringify(body)}`.slice(0, 2000)).toBeLessThan(500);

@@ -16,6 +16,8 @@ export async function startSite({ env: extraEnv = {}, flags = {}, beside = undef
   const queueClock = beside?.queueClock ?? new TestClock(Date.now());
   const clock = { now: () => new Date(queueClock.now()) };
   const env = { RATE_LIMIT_PER_MINUTE: '1000000', ...store.env, ...extraEnv };
+  // Only sessions with this setting read the queue's test clock when they enqueue.
+  if (env.DATABASE_URL) env.DATABASE_URL += '?options=-c%20pgboss.test_clock%3Don';
   const config = readConfig({ port: '0', dataDir: store.dataDir, devInbox: true, ...flags }, env);
 
   const logs = [];
