@@ -38,6 +38,7 @@ export const curation = {
     removeCover: 'Remove cover',
     addScreenshots: 'Add screenshots',
     screenshot: 'Screenshot {{number}}',
+    checkFields: 'Mend the marked fields first',
     saved: '{{title}} was saved',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you changed here has not been saved.',

@@ -3,6 +3,9 @@ import type { Routes } from '../screens';
 declare module '../screens' {
   interface Screens {
     GamePicker: { q?: string; platform?: string; ask?: 'any' | 'game' } | undefined;
+    Curation: undefined;
+    /** Without `id` it adds a game, perhaps the one that a request names. */
+    GameEditor: { id?: string; requestId?: string; title?: string; platforms?: string } | undefined;
   }
 }
 
@@ -11,6 +14,16 @@ export const catalogueRoutes: Routes = {
     path: 'choose-game',
     load: async () =>
       (await import('../../features/game-picker/GamePickerScreen')).GamePickerScreen,
+  },
+  Curation: {
+    path: 'moderation/catalogue',
+    access: 'moderator',
+    load: async () => (await import('../../features/curation/CurationScreen')).CurationScreen,
+  },
+  GameEditor: {
+    path: 'moderation/game',
+    access: 'moderator',
+    load: async () => (await import('../../features/curation/GameEditorScreen')).GameEditorScreen,
   },
 };
 

@@ -1,0 +1,124 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, type Game } from '@swapshelf/contracts/games';
+import { useIsMutating } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSaveGame } from '../../api/curation';
+import { errorMessage } from '../../i18n/errors';
+import { goBack } from '../../navigation/go';
+import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
+import { FieldError } from '../../ui/FieldError';
+import { Screen } from '../../ui/Screen';
+import { TextField } from '../../ui/TextField';
+import { toast } from '../../ui/toast';
+import { ART_UPLOAD, ArtFields } from './ArtFields';
+import { readDraft, type GameDraft } from './game-draft';
+import { MergePanel } from './MergePanel';
+import { ReleaseFields } from './ReleaseFields';
+
+interface Props {
+  start: GameDraft;
+  /** Absent while a game is being added. */
+  game?: Game;
+  requestId?: string;
+}
+
+const lists = [
+  ['aliases', 'aliases'],
+  ['videoUrls', 'videos'],
+  ['credits', 'credits'],
+] as const;
+
+export function GameForm({ start, game, requestId }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [initial] = useState(start);
+  const [draft, setDraft] = useState(start);
+  const [wasTried, setTried] = useState(false);
+  const [farewell, setFarewell] = useState<string>();
+  const saving = useSaveGame({ id: game?.id, requestId });
+  const isUploading = useIsMutating(ART_UPLOAD) > 0;
+  const { content, changes, isValid, ...read } = readDraft(draft, initial);
+  const errors = wasTried ? read.errors : {};
+  const update = (change: (now: GameDraft) => Partial<GameDraft>) =>
+    setDraft((now) => ({ ...now, ...change(now) }));
+  const box = (field: 'title' | 'description' | (typeof lists)[number][0]) => ({
+    value: draft[field],
+    error: errors[field],
+    onChangeText: (text: string) => update(() => ({ [field]: text })),
+  });
+
+  usePreventRemove(Object.keys(changes).length > 0 && !farewell, ({ data }) => {
+    void confirm({
+      title: t('curation.editor.discardTitle'),
+      message: t('curation.editor.discardMessage'),
+      confirmLabel: t('curation.editor.discard'),
+      danger: true,
+    }).then((discard) => discard && navigation.dispatch(data.action));
+  });
+  // An effect, so that the guard above is lifted before the screen leaves.
+  useEffect(() => {
+    if (!farewell) return;
+    toast(farewell);
+    goBack();
+  }, [farewell]);
+
+  function save() {
+    setTried(true);
+    if (!isValid) return;
+    saving.mutate(
+      { content, changes },
+      { onSuccess: ({ title }) => setFarewell(t('curation.editor.saved', { title })) },
+    );
+  }
+
+  const refusal = saving.error ? errorMessage(saving.error) : undefined;
+  return (
+    <Screen
+      title={t(game ? 'curation.editor.editTitle' : 'curation.editor.addTitle')}
+      footer={
+        <>
+          <FieldError message={wasTried && !isValid ? t('curation.editor.checkFields') : refusal} />
+          <Button
+            label={t('ui.save')}
+            loading={saving.isPending}
+            disabled={isUploading}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      <TextField
+        label={t('curation.editor.title')}
+        maxLength={MAX_TITLE_LENGTH}
+        {...box('title')}
+      />
+      <ReleaseFields
+        years={draft.years}
+        errors={errors}
+        onChange={(years) => update(() => ({ years }))}
+      />
+      <TextField
+        label={t('curation.editor.description')}
+        multiline
+        maxLength={MAX_DESCRIPTION_LENGTH}
+        {...box('description')}
+      />
+      <ArtFields draft={draft} update={update} />
+      {lists.map(([field, name]) => (
+        <TextField
+          key={field}
+          label={t(`curation.editor.${name}`)}
+          hint={t(`curation.editor.${name}Hint`)}
+          multiline
+          compact
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...box(field)}
+        />
+      ))}
+      {game && <MergePanel game={game} onMerged={setFarewell} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,282 @@
+import { randomUUID } from 'node:crypto';
+import { strToU8, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { ok } from '../../../../test/client.ts';
+import { findGame, importCatalogue, searchGames } from '../../../../test/games.ts';
+import { useSite } from '../../../../test/site.ts';
+import { readCatalogueFile } from './catalogue-file.ts';
+import { planImport } from './plan-import.ts';
+
+const site = useSite();
+
+const newTitle = () => `Saga ${randomUUID().replace(/\W|\d/g, '')}${randomUUID().slice(0, 8)}`;
+const gamesCalled = async (title) =>
+  (await searchGames(site, title)).filter((game) => game.title === title);
+const releasesOf = ({ platforms, releaseYears }) =>
+  platforms
+    .map((id) => `${id}${releaseYears[id] ? ` ${releaseYears[id]}` : ''}`)
+    .sort()
+    .join(', ');
+
+describe('which game a row joins', () => {
+  // A release is "platform [year] [#id]". Each list of them is one import.
+  test.each([
+    ['a year apart', [['ps3 2013', 'ps4 2014']], ['ps3 2013, ps4 2014']],
+    ['years apart', [['ps1 1996', 'ps3 2013']], ['ps1 1996', 'ps3 2013']],
+    [
+      'its platform before any other',
+      [['ps2 2004', 'wii 2006'], ['wii 2005']],
+      ['ps2 2004', 'wii 2006'],
+    ],
+    ['no year: the only game', [['ps2', 'xbox 2003']], ['ps2, xbox 2003']],
+    [
+      'no year: the only game on its platform',
+      [['ps1 1996', 'ps3 2013', 'ps3']],
+      ['ps1 1996', 'ps3 2013'],
+    ],
+    ['no year: neither of two', [['ps1 1996', 'ps3 2013', 'wii']], ['ps1 1996', 'ps3 2013', 'wii']],
+    ['a year for a game that had none', [['ps2'], ['ps2 2004']], ['ps2 2004']],
+    ['one id, years apart', [['ps1 1996 #a', 'ps3 2013 #a']], ['ps1 1996, ps3 2013']],
+    ['two ids, one year', [['ps4 2020 #a', 'xone 2020 #b']], ['ps4 2020', 'xone 2020']],
+    ['an id for a game that had none', [['ps4 2020'], ['xone 2020 #a']], ['ps4 2020, xone 2020']],
+  ])('%s', async (_name, imports, expected) => {
+    const title = newTitle();
+    const toRow = (release) => ({
+      title,
+      platforms: release.split(' ', 1),
+      releaseYear: / (\d{4})/.exec(release)?.[1],
+      id: /#\w/.test(release) ? `${title}${release.at(-1)}` : undefined,
+    });
+    for (const releases of imports) await importCatalogue(site, releases.map(toRow));
+    expect((await gamesCalled(title)).map(releasesOf).sort()).toEqual(expected);
+  });
+
+  test('a row joins a starter game however it is spelt, and adds to it', async () => {
+    await importCatalogue(
+      site,
+      'title,platforms,releaseYear,coverUrl,credit\nFINAL FANTASY 9,ps1,2001,https://art.example/9.png,Art Example\n',
+    );
+    const game = await ok(
+      site.visitor.get(`/games/${(await findGame(site, 'Final Fantasy IX')).id}`),
+    );
+    expect(game).toMatchObject({ coverUrl: 'https://art.example/9.png', releaseYear: 2000 });
+    expect(game.description).toContain('thief');
+    expect(game.credits).toContain('Art Example');
+  });
+
+  const row = fc.record({
+    origin: fc.constant('file'),
+    title: fc.constantFrom('Rift', 'RIFT!', 'Rift II', 'Rift 2', 'Tomb Raider'),
+    releases: fc
+      .tuple(fc.constantFrom('ps1', 'ps3', 'wii'), fc.constantFrom(null, 1996, 1997, 1998, 2013))
+      .map((release) => Object.fromEntries([release])),
+    description: fc.constantFrom(undefined, 'One', 'Two'),
+    source: fc.constantFrom(undefined, undefined, 'a', 'b'),
+  });
+  const rowsAndShuffle = fc
+    .array(row, { minLength: 1, maxLength: 8 })
+    .chain((rows) =>
+      fc.tuple(fc.constant(rows), fc.shuffledSubarray(rows, { minLength: rows.length })),
+    );
+
+  test('the order of rows changes nothing, and neither does a second import', async () => {
+    let round = 0;
+    const named = (rows, suffix) =>
+      rows.map(({ title, source, ...rest }) => ({
+        ...rest,
+        title: title + suffix,
+        source: source && {
+          name: 'shop',
+          id: `${title.length > 5 ? title.at(0) : ''}${source}${suffix}`,
+        },
+      }));
+    const outcome = async (rows) => {
+      const { added, updated } = await planImport(site.db, rows);
+      return [...added, ...updated].sort((a, b) => a.id.localeCompare(b.id));
+    };
+    const property = fc.asyncProperty(rowsAndShuffle, async ([rows, shuffled]) => {
+      expect(await outcome(named(shuffled, ''))).toEqual(await outcome(named(rows, '')));
+      const suffix = ` round ${++round}`;
+      await site.catalogue.importRows(named(rows, suffix));
+      expect(await outcome(named(shuffled, suffix))).toEqual([]);
+    });
+    await fc.assert(property, { seed: 7, numRuns: 40 });
+  });
+});
+
+describe('catalogue import', () => {
+  test('reads a record of the specification, and keeps its id and barcodes', async () => {
+    const record = {
+      id: 'g_1042',
+      title: 'Racing Legends 3',
+      platforms: ['ps5', 'xsx'],
+      releaseYear: 2023,
+      coverUrl: 'https://art.example/cover.jpg',
+      screenshotUrls: ['https://art.example/1.jpg'],
+      videoUrls: ['https://art.example/trailer.mp4'],
+      description: 'Arcade racing',
+    };
+    const printed = await importCatalogue(site, [{ ...record, barcodes: ['711719541028'] }]);
+    expect(printed.lines).toContain('Games: 1 added, 0 updated, 0 unchanged.');
+    expect(printed.progress.at(-1)).toEqual(['Saving', 2, 2]);
+    expect(await ok(site.visitor.get('/games/g_1042'))).toMatchObject(record);
+    expect(await site.db.selectFrom('game_barcodes').selectAll().execute()).toEqual([
+      { barcode: '0711719541028', game_id: 'g_1042', platform_id: null, origin: 'file' },
+    ]);
+  });
+
+  test('a dry run reports and changes nothing', async () => {
+    const title = newTitle();
+    const { lines } = await importCatalogue(site, [{ title, platforms: 'wii' }], { dryRun: true });
+    expect(lines).toContain('Games: 1 added, 0 updated, 0 unchanged.');
+    expect(await gamesCalled(title)).toEqual([]);
+  });
+
+  test('bad rows are named by line and cause, and stop the import unless skipped', async () => {
+    const title = newTitle();
+    const file = [
+      'title,platforms,releaseYear,description,barcode,id',
+      `${title},ps2,2004,"Two\nlines",,x1`,
+      'Amiga Game,amiga,1990',
+      '',
+      ',ps2,2004',
+      'Short Year,ps2,04',
+      'Excel Barcode,ps2,2004,,7.11719E+11',
+      'Unquoted,ps2,2004,one, two, three, four',
+      'Same Id,ps2,2004,,,x1',
+    ].join('\n');
+    const error = await importCatalogue(site, file).catch((thrown) => thrown);
+    expect(error.message.split('\n').map((line) => line.replace(/^.*?, /, ''))).toEqual([
+      expect.stringMatching(/^line 4: platforms: “amiga”/),
+      expect.stringMatching(/^line 6: title: This is required/),
+      expect.stringMatching(/^line 7: releaseYear: “04”/),
+      expect.stringMatching(/^line 8: barcodes: “7.11719E\+11”/),
+      expect.stringMatching(/^line 9: There are more cells/),
+      expect.stringMatching(/^line 10: id: “x1” already belongs/),
+      expect.stringContaining('--skip-bad-rows'),
+    ]);
+    expect(await gamesCalled(title)).toEqual([]);
+
+    await importCatalogue(site, file, { skipBadRows: true });
+    expect(await gamesCalled(title)).toHaveLength(1);
+  });
+
+  test('a failure at the very end leaves nothing behind', async () => {
+    const rows = Array.from({ length: 1200 }, (_, at) => ({
+      origin: 'file',
+      title: `Halfway ${at}`,
+      releases: { wii: 2008 },
+    }));
+    const alongside = () => Promise.reject(new Error('disk full'));
+    await expect(site.catalogue.importRows(rows, { alongside })).rejects.toThrow('disk full');
+    expect(await site.catalogue.importRows(rows, { dryRun: true })).toMatchObject({ added: 1200 });
+  });
+
+  test('two imports at once add a game once', async () => {
+    const title = newTitle();
+    await Promise.all(
+      ['ps4', 'xone'].map((platforms) =>
+        importCatalogue(site, [{ title, platforms, releaseYear: 2019 }]),
+      ),
+    );
+    expect((await gamesCalled(title)).map(releasesOf)).toEqual(['ps4 2019, xone 2019']);
+  });
+
+  test('a missing file is named', async () => {
+    await expect(site.command('catalogue import', ['absent.csv'])).rejects.toThrow(
+      'absent.csv: There is no such file',
+    );
+  });
+});
+
+function workbook(sheetXml) {
+  const relation = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  return zipSync({
+    'xl/workbook.xml': strToU8(
+      `<workbook xmlns:r="${relation}"><sheets><sheet name="Games" sheetId="1" r:id="a"/></sheets></workbook>`,
+    ),
+    'xl/_rels/workbook.xml.rels': strToU8(
+      `<Relationships><Relationship Id="a" Type="${relation}/worksheet" Target="sheet.xml"/></Relationships>`,
+    ),
+    'xl/sheet.xml': strToU8(`<worksheet><sheetData>${sheetXml}</sheetData></worksheet>`),
+  });
+}
+
+const sheetOf = (rows) =>
+  rows
+    .map((cells, at) => {
+      const xml = cells.map((cell, column) => {
+        const value =
+          typeof cell === 'number' ? `><v>${cell}</v>` : ` t="inlineStr"><is><t>${cell}</t></is>`;
+        return `<c r="${'ABCD'[column]}${at + 1}"${value}</c>`;
+      });
+      return `<row r="${at + 1}">${xml.join('')}</row>`;
+    })
+    .join('');
+
+describe('files as people save them', () => {
+  const read = (content, maxRows = 100) => readCatalogueFile(Buffer.from(content), maxRows);
+  const title = 'Pokémon à la crème, “Größe” €';
+  const clean = `title,platforms,releaseYear\n"${title}",ps5|xsx,2023\n1942,nes,1986\n`;
+  const german = `Titel;Plattform;Jahr\r\n${title};PS5, Xbox Series X|S;2.023\r\n1942;NES;1986\r\n;;\r\n`;
+
+  test.each([
+    ['German Excel', iconv.encode(german, 'windows-1252')],
+    ['Unicode text', iconv.encode(german.replaceAll(';', '\t'), 'utf-16')],
+    ['a byte order mark and old Mac line ends', `\ufeff${clean.replaceAll('\n', '\r')}`],
+    ['a sep= line', `sep=;\n${german}`],
+    [
+      'notes above and a repeated header',
+      `My games, 2027\n\n${clean.replace('1942', 'title,platforms,releaseYear\n1942')}`,
+    ],
+    [
+      'decomposed accents, dates and padding',
+      `Release Year , TITLE,Platforms\n2023-05-12,"${title.normalize('NFD')}", xsx ; PlayStation 5\n1986.0, 1942 ,nes`,
+    ],
+    [
+      'a workbook',
+      workbook(
+        sheetOf([
+          ['title', 'platforms', 'year'],
+          [title, 'ps5, xsx', 2023],
+          [1942, 'nes', 1986],
+        ]),
+      ),
+    ],
+    [
+      'wrapped JSON',
+      JSON.stringify({
+        games: [
+          { title, platforms: ['xsx', 'ps5'], releaseYear: '2023', coverUrl: null },
+          { title: 1942, platforms: 'nes', releaseYear: 1986 },
+        ],
+      }),
+    ],
+  ])('%s reads like a clean file', async (_name, content) => {
+    const { rows, badRows } = await read(content);
+    expect(badRows).toEqual([]);
+    expect(rows).toEqual((await read(clean)).rows);
+    expect(rows[0]).toMatchObject({ title, releases: { ps5: 2023, xsx: 2023 } });
+  });
+
+  test.each([
+    ['noHeader', ''],
+    ['noHeader', 'Halo,xbox\nFable,xbox'],
+    ['noGames', 'title,platforms\n'],
+    ['columnTwice', 'title,name,platforms\nA,B,wii'],
+    ['quotes', 'title,platforms\n"Open,wii\nNext,wii'],
+    ['json', '[{"title": "Cut'],
+    ['notText', Buffer.from([0x89, 0x50, 0x4e, 0x47, 0, 0, 0, 13, 0xff, 0])],
+    ['notXlsx', zipSync({ 'a.xml': strToU8('<a/>') })],
+    ['damaged', workbook(sheetOf([[randomUUID()]])).slice(0, 90)],
+    ['tooManyRows', `title,platforms\n${'A,wii\n'.repeat(101)}`],
+    ['tooManyRows', `title,platforms\n${'A,wii\n'.repeat(100_000)}`],
+    ['tooManyColumns', `title,platforms${','.repeat(300)}\nA,wii`],
+    ['tooManyCells', workbook('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>')],
+    ['unzipsTooLarge', zipSync({ 'a.xml': new Uint8Array(65 * 2 ** 20) }, { level: 1 })],
+  ])('is refused as %s', async (code, content) => {
+    await expect(read(content)).rejects.toMatchObject({ code: `catalogue.files.${code}` });
+  });
+});
