@@ -1,10 +1,10 @@
 import * as contract from '@swapshelf/contracts/curation';
 import type { Game } from '@swapshelf/contracts/games';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { bytesOf } from './base64';
 import { call } from './client';
 import { gamesKey } from './games';
 import { byCursor } from './paging';
-import { jpegBytes } from './photos';
 import { queryClient } from './query-client';
 
 const requestsKey = ['curation', 'requests'];
@@ -62,7 +62,7 @@ export const useMergeGame = (id: string) =>
   });
 
 export const uploadArt = (jpegBase64: string) =>
-  call(contract.uploadArt, { body: jpegBytes(jpegBase64) });
+  call(contract.uploadArt, { body: bytesOf(jpegBase64) });
 
 export const isBusy = ({ status }: contract.CatalogueImport) =>
   status === 'checking' || status === 'importing';

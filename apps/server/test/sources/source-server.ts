@@ -31,7 +31,7 @@ export async function startSourceServer(answer) {
     url: `http://127.0.0.1:${server.address().port}`,
     requests,
     faults,
-    async [Symbol.asyncDispose]() {
+    async close() {
       server.closeAllConnections();
       await server[Symbol.asyncDispose]();
     },

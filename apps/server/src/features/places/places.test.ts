@@ -1,9 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { euroCountries } from '@swapshelf/contracts/places';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
-import { describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { ok } from '../../../test/client.ts';
 import { withFile } from '../../../test/games.ts';
 import { signUp } from '../../../test/members.ts';
@@ -11,7 +11,14 @@ import { useSite } from '../../../test/site.ts';
 import { startSourceServer } from '../../../test/sources/source-server.ts';
 import { postcodeKey, townKey } from './place-keys.ts';
 
-const site = useSite();
+const geonames = await startSourceServer(({ url }) => {
+  if (url.pathname !== '/HR.zip') return { status: 404 };
+  return {
+    body: zipSync({ 'HR.txt': strToU8(postalFile(['HR', '20000', 'Dubrovnik', 42.65, 18.09])) }),
+  };
+});
+afterAll(geonames.close);
+const site = useSite({ env: { GEONAMES_URL: geonames.url } });
 
 const search = (country, q) =>
   ok(site.visitor.get(`/places?${new URLSearchParams({ country, q })}`));
@@ -157,15 +164,8 @@ describe('places import', () => {
 });
 
 test('places sync downloads a country, again if the connection drops', async () => {
-  const zip = zipSync({
-    'HR.txt': strToU8(postalFile(['HR', '20000', 'Dubrovnik', 42.65, 18.09])),
-  });
-  await using geonames = await startSourceServer(({ url }) =>
-    url.pathname === '/HR.zip' ? { body: zip } : { status: 404 },
-  );
   geonames.faults.set(1, 'drop');
-  const sync = (...countries) =>
-    site.command('places sync', countries, {}, { GEONAMES_URL: geonames.url });
+  const sync = (...countries) => site.command('places sync', countries);
 
   expect((await sync('hr')).lines).toEqual(['HR: 1 postcodes.']);
   expect((await resolve({ country: 'HR', postcode: 'HR-20 000' })).town).toBe('Dubrovnik');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { strToU8, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { ok } from '../../../../test/client.ts';
 import { findGame, importCatalogue, searchGames } from '../../../../test/games.ts';
