@@ -127,10 +127,10 @@ test('a wide window filters from the side, all by keyboard', async ({ page, site
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.goto('/');
   await page.getByRole('textbox', { name: 'Search games' }).fill(game.title);
-  await expect(cards(page)).toHaveText([/40\s€/, /5\s€/]);
+  await expect(cards(page)).toHaveText([/Strausberg/, /Berlin/]);
   await page.getByRole('radio', { name: 'Cheapest' }).press('Space');
   await button(page, 'Apply').press('Enter');
-  await expect(cards(page)).toHaveText([/5\s€/, /40\s€/]);
+  await expect(cards(page)).toHaveText([/Berlin/, /Strausberg/]);
   await expectAccessible(page, 'browse-wide');
 
   await cards(page).first().press('Enter');

@@ -84,8 +84,11 @@ export function useBrowse(filters: Filters) {
     ...keptOffline,
   }).data;
 
-  const isSameSearch = JSON.stringify(last?.filters) === JSON.stringify(filters);
-  if (query.data || !last || (isOnline && !(query.error && isSameSearch)))
-    return { query, filters };
-  return { query: { ...query, data: { pages: [last.page] } }, filters: last.filters };
+  // A phone on a dead network still calls itself online, so the first failure counts too.
+  const hasFailed =
+    query.failureCount > 0 && JSON.stringify(last?.filters) === JSON.stringify(filters);
+  const hasOwnPage = query.data !== undefined && !query.isPlaceholderData;
+  if (hasOwnPage || !last || (isOnline && !hasFailed)) return { query, filters };
+  const error = query.error ?? query.failureReason;
+  return { query: { ...query, error, data: { pages: [last.page] } }, filters: last.filters };
 }

@@ -16,10 +16,7 @@ export function useShelfLayout(expectedWidth?: number) {
     width,
     columns,
     cardWidth: Math.floor((width - (columns + 1) * space.lg) / columns),
-    onLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-      // On the web a screen in the background measures zero.
-      if (layout.width > 0) setMeasured(layout.width);
-    },
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => setMeasured(nativeEvent.layout.width),
   };
 }
 

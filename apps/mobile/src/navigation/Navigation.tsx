@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Overlays } from '../ui/Overlays';
@@ -11,9 +10,8 @@ import { linking } from './linking';
 import { SiteBar } from './NavBars';
 import { RouteScreen } from './RouteScreen';
 import { tabNames } from './screens';
+import { Stack } from './stack';
 import { Tabs } from './Tabs';
-
-const Stack = createNativeStackNavigator();
 
 const stackNames = Object.keys(routes).filter((name) => !tabNames.includes(name));
 

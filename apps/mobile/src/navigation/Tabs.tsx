@@ -10,11 +10,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../ui/theme';
 import { open } from './go';
+import { Layer } from './Layer';
 import { TabBar } from './NavBars';
 import { RouteScreen } from './RouteScreen';
 import { tabNames } from './screens';
 
-/** The stock tab navigator's bar and header would go unused, at a tenth of the web's download. */
+/** The stock tab navigator's bar and header would go unused, and add to the web's download. */
 function TabNavigator({ children }: { children: ReactNode }) {
   const isWide = useIsWide();
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, {
@@ -35,9 +36,9 @@ function TabNavigator({ children }: { children: ReactNode }) {
     <NavigationContent>
       <View style={styles.fill}>
         {visited.map((key) => (
-          <View key={key} style={[styles.fill, key !== current?.key && styles.hidden]}>
+          <Layer key={key} isShown={key === current?.key}>
             {descriptors[key]?.render()}
-          </View>
+          </Layer>
         ))}
       </View>
       {!isWide && <TabBar current={current?.name} onPress={press} />}
@@ -59,4 +60,4 @@ export function Tabs() {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

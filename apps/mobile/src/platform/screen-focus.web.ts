@@ -8,7 +8,7 @@ export function useScreenFocus(): object {
   useFocusEffect(
     useCallback(() => {
       const focused = document.activeElement;
-      const isLost = focused === document.body || focused?.getClientRects().length === 0;
+      const isLost = focused === document.body || focused?.closest('[aria-hidden=true]');
       const target = lastFocused.current?.isConnected ? lastFocused.current : ref.current;
       if (isLost) target?.focus({ preventScroll: true });
     }, []),

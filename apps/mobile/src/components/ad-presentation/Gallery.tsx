@@ -25,7 +25,7 @@ export function Gallery({ pictures }: { pictures: GalleryPicture[] }) {
     <View style={styles.gallery}>
       <View
         style={styles.stage}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <ScrollView
           ref={strip}

@@ -62,7 +62,6 @@ export function BrowseScreen({ params }: ScreenProps<'Browse'>) {
           {(isWide || isSheetOpen) && (
             <Suspense>
               <FilterPanel
-                key={identity}
                 filters={filters}
                 onApply={change}
                 onClose={isWide ? undefined : () => setSheetOpen(false)}

@@ -16,11 +16,25 @@ export function useFilterDraft(applied: Filters) {
   const { locale } = useFormat();
   const origin = useOrigin();
   const [filters, setFilters] = useState(applied);
-  const [prices, setPrices] = useState<Bounds>({
-    from: centsToInput(applied.minPriceCents, locale),
-    to: centsToInput(applied.maxPriceCents, locale),
+  const pricesOf = ({ minPriceCents, maxPriceCents }: Filters) => ({
+    from: centsToInput(minPriceCents, locale),
+    to: centsToInput(maxPriceCents, locale),
   });
+  const [prices, setPrices] = useState(pricesOf(applied));
   const [errors, setErrors] = useState<Partial<Bounds>>({});
+
+  // Beside the list, the form follows a chip that is removed. A new search text leaves it alone.
+  const source = JSON.stringify({ ...applied, q: undefined });
+  const [followed, setFollowed] = useState(source);
+  if (source !== followed) {
+    setFollowed(source);
+    startFrom(applied);
+  }
+
+  function startFrom(start: Filters) {
+    setFilters(start);
+    typePrices(pricesOf(start));
+  }
 
   /** The filters to apply, or nothing while a price cannot be used. */
   function finish(): Filters | undefined {
@@ -38,6 +52,7 @@ export function useFilterDraft(applied: Filters) {
     }
     return {
       ...(origin ? filters : withoutDistance(filters)),
+      q: applied.q,
       minPriceCents: from.cents ?? undefined,
       maxPriceCents: to.cents ?? undefined,
     };
@@ -55,9 +70,6 @@ export function useFilterDraft(applied: Filters) {
     finish,
     typePrices,
     change: (changes: Filters) => setFilters((current) => ({ ...current, ...changes })),
-    reset() {
-      setFilters({ q: applied.q });
-      typePrices({ from: '', to: '' });
-    },
+    reset: () => startFrom({}),
   };
 }
