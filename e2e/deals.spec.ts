@@ -170,7 +170,9 @@ test('12: marking an ad sold declines its two pending offers, and it leaves Brow
   const game = await findGame(site, 'Bloodborne');
   const ad = await publishOpenAd(seller, { gameId: game.id });
   for (const buyer of [await signUp(site), await signUp(site)]) await proposePrice(buyer, ad);
-  const card = page.locator(`a[href="/ads/${ad.id}"]`).filter({ visible: true });
+  const other = await publishAd(seller);
+  const cardOf = ({ id }) => page.locator(`a[href="/ads/${id}"]`).filter({ visible: true });
+  const card = cardOf(ad);
   await page.goto('/');
   await expect(card).toBeVisible();
 
@@ -184,12 +186,7 @@ test('12: marking an ad sold declines its two pending offers, and it leaves Brow
   await page.goto('/offers');
   await expect(text(page, 'Declined')).toHaveCount(2);
   await page.getByRole('link', { name: 'Browse' }).click();
-  await expect(
-    page
-      .getByTestId('ad-card')
-      .or(text(page, /No ads/))
-      .first(),
-  ).toBeVisible();
+  await expect(cardOf(other)).toBeVisible();
   await expect(card).toHaveCount(0);
 });
 

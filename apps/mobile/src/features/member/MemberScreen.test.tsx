@@ -1,0 +1,31 @@
+import { listMemberAds } from '@swapshelf/contracts/ads';
+import { getMemberPage, listRatings } from '@swapshelf/contracts/ratings';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { answer } from '../../../test/api';
+import { renderScreen } from '../../../test/render';
+import { ben, idOf, pageOf } from '../../../test/trade';
+import { MemberScreen } from './MemberScreen';
+
+test('a visitor sees a member’s town, standing and ratings', async () => {
+  const createdAt = '2026-03-02T12:00:00.000Z';
+  answer(getMemberPage, {
+    ...ben,
+    town: 'Leipzig',
+    memberSince: createdAt,
+    ratingCount: 2,
+    averageStars: 4.5,
+  });
+  answer(listMemberAds, pageOf());
+  const rater = { id: idOf(3), displayName: 'Sina' };
+  answer(listRatings, pageOf({ id: idOf(60), stars: 5, comment: 'On time', rater, createdAt }));
+  await renderScreen(<MemberScreen params={{ id: ben.id }} />, { as: 'visitor' });
+  await screen.findByText('4.5 of 5 from 2 ratings');
+  expect(screen.getByText('Leipzig · Member since 2 Mar 2026')).toBeTruthy();
+  await fireEvent.press(screen.getByRole('tab', { name: 'Ratings' }));
+  await screen.findByText('On time');
+});
+
+test('the page of a member who has gone says so', async () => {
+  await renderScreen(<MemberScreen params={{ id: ben.id }} />, { as: 'visitor' });
+  expect(await screen.findByText('This member is no longer here')).toBeTruthy();
+});

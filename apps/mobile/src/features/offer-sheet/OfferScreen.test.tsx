@@ -1,0 +1,75 @@
+import { getAd, listMyAds } from '@swapshelf/contracts/ads';
+import { getGame } from '@swapshelf/contracts/games';
+import { counterOffer, createOffer, getOffer } from '@swapshelf/contracts/offers';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { answer, problem } from '../../../test/api';
+import { anAd } from '../../../test/browse-ads';
+import { currentRoute, renderScreen } from '../../../test/render';
+import { anOffer, idOf, pageOf } from '../../../test/trade';
+import { CounterScreen } from './CounterScreen';
+import { OfferScreen } from './OfferScreen';
+
+const asMember = { as: 'member' } as const;
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('buying names the price that was shown, adds delivery, and leads to the sent offers', async () => {
+  answer(getAd, anAd({ codEnabled: true, deliveryCostCents: 450 }));
+  const sent = answer(createOffer, anOffer());
+  await renderScreen(<OfferScreen params={{ adId: 'ad-1', type: 'price' }} />, asMember);
+  await fireEvent.press(await screen.findByRole('radio', { name: /Cash on delivery/ }));
+  await screen.findByText('You pay 29.50 €');
+  await type('Message (optional)', 'Saturday?');
+  await press('Send offer');
+  await waitFor(() => expect(currentRoute()).toEqual({ name: 'Offers', params: { tab: 'sent' } }));
+  expect(sent[0]?.body).toMatchObject({ type: 'buy', amountCents: 2500, handover: 'cod' });
+});
+
+test('an ambiguous price is not sent, and a refusal keeps what was typed', async () => {
+  answer(getAd, anAd({ priceMode: 'offers' }));
+  const sent = answer(createOffer, problem(409, 'This ad is paused'));
+  await renderScreen(<OfferScreen params={{ adId: 'ad-1' }} />, asMember);
+  await type('Your price', '1.250');
+  await press('Send offer');
+  await type('Your price', '12,50');
+  await press('Send offer');
+  await screen.findByText('This ad is paused');
+  expect(sent.map(({ body }) => body)).toMatchObject([{ amountCents: 1250 }]);
+  expect(screen.getByDisplayValue('12,50')).toBeTruthy();
+});
+
+test('an exchange opens with the given game and the top-up that the ad asks for', async () => {
+  answer(getAd, anAd({ exchangeMode: 'any', topUpAmountCents: 1000, topUpPayer: 'seller' }));
+  answer(getGame, { ...anAd().game, id: 'okami', title: 'Okami' });
+  answer(listMyAds, pageOf());
+  const sent = answer(createOffer, anOffer());
+  const game = {
+    offeredGameId: 'okami',
+    offeredPlatformId: 'ps2',
+    offeredCondition: 'worn',
+  } as const;
+  await renderScreen(
+    <OfferScreen params={{ adId: 'ad-1', type: 'exchange', ...game }} />,
+    asMember,
+  );
+  await screen.findByText('Okami');
+  expect(screen.getByText('You receive 10 €')).toBeTruthy();
+  await press('Send offer');
+  await waitFor(() =>
+    expect(sent[0]?.body).toMatchObject({ ...game, topUpAmountCents: 1000, topUpPayer: 'seller' }),
+  );
+});
+
+test('in a seller’s counter, “I receive” makes the buyer pay', async () => {
+  answer(getAd, anAd({ exchangeMode: 'any' }));
+  answer(getOffer, anOffer({ type: 'exchange', amountCents: null }));
+  const sent = answer(counterOffer, anOffer());
+  await renderScreen(<CounterScreen params={{ id: idOf(20) }} />, asMember);
+  await fireEvent.press(await screen.findByRole('radio', { name: 'I receive' }));
+  await type('Top-up amount', '5');
+  await press('Send counter-offer');
+  await waitFor(() =>
+    expect(sent[0]?.body).toMatchObject({ topUpAmountCents: 500, topUpPayer: 'buyer' }),
+  );
+});
