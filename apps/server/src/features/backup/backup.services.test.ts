@@ -70,6 +70,6 @@ test('an embedded site moves to PostgreSQL, S3 and Cognito', { timeout: 600_000 
   const sameSeller = await signIn({ ...moved, lastCode: cognito.lastCode }, seller.email);
   expect((await ok(sameSeller.get('/me'))).id).toBe(seller.id);
   expect((await ok(sameSeller.get('/offers'))).items).toHaveLength(1);
-  const mail = async () => (await inbox(moved, seller.email)).map(({ text }) => text).join();
+  const mail = async () => (await inbox(moved, seller.email)).map(({ subject }) => subject).join();
   await expect.poll(mail, { timeout: 90_000 }).toContain(ad.title);
 });
