@@ -1,5 +1,5 @@
 /* The build puts `release` and `files`, the paths of everything that the app needs, above this. */
-/* global release, files, self, caches */
+/* global release, files */
 
 // The whole of one release is kept, so every screen opens offline and none mixes two releases.
 self.addEventListener('install', (event) => {

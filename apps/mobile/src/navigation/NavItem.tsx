@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge } from '../ui/Badge';
@@ -13,8 +14,8 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { makeStyles, MIN_TARGET, radius, space } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { routes } from './all-routes';
 import { open } from './go';
+import { KnownRoutes } from './screens';
 
 const icons = {
   Browse: Store,
@@ -40,7 +41,7 @@ interface Props {
 export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { path = '', useBadge = useNoBadge } = routes[name] ?? {};
+  const { path = '', useBadge = useNoBadge } = use(KnownRoutes)[name] ?? {};
   const total = useBadge();
   const label = t(`ui.nav.${name}`);
   const isTicket = name === 'Sell';

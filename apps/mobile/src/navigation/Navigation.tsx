@@ -9,7 +9,7 @@ import { navigationRef } from './go';
 import { linking } from './linking';
 import { SiteBar } from './NavBars';
 import { RouteScreen } from './RouteScreen';
-import { tabNames } from './screens';
+import { KnownRoutes, tabNames } from './screens';
 import { Stack } from './stack';
 import { Tabs } from './Tabs';
 
@@ -38,13 +38,15 @@ export function Navigation() {
       onReady={noteCurrent}
       onStateChange={noteCurrent}
     >
-      {isWide && <SiteBar current={current} />}
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {stackNames.map((name) => (
-          <Stack.Screen key={name} name={name} component={RouteScreen} />
-        ))}
-      </Stack.Navigator>
+      <KnownRoutes value={routes}>
+        {isWide && <SiteBar current={current} />}
+        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {stackNames.map((name) => (
+            <Stack.Screen key={name} name={name} component={RouteScreen} />
+          ))}
+        </Stack.Navigator>
+      </KnownRoutes>
       <Overlays />
       {/* Listeners may navigate, so they start once there is a screen. */}
       {current !== undefined && <Listeners />}

@@ -1,4 +1,4 @@
-import type { FunctionComponent } from 'react';
+import { createContext, type FunctionComponent } from 'react';
 
 /** Every screen's parameters. Each file in `routes/` adds its own by augmenting this. */
 export interface Screens {
@@ -22,6 +22,9 @@ export interface RouteDefinition<Props = never> {
 }
 
 export type Routes = { [Name in ScreenName]?: RouteDefinition<ScreenProps<Name>> };
+
+/** Lets a screen link to others without importing the list that imports it. */
+export const KnownRoutes = createContext<Record<string, RouteDefinition>>({});
 
 /** The screens that keep the tab bar. All others are pushed over it. */
 export const tabNames = ['Browse', 'Wishlist', 'Offers', 'Account'];

@@ -37,6 +37,7 @@ export function Screen({
   children,
   top,
   footer,
+  scrollRef,
   scroll = true,
   width = 'narrow',
   ...props
@@ -74,7 +75,7 @@ export function Screen({
         {!!top && <View style={column}>{top}</View>}
         {scroll ? (
           <ScrollView
-            ref={props.scrollRef}
+            ref={scrollRef}
             // A page of text alone could not be scrolled by keyboard otherwise.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
