@@ -60,12 +60,7 @@ export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }:
         isTicket && styles.ticket,
       ]}
     >
-      <View>
-        <Icon icon={icons[name]} color={ink} />
-        <View style={styles.count}>
-          <CountBadge count={total} />
-        </View>
-      </View>
+      <Icon icon={icons[name]} color={ink} />
       <Text
         variant="sign"
         color={ink}
@@ -75,6 +70,9 @@ export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }:
       >
         {label}
       </Text>
+      <View style={[styles.count, inline && styles.inlineCount]}>
+        <CountBadge count={total} />
+      </View>
     </Touchable>
   );
 }
@@ -97,5 +95,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.sm,
   },
   small: { fontSize: 14, lineHeight: 19, paddingHorizontal: 1 },
-  count: { position: 'absolute', top: -6, left: 13 },
+  count: { position: 'absolute', top: -2, left: '54%' },
+  inlineCount: { left: 20 },
 }));

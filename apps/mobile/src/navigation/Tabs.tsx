@@ -6,7 +6,7 @@ import {
   type ParamListBase,
   type TypedNavigator,
 } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../ui/theme';
 import { open } from './go';
@@ -22,8 +22,6 @@ function TabNavigator({ children }: { children: ReactNode }) {
     children,
   });
   const current = state.routes[state.index];
-  const [visited, setVisited] = useState<string[]>([]);
-  if (current && !visited.includes(current.key)) setVisited([...visited, current.key]);
 
   function press(name: string) {
     const tab = state.routes.find((route) => route.name === name);
@@ -35,7 +33,7 @@ function TabNavigator({ children }: { children: ReactNode }) {
   return (
     <NavigationContent>
       <View style={styles.fill}>
-        {visited.map((key) => (
+        {state.routes.map(({ key }) => (
           <Layer key={key} isShown={key === current?.key}>
             {descriptors[key]?.render()}
           </Layer>
