@@ -34,8 +34,10 @@ async function serve(folder, port) {
   const child = spawn(command, ['serve', '--dev-inbox', '--port', String(port)], {
     cwd: folder,
     env,
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
+  // The pipe closes once the launcher and the server behind it have both ended.
+  child.stdout.resume();
   const exited = once(child, 'close');
   const stop = (signal) => child.kill(signal) && exited;
   onTestFinished(() => stop());
