@@ -24,5 +24,7 @@ export const useUpdateMe = ({ silent = false } = {}) =>
   useMutation({
     mutationFn: (body: ProfileChanges) => call(updateMe, { body }),
     onSuccess: rememberMe,
+    // One after another, so that an older reply cannot overwrite a newer one.
+    scope: { id: 'me' },
     meta: { silent },
   });

@@ -138,8 +138,10 @@ export function onSignOut(task: () => unknown) {
 const runSignOutTasks = () => Promise.allSettled([...signOutTasks].map(async (task) => task()));
 
 /** From here requests carry the token. `openSession` then tells the rest of the app. */
-export const holdTokens = (provider: Provider, tokens: Tokens) =>
-  save({ provider, ...withExpiry(tokens) });
+export function holdTokens(provider: Provider, tokens: Tokens) {
+  pausedUntil = 0;
+  return save({ provider, ...withExpiry(tokens) });
+}
 
 export async function openSession(member: Member) {
   const owner = await storage.getItem(OWNER_KEY);

@@ -33,7 +33,7 @@ export const accounts = {
     resent: 'A new code is on its way',
     secondCode: 'Your address is confirmed. Enter the new code that we have just sent',
     otherAddress: 'Use another address',
-    inboxHint: 'This site sends no real mail. Your code is {{code}}.',
+    inboxHint: 'This is a trial site, so here is your code: {{code}}',
     useCode: 'Use this code',
     demoHint: 'This is a demo, so any address works and its code appears here.',
   },

@@ -13,6 +13,7 @@ import { Panel } from '../../ui/Panel';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
+import { space } from '../../ui/theme';
 import { MemberPanels } from './MemberPanels';
 import { SignOutButton } from './SignOutButton';
 import { SitePageRows } from './SitePageRows';
@@ -27,7 +28,7 @@ export function AccountScreen() {
       title={t('accounts.account.title')}
       actions={
         isBeta && (
-          <Stack justify="center">
+          <Stack justify="center" style={{ paddingRight: space.md }}>
             <Badge tone="ticket" label={t('accounts.account.beta')} />
           </Stack>
         )

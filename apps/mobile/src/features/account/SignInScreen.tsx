@@ -1,21 +1,24 @@
 import type { Me } from '@swapshelf/contracts/accounts';
 import { email as emailRule } from '@swapshelf/contracts/fields';
 import type { Challenge } from '@swapshelf/contracts/sign-in';
-import { useState } from 'react';
+import Gamepad from 'lucide-react-native/icons/gamepad-2';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../../api/session';
 import { useAnswerCode, useResendCode, useSendCode } from '../../api/sign-in';
 import { useSiteConfig } from '../../api/site-config';
 import { AddressField } from '../../components/AddressField';
+import { goInstead, navigationRef } from '../../navigation/go';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 import { CodeStep } from './CodeStep';
 import { useSingleField } from '../../components/use-single-field';
 import { WelcomeStep } from './WelcomeStep';
 
-/** Address, code and, the first time, a name. Whoever showed this screen takes it away. */
+/** Address, code and, the first time, a name. */
 export function SignInScreen() {
   const { t } = useTranslation();
   const [challenge, setChallenge] = useState<Challenge>();
@@ -25,6 +28,12 @@ export function SignInScreen() {
   const resendCode = useResendCode().mutateAsync;
   const answerCode = useAnswerCode().mutateAsync;
   const form = useSingleField(emailRule, (email) => sendCode(email).then(setChallenge));
+
+  // Whoever asked for a sign-in takes this screen away. After a reload nobody has asked.
+  const isSignedIn = useSession((session) => session.status === 'signedIn');
+  useEffect(() => {
+    if (isSignedIn && navigationRef.getCurrentRoute()?.name === 'SignIn') goInstead('Account');
+  }, [isSignedIn]);
 
   async function answer(current: Challenge, code: string) {
     const needed = await answerCode({ challenge: current, code });
@@ -52,8 +61,11 @@ export function SignInScreen() {
       title={t('accounts.signIn.title')}
       footer={<Button label={t('accounts.signIn.send')} {...form.button} />}
     >
-      <Text variant="heading">{t('accounts.signIn.heading')}</Text>
-      <Text>{t('accounts.signIn.intro')}</Text>
+      <EmptyState
+        icon={Gamepad}
+        title={t('accounts.signIn.heading')}
+        message={t('accounts.signIn.intro')}
+      />
       <AddressField label={t('accounts.signIn.email')} {...form.field} />
       {isDemo && <Notice message={t('accounts.signIn.demoHint')} />}
     </Screen>

@@ -2,7 +2,9 @@ import type { MemberSummary } from '@swapshelf/contracts/accounts';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import { useAuditLog } from '../../api/moderation';
+import { dotted } from '../../components/ad-labels';
 import { useFormat } from '../../i18n/format';
+import { go } from '../../navigation/go';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
@@ -20,14 +22,20 @@ export function AuditLogScreen() {
       <PagedList
         query={useAuditLog()}
         keyOf={({ id }) => id}
-        renderItem={({ action, moderator, subject, reason, createdAt }) => (
+        renderItem={({ action, moderator, subject, targetType, targetId, reason, createdAt }) => (
           <Panel divided>
             <ListRow
               title={t(`moderation.log.${action}`, {
                 moderator: nameOf(moderator),
                 subject: nameOf(subject),
               })}
-              subtitle={dateTime(createdAt)}
+              subtitle={dotted(
+                targetType && t(`moderation.queue.target.${targetType}`),
+                dateTime(createdAt),
+              )}
+              onPress={
+                targetType === 'ad' && targetId ? () => go('Ad', { id: targetId }) : undefined
+              }
             >
               {!!reason && <Text>{reason}</Text>}
             </ListRow>

@@ -1,0 +1,140 @@
+import { readFile } from 'node:fs/promises';
+import { publishAd } from '../apps/server/test/ads.ts';
+import { ok } from '../apps/server/test/client.ts';
+import { startCognito } from '../apps/server/test/cognito-server.ts';
+import { lastCode, newAddress, signUp } from '../apps/server/test/members.ts';
+import { signedIn, signInThroughScreen } from './support/members.ts';
+import { enterPlace } from './support/picker.ts';
+import { startSite } from './support/site.ts';
+import { expect, expectAccessible, test } from './support/test.ts';
+
+const button = (page, name) => page.getByRole('button', { name });
+const field = (page, name) => page.getByRole('textbox', { name });
+
+test('acceptance 1: Sell asks a visitor to sign in, and then goes on', async ({ page, site }) => {
+  const email = newAddress();
+  await page.goto('/');
+  await page.getByRole('link', { name: 'Sell' }).click();
+  await expect(page.getByRole('heading', { name: 'Sign in or join' })).toBeVisible();
+  await expectAccessible(page, 'sign-in');
+
+  await field(page, 'E-mail address').fill(` ${email.toUpperCase()} `);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').fill('00000000');
+  await button(page, 'Sign in').click();
+  await expect(page.getByText('Wrong or expired code')).toBeVisible();
+  await expect(page.getByText(await lastCode(site, email))).toBeVisible();
+  await expectAccessible(page, 'sign-in-code');
+
+  await button(page, 'Use this code').click();
+  await field(page, 'Display name').fill('Mira');
+  await expectAccessible(page, 'sign-in-welcome');
+  await button(page, 'Accept and continue').click();
+  await expect(field(page, 'Display name')).toBeHidden();
+  await expect(page).toHaveURL(/\/sell/);
+
+  await site.advance(2 * 60 * 60 * 1000);
+  await page.goto('/account');
+  await expect(page.getByRole('heading', { name: 'Mira' })).toBeVisible();
+  await expect(page.getByText('Beta', { exact: true })).toBeVisible();
+  await expectAccessible(page, 'account');
+
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expectAccessible(page, 'account-visitor');
+});
+
+test('browsing goes on while sign-in is down', async ({ page, site }) => {
+  const ad = await publishAd(await signUp(site));
+  await signedIn(page, site);
+  await page.route('**/identity/', (route) => route.abort());
+  await site.advance(2 * 60 * 60 * 1000);
+  await page.goto(`/ads/${ad.id}`);
+  await expect(page.getByRole('heading', { name: ad.title }).first()).toBeVisible();
+
+  await page.goto('/sign-in');
+  await expect(page).toHaveURL(/\/account$/);
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await button(page, 'Sign in').click();
+  await field(page, 'E-mail address').fill(newAddress());
+  await button(page, 'Send code').click();
+  await expect(page.getByText('Sign-in unavailable, try again')).toBeVisible();
+});
+
+test('the same app signs up and in at a Cognito user pool', async ({ page, newPage }) => {
+  const cognito = await startCognito(() => new Date());
+  const site = { ...(await startSite({ env: cognito.env })), lastCode: cognito.lastCode };
+  try {
+    await page.goto(`${site.url}/moderation`);
+    const email = await signInThroughScreen(page, site, { displayName: 'Mira' });
+    await expect(page.getByText('Only moderators can do this')).toBeVisible();
+
+    cognito.users.get(email).groups = ['moderators'];
+    const second = await newPage();
+    await second.goto(`${site.url}/moderation`);
+    await signInThroughScreen(second, site, { email });
+    await expect(second.getByText('Nothing to review')).toBeVisible();
+  } finally {
+    await site.close();
+    await cognito.stop();
+  }
+});
+
+test('a member keeps their profile, contact address and blocks', async ({ page, site }) => {
+  const me = await signedIn(page, site, { timeZone: 'Asia/Tokyo' });
+  const pest = await signUp(site, { displayName: 'Pest' });
+  const profile = () => ok(me.get('/me'));
+  await page.goto('/account');
+  await page.getByRole('switch', { name: /Wishlist alerts/ }).click();
+  await expect.poll(profile).toMatchObject({ emailAlerts: true, timeZone: 'Europe/Berlin' });
+
+  await button(page, 'Name and place').click();
+  await field(page, 'Display name').fill('Jonas');
+  await enterPlace(page, '01067');
+  await expectAccessible(page, 'profile');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Name and place')).toContainText('01067 Dresden');
+
+  const contact = newAddress();
+  await button(page, 'Contact address').click();
+  await field(page, 'New contact address').fill(contact);
+  await expectAccessible(page, 'contact-address');
+  await button(page, 'Send code').click();
+  await button(page, 'Use this code').click();
+  await expect.poll(profile).toMatchObject({ displayName: 'Jonas', contactEmail: contact });
+
+  await page.goto(`/members/${pest.id}`);
+  await button(page, 'Block').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
+  await expect(page.getByText('Pest is blocked')).toBeVisible();
+  await page.goto('/account/blocked');
+  await expect(button(page, 'Unblock Pest')).toBeVisible();
+  await expectAccessible(page, 'blocked-members');
+  await button(page, 'Unblock Pest').click();
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+});
+
+test('the web page exports and deletes an account without the app', async ({ page, site }) => {
+  const member = await signUp(site);
+  const ad = await publishAd(member, { description: 'Plays fine' });
+  await page.goto('/legal/privacy');
+  await expectAccessible(page, 'legal-page');
+  await page.goto('/account/delete');
+  await signInThroughScreen(page, site, { email: member.email });
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Download my data').click();
+  const data = JSON.parse(await readFile(await (await download).path(), 'utf8'));
+  expect(data).toMatchObject({ profile: { id: member.id }, ads: [{ description: 'Plays fine' }] });
+  await expectAccessible(page, 'delete-account');
+
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete my account').click();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(field(page, 'Search games')).toBeVisible();
+  expect((await site.visitor.get(`/ads/${ad.id}`)).status).toBe(404);
+});
