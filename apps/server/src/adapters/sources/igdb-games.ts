@@ -28,7 +28,6 @@ export const IGDB_FIELDS = [
 ].join(',');
 
 const SCREENSHOTS = 8;
-const VIDEOS = 3;
 
 /** A field comes back as an id unless the query expands it. */
 const reference = z.union([z.int(), z.object({ id: z.int() }).transform(({ id }) => id)]);
@@ -83,9 +82,7 @@ const toGame = (game: z.infer<typeof record>): SourceGame => ({
   screenshotUrls: game.screenshots
     .flatMap((shot) => imageUrl(shot, 'screenshot_huge') ?? [])
     .slice(0, SCREENSHOTS),
-  videoUrls: game.videos
-    .flatMap((video) => (video?.video_id ? youtubeUrl(video.video_id) : []))
-    .slice(0, VIDEOS),
+  videoUrls: game.videos.flatMap((video) => (video?.video_id ? youtubeUrl(video.video_id) : [])),
   aliases: [...game.alternative_names, ...game.game_localizations].flatMap(
     (other) => other?.name ?? [],
   ),

@@ -57,6 +57,12 @@ describe('searching', () => {
     expect(await searchGames(site, 'fable', 'ps4')).toEqual([]);
   });
 
+  test('a title as typed comes before a better known one with the other numeral', async () => {
+    await addGame(site, { title: 'Mega Man 10', releaseYear: 2010 });
+    expect(await titlesOf('mega man 10')).toEqual(['Mega Man 10', 'Mega Man X']);
+    expect(await titlesOf('megaman x')).toEqual(['Mega Man X', 'Mega Man 10']);
+  });
+
   test('says how well each match fits', async () => {
     const fitOf = async (q) => (await site.catalogue.matches({ q }))[0].fit;
     expect(await fitOf('ELDEN-RING')).toBe('exact');

@@ -241,7 +241,7 @@ describe('an uploaded catalogue file', () => {
 
   test.each([
     ['a list of titles', /No header/],
-    [await plainJpeg(), /cannot be read as a table/],
+    [[0xff, 0xd8, 0xff, 0xe0, 0, 16, 74, 70, 73, 70, 0], /cannot be read as a table/],
     ['[{"title": \ud800\u0001', /not valid JSON/],
   ])('says why it cannot be read (%#)', async (content, failure) => {
     expect(await stateOf(await upload(content))).toMatchObject({

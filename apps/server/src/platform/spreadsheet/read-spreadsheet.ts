@@ -7,9 +7,17 @@ import { readCsv } from './read-csv.ts';
 import { readSheets } from './read-workbook.ts';
 import type { SheetOptions, SheetRow } from './sheet-row.ts';
 
+const SAMPLE_BYTES = 32 * 1024;
+
+/** Reading a whole large file would hold the process up for seconds. */
+function sampleOf(bytes: Uint8Array) {
+  const start = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - SAMPLE_BYTES / 2);
+  return bytes.subarray(start, start + SAMPLE_BYTES);
+}
+
 /** A text file's content, in whichever encoding it was saved. */
 export function decodeText(bytes: Uint8Array): string {
-  const encoding = (isUtf8(bytes) ? 'utf-8' : detect(bytes)) ?? 'unknown';
+  const encoding = (isUtf8(bytes) ? 'utf-8' : detect(sampleOf(bytes))) ?? 'unknown';
   const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : undefined;
   if (text === undefined || text.includes('\0')) throw new Problem(422, 'catalogue.files.notText');
   return text.normalize();

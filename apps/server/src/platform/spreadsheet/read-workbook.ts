@@ -2,6 +2,7 @@ import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { Problem } from '../problem.ts';
 import { unzip } from '../zip.ts';
+import { quotable } from '../quotable.ts';
 import { addRow, HEADER_SEARCH_ROWS, type SheetOptions, type SheetRow } from './sheet-row.ts';
 
 const MAX_UNZIPPED_BYTES = 64 * 2 ** 20;
@@ -57,7 +58,7 @@ export async function readWorkbook(bytes: Uint8Array, { maxRows, isHeader }: She
   );
   const chosen = headed.length > 0 ? headed : sheets;
   if (chosen.length > 1) {
-    const values = { sheets: chosen.map(({ name }) => name).join(', ') };
+    const values = { sheets: quotable(chosen.map(({ name }) => name).join(', '), 200) };
     throw new Problem(422, 'catalogue.files.severalSheets', { values });
   }
   return chosen[0]?.rows ?? [];

@@ -1,6 +1,7 @@
-import { describeIssue, type FieldError } from '@swapshelf/contracts/errors';
+import type { FieldError } from '@swapshelf/contracts/errors';
 import { inSlices } from '../../../platform/slices.ts';
-import { entryToRow } from './file-entry.ts';
+import { quotable } from '../../../platform/quotable.ts';
+import { readEntry } from './file-entry.ts';
 import { readRecords, type FileRecord, type FileRecords } from './file-records.ts';
 import { storedTitleKey, type ImportRow } from './import-row.ts';
 
@@ -42,14 +43,14 @@ function createClaims() {
 /** Reads a whole file and reports its bad rows. It throws only when the file itself is unreadable. */
 export async function readCatalogueFile(bytes: Uint8Array, maxRows: number) {
   const { unit, records, ignored } = await readRecords(bytes, maxRows);
-  const ignoredColumns = [...ignored].slice(0, 20).map((name) => name.slice(0, 60));
+  const ignoredColumns = [...ignored].slice(0, 20).map((name) => quotable(name));
   const file: CatalogueFile = { unit, rows: [], badRows: [], badRowCount: 0, ignoredColumns };
   const claim = createClaims();
 
   function take({ position, values, fault }: FileRecord): FieldError | undefined {
     if (fault) return { field: '', code: fault };
-    const { data: row, error } = entryToRow.safeParse(values);
-    if (!row) return error.issues.map(describeIssue)[0];
+    const row = readEntry(values);
+    if ('code' in row) return row;
     const conflict = claim(row, position);
     if (!conflict) file.rows.push(row);
     return conflict;

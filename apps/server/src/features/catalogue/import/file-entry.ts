@@ -1,128 +1,92 @@
 import * as z from 'zod';
 import { normaliseBarcode } from '@swapshelf/contracts/barcodes';
+import { describeIssue, type FieldError } from '@swapshelf/contracts/errors';
 import { line, text } from '@swapshelf/contracts/fields';
 import * as games from '@swapshelf/contracts/games';
 import { platformNamed } from '@swapshelf/contracts/platform-names';
 import { platformId } from '@swapshelf/contracts/platforms';
+import { address, asText, hasValue, list, parsed, video, year } from './cell-values.ts';
 import { FILE_SOURCE, type ImportRow } from './import-row.ts';
 
-/** What spreadsheets and exports write where they have no value. */
-const NO_VALUE = /^(?:|-+|[–—?…]|\.\.\.|#?n\/?a|nan|null|none|\\N|tb[ad]|unknown|\[\])$/i;
-
-/** Spreadsheets and JSON writers turn "1942" and barcodes into numbers. */
-const asText = (value: unknown) =>
-  typeof value === 'number' || typeof value === 'string'
-    ? String(value)
-        .normalize()
-        .replace(/[\u200b\ufeff\u00ad]/g, '')
-        .trim()
-    : value;
-
-const isBlank = (value: unknown) =>
-  value == null || (typeof value === 'string' && NO_VALUE.test(value));
-
-const optional = <Schema extends z.ZodType>(schema: Schema) =>
-  z
-    .preprocess(asText, z.unknown())
-    .transform((value) => (isBlank(value) ? undefined : value))
-    .pipe(schema.optional() as z.ZodOptional<Schema> & z.ZodType<unknown, unknown>)
-    .optional();
-
-/** A list is a JSON array, or text with separators, which may be an array pasted into a cell. */
-const list = <Item extends z.ZodType>(item: Item, separator: RegExp, max: number) =>
-  z.preprocess(
-    (given) => {
-      const value = asText(given);
-      if (isBlank(value)) return [];
-      if (typeof value !== 'string') return value;
-      const pasted = /^\[\s*["'](.*)["']\s*\]$/s.exec(value)?.[1]?.split(/["']\s*,\s*["']/);
-      return (pasted ?? value.split(separator)).filter((part) => part.trim());
-    },
-    z
-      .array(optional(item))
-      .max(max)
-      .transform((items) => items.filter((one) => one !== undefined)),
-  );
-
-/** Reads a value with `parse`, and quotes it in the error where that gives nothing. */
-const parsed = <Value>(parse: (value: string) => Value | null | undefined, message: string) =>
-  z.string().transform((value, context) => {
-    const result = parse(value);
-    if (result != null) return result;
-    context.addIssue({ code: 'custom', message, params: { value: value.slice(0, 60) } });
-    return z.NEVER;
-  });
-
-const YEAR_FORMS = [
-  /^(\d[,.'’\s]?\d{3})(?:[.,]0+)?$/,
-  /^(\d{4})[-/.]\d{1,2}(?:[-/.]\d{1,2}(?:[T ][\d:.+Z-]+)?)?$/,
-  /^\d{1,2}[-/.]\d{1,2}[-/.](\d{4})$/,
-];
-
-function parseYear(value: string) {
-  const digits = YEAR_FORMS.map((form) => form.exec(value)?.[1]).find(Boolean);
-  return games.releaseYear.safeParse(Number(digits?.replace(/\D/g, ''))).data;
-}
-
-function parseAddress(value: string) {
-  const href = /^https?:\/\//i.test(value) ? URL.parse(value)?.href : undefined;
-  return games.artUrl.safeParse(href).data;
-}
-
-const year = parsed(parseYear, 'catalogue.rows.year');
-const address = parsed(parseAddress, 'catalogue.rows.address');
-const video = parsed(
-  (value) => (/^[\w-]{11}$/.test(value) ? games.youtubeUrl(value) : parseAddress(value)),
-  'catalogue.rows.address',
-);
 // Addresses may hold commas, so only one that stands before the next address separates.
-const BETWEEN_ADDRESSES = /[|\n]|[,;\s](?=\s*https?:)/;
+const BETWEEN_ADDRESSES = /[|\n]|[,;\s](?=\s?https?:)/;
 // Not the stroke in "Xbox Series X|S".
 const BETWEEN_PLATFORMS = /[,;\n]|[|/](?!s\b)/i;
+// Not a thousands separator.
+const BETWEEN_BARCODES = /[|;\n]|(?<=\d{8}),/;
+const MAX_LISTED = 50;
 
-const fileEntry = z.object({
-  id: optional(line(200)),
-  source: optional(
-    z
+const fileEntry = z
+  .object({
+    id: line(200),
+    source: z
       .string()
-      .regex(/^[\w.-]{1,40}$/)
-      .toLowerCase(),
-  ),
-  title: z.preprocess(
-    (value) => asText(value ?? ''),
-    line(games.MAX_TITLE_LENGTH, 1).refine(
+      .toLowerCase()
+      .regex(/^[\w.-]{1,40}$/),
+    title: line(games.MAX_TITLE_LENGTH, 1).refine(
+      // What is left of a letter that was saved in the wrong encoding.
       (title) => !title.includes('\ufffd'),
       'common.invalid.characters',
     ),
-  ),
-  platforms: list(parsed(platformNamed, 'catalogue.rows.platform'), BETWEEN_PLATFORMS, 40).refine(
-    (platforms) => platforms.length > 0,
-    'common.invalid.required',
-  ),
-  releaseYear: optional(year),
-  releaseYears: optional(z.partialRecord(platformId, optional(year))),
-  coverUrl: optional(address),
-  screenshotUrls: list(address, BETWEEN_ADDRESSES, games.MAX_SCREENSHOTS),
-  videoUrls: list(video, BETWEEN_ADDRESSES, games.MAX_VIDEOS),
-  description: optional(text(games.MAX_DESCRIPTION_LENGTH)),
-  aliases: list(line(games.MAX_TITLE_LENGTH), /[|;\n]/, games.MAX_ALIASES),
-  barcodes: list(parsed(normaliseBarcode, 'catalogue.rows.barcode'), /[|;\n]|(?<=\d{8}),/, 50),
-  credit: list(line(games.MAX_CREDIT_LENGTH), /[|\n]/, games.MAX_CREDITS),
-});
+    platforms: list(
+      parsed(platformNamed, 'catalogue.rows.platform'),
+      BETWEEN_PLATFORMS,
+      MAX_LISTED,
+    ).refine((platforms) => platforms.length > 0, 'common.invalid.required'),
+    releaseYear: year,
+    releaseYears: z.partialRecord(platformId, games.releaseYear.nullable()),
+    coverUrl: address,
+    screenshotUrls: list(address, BETWEEN_ADDRESSES, games.MAX_SCREENSHOTS),
+    videoUrls: list(video, BETWEEN_ADDRESSES, games.MAX_VIDEOS),
+    description: text(games.MAX_DESCRIPTION_LENGTH),
+    aliases: list(line(games.MAX_TITLE_LENGTH), /[|;\n]/, games.MAX_ALIASES),
+    barcodes: list(
+      parsed(normaliseBarcode, 'catalogue.rows.barcode'),
+      BETWEEN_BARCODES,
+      MAX_LISTED,
+    ),
+    credit: list(line(games.MAX_CREDIT_LENGTH), /[|\n]/, games.MAX_CREDITS),
+  })
+  .partial()
+  .required({ title: true, platforms: true });
 
 export type EntryField = keyof typeof fileEntry.shape;
 export const entryFields = Object.keys(fileEntry.shape) as EntryField[];
 
+/** Far above any real value. It keeps a cell of megabytes away from the patterns. */
+const MAX_CELL_LENGTH = 64_000;
+
 /** One row of a CSV or one object of a JSON file, read as leniently as it can be without guessing. */
-export const entryToRow = fileEntry.transform((entry): ImportRow => {
-  const { id, source, platforms, releaseYear, releaseYears, credit, ...content } = entry;
-  const yearOn = (platform: (typeof platforms)[number]) =>
-    releaseYears?.[platform] ?? releaseYear ?? null;
+export function readEntry(values: Partial<Record<EntryField, unknown>>): ImportRow | FieldError {
+  const given: Record<string, unknown> = { title: '', platforms: [] };
+  for (const [field, raw] of Object.entries(values)) {
+    if (typeof raw === 'string' && raw.length > MAX_CELL_LENGTH) {
+      return { field, code: 'common.invalid.lengthMax', values: { limit: MAX_CELL_LENGTH } };
+    }
+    const value = asText(raw);
+    // "None" and "Unknown" may well be titles.
+    if (field === 'title' ? value != null : hasValue(value)) given[field] = value;
+  }
+  const { data, error } = fileEntry.safeParse(given);
+  if (!data) return describeIssue(error.issues[0]!);
+
+  const {
+    id,
+    source = FILE_SOURCE,
+    platforms,
+    releaseYear,
+    releaseYears,
+    credit,
+    ...content
+  } = data;
+  const releases = platforms
+    .toSorted()
+    .map((one) => [one, releaseYears?.[one] ?? releaseYear ?? null] as const);
   return {
     origin: 'file',
     ...content,
-    releases: Object.fromEntries(platforms.toSorted().map((one) => [one, yearOn(one)])),
+    releases: Object.fromEntries(releases),
     credits: credit,
-    source: id === undefined ? undefined : { name: source ?? FILE_SOURCE, id },
+    source: id === undefined ? undefined : { name: source, id },
   };
-});
+}

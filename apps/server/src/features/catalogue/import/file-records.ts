@@ -5,6 +5,7 @@ import { decodeText } from '../../../platform/spreadsheet/read-spreadsheet.ts';
 import { readWorkbook } from '../../../platform/spreadsheet/read-workbook.ts';
 import { tooManyRows, type SheetRow } from '../../../platform/spreadsheet/sheet-row.ts';
 import { isZip } from '../../../platform/zip.ts';
+import { quotable } from '../../../platform/quotable.ts';
 import { entryFields, type EntryField } from './file-entry.ts';
 
 /** A file cut into its entries, before their values are read. */
@@ -81,7 +82,9 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new Problem(422, 'catalogue.files.json', { values: { cause: (error as Error).message } });
+    throw new Problem(422, 'catalogue.files.json', {
+      values: { cause: quotable((error as Error).message, 200) },
+    });
   }
 }
 

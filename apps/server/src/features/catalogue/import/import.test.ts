@@ -233,7 +233,7 @@ describe('files as people save them', () => {
     ],
     [
       'decomposed accents, dates and padding',
-      `Release Year , TITLE,Platforms\n2023-05-12,"${title.normalize('NFD')}", xsx ; PlayStation 5\n1986.0, 1942 ,nes`,
+      `Release Year , TITLE,Platforms\n2023-05-12,"${title.normalize('NFD')}", xsx ; PlayStation 5\n1.986E+03, 1942 ,nes`,
     ],
     [
       'a workbook',

@@ -8,7 +8,8 @@ export interface TypedWord {
   readings: Reading[];
 }
 
-const WHOLE_NAME_BONUS = 5;
+const WHOLE_NAME_BONUS = 2.5;
+const VERBATIM_NAME_BONUS = 6;
 const SAME_ORDER_BONUS = 1;
 const SAME_START_BONUS = 0.6;
 const ALIAS_PENALTY = 0.5;
@@ -48,6 +49,7 @@ export class NameScorer {
     let covered = 0;
     let convincing = true;
     let complete = true;
+    let verbatim = true;
 
     for (const word of this.words) {
       let best: Reading | undefined;
@@ -78,18 +80,21 @@ export class NameScorer {
       total += best.score;
       convincing &&= best.convincing;
       complete &&= best.complete;
+      verbatim &&= best.verbatim;
     }
 
     const game = gameOfName[name]!;
     const unmatched = Math.max(0, wordCount - covered);
     this.convincing = convincing;
     this.whole = complete && unmatched === 0;
+    // Initials by themselves fit too many names by chance.
+    const onlyInitials = required === 1 && used >> wordCount !== 0;
+    const wholeBonus = verbatim ? VERBATIM_NAME_BONUS : WHOLE_NAME_BONUS;
     this.score =
       total / required +
       standing[game]! +
       this.orderBonus() +
-      // Initials fit too many names by chance to count as spelling one out.
-      (this.whole && (required > 1 || used >> wordCount === 0) ? WHOLE_NAME_BONUS : 0) -
+      (this.whole && !onlyInitials ? wholeBonus : 0) -
       (gameOfName[name - 1] === game ? ALIAS_PENALTY : 0) -
       Math.min(unmatched, MAX_PENALISED_WORDS) * UNMATCHED_WORD_PENALTY;
     return true;

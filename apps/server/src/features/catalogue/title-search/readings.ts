@@ -16,11 +16,14 @@ export interface Reading {
   complete: boolean;
   /** Whether a match by it shows that the word was typed as meant. */
   convincing: boolean;
+  /** Whether the title has these very letters: "Mega Man 10" is another game than "Mega Man X". */
+  verbatim: boolean;
 }
 
 /** What a reading is worth. A title's score starts from the mean over the typed words. */
 const SCORE = {
   word: 10,
+  numeral: 10,
   runTogether: 9.7,
   prefix: 8.5,
   initials: 8.5,
@@ -32,8 +35,16 @@ const SCORE = {
 } as const;
 type Kind = keyof typeof SCORE;
 
-const COMPLETE = new Set<Kind>(['word', 'runTogether', 'initials', 'typo']);
-const CONVINCING = new Set<Kind>(['word', 'runTogether', 'initials', 'prefix', 'numberPrefix']);
+const COMPLETE = new Set<Kind>(['word', 'numeral', 'runTogether', 'initials', 'typo']);
+const CONVINCING = new Set<Kind>([
+  'word',
+  'numeral',
+  'runTogether',
+  'initials',
+  'prefix',
+  'numberPrefix',
+]);
+const VERBATIM = new Set<Kind>(['word', 'runTogether']);
 
 const MIN_TYPO_LENGTH = 5;
 const MIN_RUN_TOGETHER_PREFIX = 4;
@@ -46,6 +57,7 @@ const reading = (kind: Kind, steps: Span[], covers = steps.length): Reading => (
   score: SCORE[kind],
   complete: COMPLETE.has(kind),
   convincing: CONVINCING.has(kind),
+  verbatim: VERBATIM.has(kind),
 });
 
 /** `text` as a whole word and as the beginning of longer ones, after the words in `before`. */
@@ -81,7 +93,7 @@ export function readingsAsTyped(words: Vocabulary, typed: string): Reading[] {
   const isNumber = /^\d/.test(typed);
   const numeral = exactly(words, otherNumeral(typed) ?? typed);
   const plain = endings(words, typed, [], 'word', isNumber ? 'numberPrefix' : 'prefix');
-  if (numeral && otherNumeral(typed)) plain.push(reading('word', [numeral]));
+  if (numeral && otherNumeral(typed)) plain.push(reading('numeral', [numeral]));
   if (isNumber || typed.length === 1) return plain;
 
   const initials = endings(words, INITIALS_MARK + typed, [], 'initials', 'initialsPrefix');

@@ -1,0 +1,62 @@
+import * as z from 'zod';
+import { artUrl, releaseYear, youtubeUrl } from '@swapshelf/contracts/games';
+import { quotable } from '../../../platform/quotable.ts';
+
+/** What spreadsheets and exports write where they have no value. */
+const NO_VALUE = /^(?:|-+|[–—?…]|\.\.\.|#?n\/?a|nan|null|none|\\N|tb[ad]|unknown|\[\])$/i;
+const INVISIBLE = /[\u200b\ufeff\u00ad]/g;
+
+/** Spreadsheets and JSON writers turn "1942" and barcodes into numbers. */
+export const asText = (value: unknown) =>
+  typeof value === 'number' || typeof value === 'string'
+    ? String(value).normalize().replace(INVISIBLE, '').trim()
+    : value;
+
+export const hasValue = (value: unknown) =>
+  value != null && !(typeof value === 'string' && NO_VALUE.test(value));
+
+/** A list is a JSON array, or text with separators, which may be an array pasted into a cell. */
+export const list = <Item extends z.ZodType>(item: Item, separator: RegExp, max: number) =>
+  z.preprocess((value) => {
+    const text = typeof value === 'string' ? value : undefined;
+    const pasted = text && /^\[\s*["'](.*)["']\s*\]$/s.exec(text)?.[1]?.split(/["']\s*,\s*["']/);
+    const items = pasted ?? text?.split(separator) ?? value;
+    return Array.isArray(items) ? items.map(asText).filter(hasValue) : items;
+  }, z.array(item).max(max));
+
+/** Reads a value with `parse`, and quotes it in the error where that gives nothing. */
+export const parsed = <Value>(
+  parse: (value: string) => Value | null | undefined,
+  message: string,
+) =>
+  z.string().transform((value, context) => {
+    const result = parse(value);
+    if (result != null) return result;
+    context.addIssue({ code: 'custom', message, params: { value: quotable(value) } });
+    return z.NEVER;
+  });
+
+/** A year as a number with a thousands separator or decimals, or within a date. */
+const YEAR_FORMS = [
+  /^(\d[,.'’\s]?\d{3})(?:[.,]0+)?$/,
+  /^(\d{4})[-/.]\d{1,2}(?:[-/.]\d{1,2}(?:[T ][\d:.+Z-]+)?)?$/,
+  /^\d{1,2}[-/.]\d{1,2}[-/.](\d{4})$/,
+];
+
+function parseYear(typed: string) {
+  const value = typed.normalize('NFKC');
+  const digits = YEAR_FORMS.map((form) => form.exec(value)?.[1]).find(Boolean);
+  return releaseYear.safeParse(Number(digits?.replace(/\D/g, '') ?? value)).data;
+}
+
+function parseAddress(value: string) {
+  const href = /^https?:\/\//i.test(value) ? URL.parse(value)?.href : undefined;
+  return artUrl.safeParse(href).data;
+}
+
+export const year = parsed(parseYear, 'catalogue.rows.year');
+export const address = parsed(parseAddress, 'catalogue.rows.address');
+export const video = parsed(
+  (value) => (/^[\w-]{11}$/.test(value) ? youtubeUrl(value) : parseAddress(value)),
+  'catalogue.rows.address',
+);
