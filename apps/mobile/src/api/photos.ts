@@ -1,5 +1,5 @@
 import { uploadPhoto } from '@swapshelf/contracts/photos';
+import { bytesOf } from './base64';
 import { call } from './client';
 
-export const uploadJpeg = (base64: string) =>
-  call(uploadPhoto, { body: Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)) });
+export const uploadJpeg = (base64: string) => call(uploadPhoto, { body: bytesOf(base64) });

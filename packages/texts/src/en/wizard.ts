@@ -12,6 +12,7 @@ export const wizard = {
     details: 'Photos and description',
     preview: 'Preview',
   },
+  check: 'Something is missing or wrong. See the marked fields',
   notStated: 'Not stated',
   yes: 'Yes',
   no: 'No',
@@ -19,7 +20,8 @@ export const wizard = {
   next: 'Next',
   toPreview: 'Skip to preview',
   close: 'Save draft and close',
-  draftKept: 'Draft saved on this device',
+  draftKept_one: 'Draft saved on this device',
+  draftKept_other: '{{count}} drafts saved on this device',
   draftGone: 'This draft has been published or deleted',
   notSaved: 'This draft could not be saved on your device. Publish it before you leave',
   home: {
@@ -128,6 +130,7 @@ export const wizard = {
   },
   preview: {
     heading: 'Ready to publish?',
+    editHeading: 'What do you want to change?',
     change: 'Change something',
     fix: 'Go to “{{step}}”',
     discard: 'Discard changes',
@@ -154,6 +157,5 @@ export const wizard = {
     publish_other: 'Publish {{count}} ads',
     published_one: '{{count}} ad published',
     published_other: '{{count}} ads published',
-    check: 'Something is missing or wrong. See the marked fields',
   },
 };

@@ -14,8 +14,11 @@ const warnNotSaved = () => toast(i18n.t('wizard.notSaved'), { tone: 'danger' });
 const isAbandoned = (draft: Draft) => !draft.kept && dayjs().diff(draft.savedAt, 'hour') >= 1;
 
 /** Reads the device's drafts again: on the web, another tab may have changed them. */
-export async function loadDrafts() {
+export async function loadDrafts(): Promise<void> {
+  const before = useDrafts.getState();
   const stored = await draftStore.list().catch(() => undefined);
+  // What was read is older than a draft saved in the meantime.
+  if (useDrafts.getState() !== before) return loadDrafts();
   const drafts: Record<string, Draft> = stored ? {} : { ...useDrafts.getState().drafts };
   for (const { id, payload } of stored ?? []) {
     const draft = JSON.parse(payload) as Draft;

@@ -2,13 +2,14 @@ import { adInput } from '@swapshelf/contracts/ad-input';
 import { MAX_ADS_AT_ONCE } from '@swapshelf/contracts/ads';
 import { useMutation } from '@tanstack/react-query';
 import Library from 'lucide-react-native/icons/library';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { publishAds } from '../../api/my-ads';
 import { readDraft, type Draft } from '../../components/ad-drafts/draft';
-import { withChange, type DraftChange } from '../../components/ad-drafts/drafts';
+import { saveDraft, withChange, type DraftChange } from '../../components/ad-drafts/drafts';
 import { useSeveral } from '../../components/ad-drafts/open-wizard';
 import { errorMessage } from '../../i18n/errors';
+import { i18n } from '../../i18n/i18n';
 import { go } from '../../navigation/go';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -30,6 +31,13 @@ const changeWhere = (isMeant: (draft: Draft) => boolean) => (change: DraftChange
     drafts: drafts.map((draft) => (isMeant(draft) ? withChange(draft, change) : draft)),
   }));
 
+/** Prices typed before backing out are not lost: those games wait as drafts under Sell. */
+function keepStartedAsDrafts() {
+  const started = useSeveral.getState().drafts.filter(({ amounts }) => amounts.priceCents !== '');
+  for (const draft of started) saveDraft({ ...draft, kept: true });
+  if (started.length > 0) toast(i18n.t('wizard.draftKept', { count: started.length }));
+}
+
 /** The short way for games from the shelf: a price each, and the same terms for all. */
 export function ListSeveralScreen() {
   const { t } = useTranslation();
@@ -38,6 +46,8 @@ export function ListSeveralScreen() {
   const [isChecked, setChecked] = useState(false);
   const read = drafts.map((draft) => ({ draft, ...readDraft(draft, usualPlace.exists) }));
   const hasErrors = read.some(({ errors }) => errors.length > 0);
+
+  useEffect(() => keepStartedAsDrafts, []);
 
   const publishing = useMutation({
     meta: { silent: true },
@@ -86,7 +96,7 @@ export function ListSeveralScreen() {
   const failure = publishing.error ? errorMessage(publishing.error) : undefined;
   const footer = (
     <>
-      <FieldError message={isChecked && hasErrors ? t('wizard.several.check') : failure} />
+      <FieldError message={isChecked && hasErrors ? t('wizard.check') : failure} />
       <Button
         label={t('wizard.several.publish', { count })}
         loading={publishing.isPending}

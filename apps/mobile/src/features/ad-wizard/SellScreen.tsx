@@ -1,4 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
+import Library from 'lucide-react-native/icons/library';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,6 +16,7 @@ import { go } from '../../navigation/go';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
@@ -53,17 +56,16 @@ export function SellScreen() {
           ))}
         </Panel>
       )}
-      <EmptyState icon={Tag} title={t('wizard.home.heading')} message={t('wizard.home.body')}>
-        <Row wrap justify="center">
-          <Button
-            variant="plain"
-            label={t('wizard.home.gameLater')}
-            onPress={() => void startAd({ game: null }, { step: 'condition' })}
-          />
-          <Button variant="plain" label={t('wizard.home.fromShelf')} onPress={() => go('Shelf')} />
-          <Button variant="plain" label={t('ads.mine.title')} onPress={() => go('MyAds')} />
-        </Row>
-      </EmptyState>
+      <EmptyState icon={Tag} title={t('wizard.home.heading')} message={t('wizard.home.body')} />
+      <Panel divided>
+        <ListRow icon={Library} title={t('wizard.home.fromShelf')} onPress={() => go('Shelf')} />
+        <ListRow
+          icon={Pencil}
+          title={t('wizard.home.gameLater')}
+          onPress={() => void startAd({ game: null }, { step: 'condition' })}
+        />
+        <ListRow icon={Tag} title={t('ads.mine.title')} onPress={() => go('MyAds')} />
+      </Panel>
     </Screen>
   );
 }

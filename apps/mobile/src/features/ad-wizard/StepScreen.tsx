@@ -13,15 +13,16 @@ import { leaveWizard, openStep } from './wizard-stack';
 interface Props extends Omit<ComponentProps<typeof Screen>, 'title'> {
   draft: Draft;
   step: Step;
+  heading?: string;
 }
 
 /** The frame around each of the seven steps. */
-export function StepScreen({ draft, step, children, ...screen }: Props) {
+export function StepScreen({ draft, step, heading, children, ...screen }: Props) {
   const { t } = useTranslation();
 
   function close() {
     leaveWizard();
-    if (draft.kept) toast(t('wizard.draftKept'));
+    if (draft.kept) toast(t('wizard.draftKept', { count: 1 }));
   }
 
   return (
@@ -31,7 +32,7 @@ export function StepScreen({ draft, step, children, ...screen }: Props) {
       top={<StepBar current={step} onOpen={(chosen) => openStep(draft.id, chosen)} />}
       {...screen}
     >
-      <Text variant="heading">{t(`wizard.${step}.heading`)}</Text>
+      <Text variant="heading">{heading ?? t(`wizard.${step}.heading`)}</Text>
       {children}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { Trx } from '../../platform/db/database.ts';
 import type { AdLedger } from './ad-ledger.ts';
-import { adsOfSeller, idsNamingGame } from './ads.queries.ts';
+import { adsOfSeller, findAd, idsNamingGame } from './ads.queries.ts';
+import type { AdRecord } from './ads.tables.ts';
 
 const NOTHING_PERSONAL = {
   description: '',
@@ -16,7 +17,7 @@ export function createAdUpkeep(ledger: AdLedger) {
   /** Each ad is read when its turn comes, since a listener may change the next along with one. */
   async function* eachLocked(trx: Trx, adIds: string[]) {
     await ledger.lock(trx, adIds);
-    for (const adId of adIds) yield await ledger.lockOne(trx, adId);
+    for (const adId of adIds) yield (await findAd(trx, adId)) as AdRecord;
   }
 
   const idsOfSeller = async (trx: Trx, sellerId: string) =>

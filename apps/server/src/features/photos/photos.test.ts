@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { request } from 'node:http';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { adBody, publishAd } from '../../../test/ads.ts';
@@ -76,6 +77,22 @@ describe('an upload', () => {
     const reply = await ann.post('/photos', await plainJpeg());
     expect(reply).toMatchObject({ status: 507, body: { code: 'common.errors.diskFull' } });
     expect(await exists((await uploadPhoto(ann)).url)).toBe(true);
+  });
+
+  it('is turned away while others fill the memory set aside, and not afterwards', async () => {
+    const headers = {
+      authorization: `Bearer ${ann.tokens.idToken}`,
+      'content-type': 'image/jpeg',
+      'content-length': 10 * 1024 * 1024,
+    };
+    const stalled = Array.from({ length: 8 }, () =>
+      request(`${site.url}/api/v1/photos`, { method: 'POST', headers }),
+    );
+    for (const upload of stalled) upload.on('error', () => undefined).flushHeaders();
+    const statusOfText = async () => (await ann.post('/photos', Buffer.from('text'))).status;
+    await expect.poll(statusOfText, { interval: 500, timeout: 10_000 }).toBe(503);
+    for (const upload of stalled) upload.destroy();
+    await expect.poll(statusOfText, { interval: 500, timeout: 10_000 }).toBe(415);
   });
 
   it('is refused past the day’s limit', async () => {

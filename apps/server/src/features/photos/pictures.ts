@@ -5,7 +5,7 @@ import sharp, { type Sharp } from 'sharp';
 import { Problem } from '../../platform/problem.ts';
 
 const THUMBNAIL_LONG_EDGE = 480;
-const MAX_WAITING = 24;
+const MAX_WAITING = 64;
 
 // An interlaced PNG is decoded whole, at up to eight bytes a pixel; a JPEG shrinks as it is read.
 const MAX_MEGAPIXELS = new Map([
@@ -21,6 +21,8 @@ const inTurn = pLimit(1);
 
 const refusal = (status: number, reason: string, values?: { limit: number }) =>
   new Problem(status, `photos.errors.${reason}`, { field: 'photo', values });
+
+export const tooBusy = () => new Problem(503, 'photos.errors.busy', { retryAfterSeconds: 2 });
 
 function damaged(): never {
   throw refusal(400, 'damaged');
@@ -50,7 +52,7 @@ const toJpeg = (image: Sharp, longEdge: number, quality: number) =>
 /** A JPEG or PNG as an upright JPEG of limited size without metadata, and its thumbnail. */
 export async function renderPicture(bytes: Uint8Array) {
   await checkPicture(bytes);
-  if (inTurn.pendingCount >= MAX_WAITING) throw new Problem(503, 'photos.errors.busy');
+  if (inTurn.pendingCount >= MAX_WAITING) throw tooBusy();
   return inTurn(async () => {
     const full = await toJpeg(decode(bytes).autoOrient(), PHOTO_LONG_EDGE, 82).catch(damaged);
     const thumbnail = await toJpeg(sharp(full.data), THUMBNAIL_LONG_EDGE, 75);

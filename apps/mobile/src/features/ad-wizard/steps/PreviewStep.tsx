@@ -89,7 +89,7 @@ export function PreviewStep({ draft, ad, errors }: Props) {
   );
 
   const changes = (
-    <Panel title={t('wizard.preview.change')}>
+    <Panel title={draft.editId ? undefined : t('wizard.preview.change')}>
       <Row wrap>
         {steps.slice(0, -1).map((step) => (
           <Chip
@@ -107,7 +107,12 @@ export function PreviewStep({ draft, ad, errors }: Props) {
 
   // Whoever edits a published ad has come to change something, so that comes first.
   return (
-    <StepScreen draft={draft} step="preview" footer={footer}>
+    <StepScreen
+      draft={draft}
+      step="preview"
+      heading={draft.editId ? t('wizard.preview.editHeading') : undefined}
+      footer={footer}
+    >
       {!!draft.editId && changes}
       <DraftPreview draft={draft} ad={ad} />
       {!draft.editId && changes}

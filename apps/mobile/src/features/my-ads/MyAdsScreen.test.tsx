@@ -1,0 +1,54 @@
+import { changeMyAds, listMyAds } from '@swapshelf/contracts/ads';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { answer } from '../../../test/api';
+import { renderScreen } from '../../../test/render';
+import { anAd } from '../../../test/browse-ads';
+import { MyAdsScreen } from './MyAdsScreen';
+
+const standing = { expiresAt: '2027-03-06T12:00:00.000Z', expired: false, moderationReason: null };
+const mine = (title: string, rest = {}) => anAd({ id: title, title, standing, ...rest });
+const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+function show(tab: string, items: object[]) {
+  answer(listMyAds, {
+    items,
+    nextCursor: null,
+    counts: { active: 0, paused: 0, sold: 0, review: 0, [tab]: items.length },
+  });
+  return renderScreen(<MyAdsScreen params={{ tab }} />, { as: 'member' });
+}
+
+test('without ads it says what to do', async () => {
+  await show('active', []);
+  expect(await screen.findByText('Nothing listed')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: /Moderated/ })).toBeNull();
+});
+
+test('several ads are paused at once, with undo', async () => {
+  const changes = answer(changeMyAds, ({ body }) => ({
+    changed: (body as { ids: string[] }).ids,
+    skipped: [],
+  }));
+  await show('active', [mine('One'), mine('Two'), mine('Three')]);
+  await press('Select several');
+  await press('Select all');
+  await press(/^Two/, 'checkbox');
+  await press('Pause');
+  await screen.findByText('2 ads paused');
+  await press('Undo');
+  await waitFor(() =>
+    expect(changes.map(({ body }) => body)).toEqual([
+      { action: 'pause', ids: ['One', 'Three'] },
+      { action: 'renew', ids: ['One', 'Three'] },
+    ]),
+  );
+});
+
+test('a hidden ad shows its reason and no way back', async () => {
+  await show('review', [
+    mine('One', { status: 'hidden', standing: { ...standing, moderationReason: 'A copy' } }),
+  ]);
+  expect(await screen.findByText('Reason: A copy')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Resume|Renew/ })).toBeNull();
+});
