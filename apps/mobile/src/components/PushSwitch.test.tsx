@@ -10,8 +10,12 @@ import { refreshPushDevice, releasePushDevice } from '../api/push-device';
 import { App } from '../App';
 import { PushSwitch } from './PushSwitch';
 
+const identity = { endpoint: 'http://localhost:3000/identity', clientId: 'test' };
 const token = 'ExponentPushToken[this-phone]';
 
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+jest.mock('react-native-webview', () => ({}));
+jest.mock('expo-video', () => ({}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationChannelAsync: jest.fn(),
@@ -23,14 +27,14 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
-const phone = jest.mocked(Notifications);
+const phone = Notifications as unknown as Record<keyof typeof Notifications, jest.Mock>;
 
-const tapOn = (path) => ({ notification: { request: { content: { data: { path } } } } });
+const tapOn = (path: string) => ({ notification: { request: { content: { data: { path } } } } });
 const toggle = async () => fireEvent.press(await screen.findByRole('switch'));
 
 beforeEach(() => {
   jest.clearAllMocks();
-  answer(getConfig, { identity: {}, publicUrl: 'https://swapshelf.example', push: true });
+  answer(getConfig, { identity, publicUrl: 'https://swapshelf.example', push: true });
   phone.getExpoPushTokenAsync.mockResolvedValue({ data: token });
   phone.requestPermissionsAsync.mockResolvedValue({ granted: true });
 });

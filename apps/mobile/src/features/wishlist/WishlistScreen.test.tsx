@@ -25,9 +25,9 @@ const terms = { gameId: 'racer', platformId: 'ps5', maxPriceCents: 3000, maxKm: 
 const wish = { ...terms, id: MEMBER_ID, game: mockGame, matchCount: 3, lowestPriceCents: 2250 };
 const me = { id: MEMBER_ID, email: 'ann@example.com', lat: 52.53, emailAlerts: true };
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
 
-function serveWishes(...initial) {
+function serveWishes(...initial: object[]) {
   let items = initial;
   answer(listWishes, () => ({ items, nextCursor: null }));
   answer(removeWish, () => void (items = []));

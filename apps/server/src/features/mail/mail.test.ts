@@ -96,9 +96,9 @@ describe('users’ text', () => {
   const tagsOf = (html) => html.replaceAll('<br>', '').match(/<[^>]*>/g);
   const awkward = fc.constantFrom(...'<>"\'&\r\n\u2028\u0085', '<b>', '</td>', 'Bcc: x', 'é', '🎮');
 
-  it('adds no element to the HTML and no line to the subject', () => {
+  it('adds no element to the HTML and no line to the subject', async () => {
     const plain = tagsOf(render('Plain').html);
-    fc.assert(
+    await fc.assert(
       fc.property(fc.string({ unit: awkward, minLength: 1 }), (text) => {
         const { subject, html } = render(text);
         expect(subject).not.toMatch(/[\r\n\u2028\u0085]/);
