@@ -9,13 +9,15 @@ create table mail_outbox (
   letter jsonb,
   -- Other members whose name or words the letter shows, so that their purge finds it.
   about uuid[] not null default '{}',
+  -- Among mails that are due, a lower rank leaves first.
+  rank smallint not null default 0,
   due_at timestamptz not null,
   attempts integer not null default 0,
   first_attempt_at timestamptz,
   -- An attempt ended without an answer, so the recipient may already have it.
   maybe_sent boolean not null default false
 );
-create index mail_outbox_due on mail_outbox ((letter is null), due_at, id);
+create index mail_outbox_due on mail_outbox (rank, due_at, id);
 create index mail_outbox_member on mail_outbox (member_id);
 
 create table mail_blocks (

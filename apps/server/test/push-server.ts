@@ -44,8 +44,8 @@ export async function startPushService() {
   const server = createServer(async (request, response) => {
     const answer = (status: number, body: object) =>
       response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
-    const refuse = (status: number, code: string) =>
-      answer(status, { errors: [{ code, message: code }] });
+    const refuse = (status: number, code: string, details?: object) =>
+      answer(status, { errors: [{ code, message: code, details }] });
     const bytes = await buffer(request);
     const zipped = request.headers['content-encoding'] === 'gzip';
     const body = JSON.parse(String(zipped ? gunzipSync(bytes) : bytes));
@@ -53,6 +53,13 @@ export async function startPushService() {
     if (control.down) return refuse(503, 'INTERNAL_SERVER_ERROR');
     if (request.url === '/--/api/v2/push/send') {
       if (body.length > 100) return refuse(400, 'PUSH_TOO_MANY_NOTIFICATIONS');
+      const projects = Object.groupBy(
+        body.map(({ to }: Push) => to),
+        (token: string) => (token.includes('[other-') ? '@other/app' : '@test/swapshelf'),
+      );
+      if (Object.keys(projects).length > 1) {
+        return refuse(400, 'PUSH_TOO_MANY_EXPERIENCE_IDS', projects);
+      }
       return answer(200, { data: body.map(take) });
     }
     if (request.url === '/--/api/v2/push/getReceipts') {

@@ -5,6 +5,10 @@ import { ALERTS_PER_DAY } from '@swapshelf/contracts/wishlist';
 import { adRow } from '../mail/ad-row.ts';
 import type { Letter, Reader, Section } from '../mail/letter.ts';
 
+/** Service mail has rank 0, so an offer never waits behind alerts, nor an alert behind digests. */
+export const alertMail = { kind: 'alert', rank: 1 };
+export const digestMail = { kind: 'digest', rank: 2 };
+
 /** Gmail cuts a mail off at about 100 kB, and the unsubscribe link with it. */
 const MAX_DIGEST_ROWS = 40;
 

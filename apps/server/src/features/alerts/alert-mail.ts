@@ -1,4 +1,5 @@
 import type { AdCard } from '@swapshelf/contracts/ads';
+import { sql } from 'kysely';
 import { v5 as idFromName } from 'uuid';
 import type { Db, Trx } from '../../platform/db/database.ts';
 import { createHook } from '../../platform/hooks.ts';
@@ -6,14 +7,12 @@ import type { Letter, Reader, Section } from '../mail/letter.ts';
 import type { QueuedMail } from '../mail/outbox.queries.ts';
 import type { Composed, Composer, Settlement } from '../mail/outbox.ts';
 import { readerOf } from '../mail/reader.ts';
-import { alertLetter, cardSeenFrom, digestLetter } from './alert-letters.ts';
+import { alertLetter, alertMail, cardSeenFrom, digestLetter, digestMail } from './alert-letters.ts';
 import * as queries from './alerts.queries.ts';
 import type { CarriedAlert } from './alerts.queries.ts';
-import { ALERT_MAIL, type MatchingNeeds } from './matching.ts';
+import type { MatchingNeeds } from './matching.ts';
 import { dayOf, nextMorning } from './member-day.ts';
 import type { Unsubscribing } from './unsubscribing.ts';
-
-const DIGEST_MAIL = 'digest';
 
 interface Digesting {
   memberId: string;
@@ -37,7 +36,7 @@ const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
  * brings an old price or a sold ad, and the cap counts the day on which mail really leaves.
  */
 export function createAlertMail(
-  { clock, ads, outbox }: MatchingNeeds,
+  { clock, log, ads, outbox }: MatchingNeeds,
   unsubscribing: Unsubscribing,
 ) {
   const digesting = createHook<[Trx, Digesting], DigestPart | undefined>();
@@ -51,7 +50,7 @@ export function createAlertMail(
     const id = idFromName(`digest ${memberId} ${day}`, idFromName.URL);
     const { email: address, locale } = member;
     await outbox.add(trx, [
-      { id, kind: DIGEST_MAIL, member_id: memberId, address, locale, due_at: at },
+      { ...digestMail, id, member_id: memberId, address, locale, due_at: at },
     ]);
     return id;
   }
@@ -91,11 +90,21 @@ export function createAlertMail(
     return allowed.size > 0;
   }
 
+  /** A listener's fault must not leave this digest stuck, and other mail with it. */
+  async function furtherParts(trx: Trx, digest: Digesting) {
+    await sql`savepoint digest`.execute(trx);
+    const parts = await digesting.run(trx, digest).catch(async (err: unknown) => {
+      log.error({ err }, 'A digest goes without its further sections');
+      await sql`rollback to savepoint digest`.execute(trx);
+      return [];
+    });
+    return parts.filter((part) => part !== undefined);
+  }
+
   async function composeDigest(trx: Trx, mail: QueuedMail, memberId: string, alerts: LiveAlert[]) {
     if (!(await queries.findSubscriber(trx, memberId))) return undefined;
     const reader = readerOf(mail);
-    const answers = await digesting.run(trx, { memberId, digestId: mail.id, reader });
-    const parts = answers.filter((part) => part !== undefined);
+    const parts = await furtherParts(trx, { memberId, digestId: mail.id, reader });
     const cards = alerts.map(({ card }) => card);
     const letter = digestLetter(
       cards,
@@ -116,18 +125,18 @@ export function createAlertMail(
 
   const compose: Composer = async (trx, due) => {
     const letters = new Map<string, Composed>();
-    const mails = due.filter(({ kind }) => kind === ALERT_MAIL || kind === DIGEST_MAIL);
+    const mails = due.filter(({ kind }) => kind === alertMail.kind || kind === digestMail.kind);
     if (mails.length === 0) return letters;
     const alerts = await liveAlerts(trx, mails);
 
     for (const alert of alerts) {
-      const mail = mails.find(({ id, kind }) => id === alert.mail_id && kind === ALERT_MAIL);
+      const mail = mails.find(({ id, kind }) => id === alert.mail_id && kind === alertMail.kind);
       if (!mail || !(await fitsToday(trx, alert, mail))) continue;
       const letter = alertLetter(alert.card, readerOf(mail));
       letters.set(mail.id, subscription(alert.member_id, letter, [alert.card.sellerId]));
     }
     for (const mail of mails) {
-      if (mail.kind !== DIGEST_MAIL || !mail.member_id) continue;
+      if (mail.kind !== digestMail.kind || !mail.member_id) continue;
       const carried = alerts.filter(({ mail_id }) => mail_id === mail.id);
       const digest = await composeDigest(trx, mail, mail.member_id, carried);
       if (digest) letters.set(mail.id, digest);

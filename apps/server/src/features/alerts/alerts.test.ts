@@ -139,7 +139,7 @@ describe('an alert', () => {
     const members = await site.db
       .insertInto('members')
       .values(
-        Array.from({ length: 120 }, (_, index) => ({
+        Array.from({ length: 220 }, (_, index) => ({
           email: `crowd-${index}@example.com`,
           display_name: 'Player',
           created_at,
@@ -160,9 +160,9 @@ describe('an alert', () => {
     const ad = await publishAd(await signUp(site), { gameId: game.id });
     await site.runJobs();
     const alerts = site.db.selectFrom('alerts').selectAll().where('ad_id', '=', ad.id);
-    expect(await alerts.execute()).toHaveLength(120);
+    expect(await alerts.execute()).toHaveLength(220);
     expect(await alerts.innerJoin('alert_log', 'alert_id', 'alerts.id').execute()).toHaveLength(
-      240,
+      440,
     );
   });
 });
@@ -218,7 +218,7 @@ describe('the daily cap', () => {
     expect(nextMorning(new Date(moment), 'Europe/Berlin').at.toISOString()).toBe(morning);
   });
 
-  it('lets another feature fill a digest, and sends no empty one', async () => {
+  it('lets another feature fill a digest, sends no empty one, and survives that feature’s fault', async () => {
     const [told, untold] = [
       await signUp(site, { emailAlerts: true }),
       await signUp(site, { emailAlerts: true }),
@@ -228,6 +228,9 @@ describe('the daily cap', () => {
         ? { section: { heading: 'News', paragraphs: ['A swap'] }, about: [] }
         : undefined,
     );
+    site.alerts.hooks.digesting.add(async (trx, { memberId }) => {
+      if (memberId === untold.id) await trx.selectFrom('no_such_table').selectAll().execute();
+    });
     for (const { id } of [told, told, untold]) await site.alerts.requestDigest(site.db, id);
     await advanceToMorning('Europe/Berlin');
     expect(await alertsTo(told)).toMatchObject([{ subject: 'News' }]);

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { NIL } from 'uuid';
 import type { Trx } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
@@ -7,24 +6,21 @@ import type { AdsService } from '../ads/ads.service.ts';
 import type { Outbox } from '../mail/outbox.ts';
 import { readerOf } from '../mail/reader.ts';
 import type { PushService } from '../push/push.service.ts';
-import { alertPush, cardSeenFrom } from './alert-letters.ts';
+import { alertMail, alertPush, cardSeenFrom } from './alert-letters.ts';
 import { spendAllowance } from './alerts.queries.ts';
 import * as queries from './matching.queries.ts';
 import type { Wisher } from './matching.queries.ts';
 import { dayOf } from './member-day.ts';
 
-/** Small, so that the first alerts leave while the rest are still being matched. */
-const MEMBERS_AT_A_TIME = 100;
+/** Small, so that the first alerts leave early and a popular game holds up no other ad. */
+const MEMBERS_AT_A_TIME = 200;
 
-export const ALERT_MAIL = 'alert';
-
-export interface MatchingNeeds extends Pick<Platform, 'db' | 'clock'> {
+export interface MatchingNeeds extends Pick<Platform, 'db' | 'clock' | 'log'> {
   ads: AdsService;
   outbox: Outbox;
   push: PushService;
 }
 
-/** Returns a function that alerts everyone who wishes for an ad. It is safe to repeat. */
 export function createMatching({ db, clock, ads, outbox, push }: MatchingNeeds) {
   /** Pushes have their own permission, so e-mail consent does not decide them. */
   async function pushTo(trx: Trx, adId: string, wishers: Wisher[]) {
@@ -79,7 +75,7 @@ export function createMatching({ db, clock, ads, outbox, push }: MatchingNeeds) 
     await outbox.add(
       trx,
       told.flatMap(({ mailId, id, email, locale }) =>
-        mailId ? { id: mailId, kind: ALERT_MAIL, member_id: id, address: email, locale } : [],
+        mailId ? { ...alertMail, id: mailId, member_id: id, address: email, locale } : [],
       ),
     );
     const isFirstMatch = new Set(fresh.map(({ member_id }) => member_id));
@@ -90,14 +86,12 @@ export function createMatching({ db, clock, ads, outbox, push }: MatchingNeeds) 
     );
   }
 
-  return async function matchAd(adId: string) {
+  /** Alerts the next members who wish for an ad. Returns where to go on, if there may be more. */
+  return async function matchSome(adId: string, afterMemberId: string = NIL) {
     const ad = await ads.find(db, adId);
-    if (ad?.status !== 'active') return;
-    for (let after: string | undefined = NIL; after;) {
-      const wishers: Wisher[] = await queries.wishersOf(db, ad, after, MEMBERS_AT_A_TIME);
-      if (wishers.length > 0) await db.transaction().execute((trx) => alert(trx, adId, wishers));
-      after = wishers[MEMBERS_AT_A_TIME - 1]?.id;
-      await nextTurn();
-    }
+    if (ad?.status !== 'active') return undefined;
+    const wishers = await queries.wishersOf(db, ad, afterMemberId, MEMBERS_AT_A_TIME);
+    if (wishers.length > 0) await db.transaction().execute((trx) => alert(trx, adId, wishers));
+    return wishers[MEMBERS_AT_A_TIME - 1]?.id;
   };
 }

@@ -223,6 +223,11 @@ describe('the Mailgun adapter', () => {
   const mail = { id: 'id', kind: 'test', to: 'a@example.com', subject: 'S', text: 'T', html: 'H' };
   const outcomeWith = async (env) => (await mailerWith(env).send({ ...mail, headers: {} })).outcome;
 
+  it('keeps Mailgun’s own variables out of a user’s words', async () => {
+    await mailerWith({}).send({ ...mail, headers: {}, text: '100% fun, %unsubscribe_url%' });
+    expect(mailgun.messages.at(-1).text).toBe('100% fun, %\u2060unsubscribe_url%');
+  });
+
   it('knows both regions, and names a missing setting', () => {
     const { MAILGUN_URL: _url, ...env } = mailgun.env;
     expect(readMailgunSettings(env).url).toBe('https://api.eu.mailgun.net');
@@ -280,6 +285,15 @@ describe('push', () => {
     await site.runScheduled('push.receipts');
     expect(await tokensOf(wisher)).toEqual([live]);
     expect(await site.db.selectFrom('push_tickets').selectAll().execute()).toEqual([]);
+  });
+
+  it('a token from another Expo project does not stop the others', async () => {
+    const { wisher, publish } = await wishedGame(site);
+    await addDevice(wisher, 'ExponentPushToken[other-project]');
+    const token = await addDevice(wisher);
+    await publish();
+    expect(await site.runJobs()).toBe(0);
+    expect(expo.to(token)).toHaveLength(1);
   });
 
   it('needs no e-mail consent, and stops at ten alerts a day', async () => {

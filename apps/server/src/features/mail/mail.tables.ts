@@ -13,6 +13,7 @@ declare module '../../platform/db/database.ts' {
       locale: Locale;
       letter: JSONColumnType<Letter | null, string | null | undefined>;
       about: Generated<string[]>;
+      rank: Generated<number>;
       due_at: Date;
       attempts: Generated<number>;
       first_attempt_at: Date | null;

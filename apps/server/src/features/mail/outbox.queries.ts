@@ -13,31 +13,25 @@ export async function insertMails(db: Db, mails: NewMail[], now: Date) {
     .execute();
 }
 
-/** Service mail first, so that an offer never waits behind ten thousand alerts. */
-export async function lockDueMails(trx: Db, now: Date, limit: number): Promise<QueuedMail[]> {
-  for (const writtenLater of [false, true]) {
-    const mails = await trx
-      .selectFrom('mail_outbox')
-      .selectAll()
-      .select((eb) =>
-        eb
-          .selectFrom('members')
-          .select('time_zone')
-          .whereRef('members.id', '=', 'mail_outbox.member_id')
-          .as('time_zone'),
-      )
-      .where(sql<boolean>`(letter is null)`, '=', writtenLater)
-      .where('due_at', '<=', now)
-      .orderBy('due_at')
-      .orderBy('id')
-      .limit(limit)
-      .forUpdate()
-      .skipLocked()
-      .execute();
-    if (mails.length > 0) return mails;
-  }
-  return [];
-}
+export const lockDueMails = (trx: Db, now: Date, limit: number): Promise<QueuedMail[]> =>
+  trx
+    .selectFrom('mail_outbox')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('members')
+        .select('time_zone')
+        .whereRef('members.id', '=', 'mail_outbox.member_id')
+        .as('time_zone'),
+    )
+    .where('due_at', '<=', now)
+    .orderBy('rank')
+    .orderBy('due_at')
+    .orderBy('id')
+    .limit(limit)
+    .forUpdate()
+    .skipLocked()
+    .execute();
 
 /** Written before the mailer is called, so that a crash reads as an unknown outcome. */
 export async function markAttempted(trx: Db, ids: string[], now: Date, retryAt: Date) {
