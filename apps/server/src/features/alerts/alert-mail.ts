@@ -91,14 +91,14 @@ export function createAlertMail(
   }
 
   /** A listener's fault must not leave this digest stuck, and other mail with it. */
-  async function furtherParts(trx: Trx, digest: Digesting) {
+  async function furtherParts(trx: Trx, digest: Digesting): Promise<DigestPart[]> {
     await sql`savepoint digest`.execute(trx);
     const parts = await digesting.run(trx, digest).catch(async (err: unknown) => {
       log.error({ err }, 'A digest goes without its further sections');
       await sql`rollback to savepoint digest`.execute(trx);
       return [];
     });
-    return parts.filter((part) => part !== undefined);
+    return parts.flatMap((part) => part ?? []);
   }
 
   async function composeDigest(trx: Trx, mail: QueuedMail, memberId: string, alerts: LiveAlert[]) {

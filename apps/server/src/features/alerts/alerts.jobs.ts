@@ -18,8 +18,7 @@ export function alertsJobs(site: Platform & MatchingNeeds, alertLog: AlertLogSer
   });
   jobs.work(matchAd, async ({ adId, after }) => {
     const reached = await matchSome(adId, after);
-    // Without its dashes, or that member's purge would delete the job for everyone behind them.
-    if (reached) await jobs.enqueue(db, matchAd, { adId, after: reached.replaceAll('-', '') });
+    if (reached) await jobs.enqueue(db, matchAd, { adId, after: reached });
   });
   jobs.schedule('alerts.sweep', '37 3 * * *', alertLog.sweep);
 }
