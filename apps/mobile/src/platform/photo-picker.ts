@@ -22,10 +22,7 @@ export async function pickPhotos(
     };
     return urisOf(await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images', ...options }));
   }
-  // A browser asks by itself, and opens the camera only straight after a tap.
-  if (Platform.OS !== 'web' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return 'cameraDenied';
-  }
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'cameraDenied';
   return urisOf(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
 }
 

@@ -12,7 +12,7 @@ export const wizard = {
     details: 'Photos and description',
     preview: 'Preview',
   },
-  check: 'Something is missing or wrong. See the marked fields',
+  check: 'Something is missing or wrong',
   notStated: 'Not stated',
   yes: 'Yes',
   no: 'No',

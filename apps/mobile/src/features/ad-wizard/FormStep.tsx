@@ -57,9 +57,11 @@ export function FormStep({ draft, step, errors }: Props) {
     else updateDraft(draft.id, { checked: [...new Set([...draft.checked, step])] });
   }
 
+  // Below the five tall rows of conditions, a small screen would not show their message.
+  const complaint = t(step === 'condition' ? 'wizard.condition.required' : 'wizard.check');
   const footer = (
     <>
-      <FieldError message={isStopped ? t('wizard.check') : undefined} />
+      <FieldError message={isStopped ? complaint : undefined} />
       <Row wrap>
         {isRestComplete && next !== 'preview' && (
           <Button

@@ -7,7 +7,7 @@ import type { StepProps } from '../draft-form';
 import { ChosenGame } from '../ChosenGame';
 import { openStep } from '../wizard-stack';
 
-export function ConditionStep({ form: { draft, fields, set, errorOf } }: StepProps) {
+export function ConditionStep({ form: { draft, fields, set } }: StepProps) {
   const { t } = useTranslation();
   const yesOrNo = [
     { value: null, label: t('wizard.notStated') },
@@ -37,7 +37,6 @@ export function ConditionStep({ form: { draft, fields, set, errorOf } }: StepPro
         onChange={(condition) =>
           set({ condition, ...(condition === 'disc_only' && { boxIncluded: null }) })
         }
-        error={errorOf('condition')}
       />
       {fields.condition !== 'disc_only' && (
         <RadioGroup

@@ -37,6 +37,13 @@ export function DetailsStep({ form }: StepProps) {
             {t('wizard.details.photoCount', { used, limit })}
           </Text>
         </Row>
+        {setback && (
+          <Notice
+            tone="danger"
+            message={t(`wizard.details.${setback}`, { limit })}
+            action={setback === 'cameraDenied' ? toSettings : undefined}
+          />
+        )}
         {used > 0 && (
           <Panel divided>
             {draft.photos.map((photo, index) => (
@@ -65,13 +72,6 @@ export function DetailsStep({ form }: StepProps) {
               onPress={() => add('library')}
             />
           </Row>
-        )}
-        {setback && (
-          <Notice
-            tone="danger"
-            message={t(`wizard.details.${setback}`, { limit })}
-            action={setback === 'cameraDenied' ? toSettings : undefined}
-          />
         )}
         <Text variant="small" color="muted">
           {t('wizard.details.photosHint')}
