@@ -60,7 +60,6 @@ test('two browsers ask, offer, counter, accept, mark sold and rate', async ({
   await say(selling, 'Yes, and it has no scratches.');
   await expect(text(buying, 'Yes, and it has no scratches.')).toBeVisible();
 
-  await button(buying, 'Back').click();
   await button(buying, 'Propose price').click();
   await field(buying, 'Your price').fill('12');
   await button(buying, 'Send offer').click();

@@ -97,6 +97,7 @@ export function aDeal(status: Deal['status']): Deal {
     kind: 'sale',
     status,
     reason: null,
+    threadId: idOf(30),
     me: { ...party, ...me, confirmation: 'awaited', canBeRated: false },
     others: [{ ...party, ...ben, contactEmail: 'ben@example.com' }],
     legs: [

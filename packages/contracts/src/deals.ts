@@ -56,6 +56,8 @@ export const dealSchema = z.object({
   kind: z.enum(dealKinds),
   status: z.enum(dealStatuses),
   reason: z.enum(endReasons).nullable(),
+  /** Where the offer was made. A ring has none. */
+  threadId: id.nullable(),
   me: dealPartySchema,
   others: z.array(dealPartySchema),
   legs: z.array(legSchema),

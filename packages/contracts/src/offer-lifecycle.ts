@@ -50,6 +50,10 @@ export function offerStatusAt(
   return offer.status === from && new Date(offer.expiresAt) <= now ? to : offer.status;
 }
 
+/** While a buyer has such an offer on an ad, they cannot make another. */
+export const isStanding = ({ status }: { status: OfferStatus }) =>
+  status === 'pending' || status === 'accepted';
+
 interface OfferState {
   status: OfferStatus;
   expiresAt: Date | string;

@@ -1,5 +1,5 @@
 import { awaitChanges, getUnreadCounts, LIVE_WAIT_SECONDS } from '@swapshelf/contracts/messages';
-import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-query';
+import { QueryObserver } from '@tanstack/react-query';
 import { call } from './client';
 import { sendHeldDeclines } from './held-declines';
 import { flushOutbox } from './outbox';
@@ -13,20 +13,7 @@ const REST_MS = 300;
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = 30_000;
 
-/** Waits, but not beyond the return of the connection or of the app to the front. */
-function rest(ms: number, signal: AbortSignal) {
-  return new Promise<void>((resolve) => {
-    const timer = setTimeout(finish, ms);
-    const stops = [onlineManager.subscribe(finish), focusManager.subscribe(finish)];
-    signal.addEventListener('abort', finish);
-    function finish() {
-      clearTimeout(timer);
-      stops.forEach((stop) => stop());
-      signal.removeEventListener('abort', finish);
-      resolve();
-    }
-  });
-}
+const rest = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 async function followChanges(signal: AbortSignal) {
   let since: string | undefined;
@@ -44,31 +31,24 @@ async function followChanges(signal: AbortSignal) {
       // The server can be reached, so whatever waited for it can go.
       void flushOutbox();
       void sendHeldDeclines();
-      await rest(REST_MS, signal);
+      await rest(REST_MS);
     } catch {
       // Whatever happened meanwhile is fetched with the next answer.
       since = undefined;
-      await rest(retryMs * (1 + Math.random()), signal);
+      await rest(retryMs * (1 + Math.random()));
       retryMs = Math.min(retryMs * 2, LAST_RETRY_MS);
     }
   }
 }
 
-/** Keeps the badges and every `live` query current until `signedIn` ends. */
-export function stayUpToDate(signedIn: AbortSignal) {
-  if (signedIn.aborted) return;
+/** Keeps the badges and every `live` query current, until `signal` ends it. */
+export function stayUpToDate(signal: AbortSignal) {
+  if (signal.aborted) return;
   const stopCounting = new QueryObserver(queryClient, {
     queryKey: ['threads', 'unread'],
-    queryFn: ({ signal }) => call(getUnreadCounts, { signal }),
+    queryFn: () => call(getUnreadCounts),
     meta: { live: true },
   }).subscribe(({ data }) => data && useUnread.setState(data));
-  // A connection that died silently would otherwise hold messages back until it timed out.
-  const stopWatching = onlineManager.subscribe((isOnline) => isOnline && void flushOutbox());
-
-  signedIn.addEventListener('abort', () => {
-    stopCounting();
-    stopWatching();
-    useUnread.setState(useUnread.getInitialState());
-  });
-  void followChanges(signedIn);
+  signal.addEventListener('abort', stopCounting);
+  void followChanges(signal);
 }

@@ -1,4 +1,5 @@
 import type { Ad } from '@swapshelf/contracts/ads';
+import { isStanding } from '@swapshelf/contracts/offer-lifecycle';
 import { offerTypesFor } from '@swapshelf/contracts/offer-terms';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
@@ -7,17 +8,16 @@ import { useOpenThread } from '../api/threads';
 import { go, requireSignIn } from '../navigation/go';
 import { Button } from '../ui/Button';
 import { Row, Stack } from '../ui/Stack';
-import { useTradeWords } from './deal/use-trade-words';
+import { ProposeButton } from './deal/ProposeButton';
 
 /** What someone other than its seller can do about an ad: buy, propose, or ask. */
 export function AdBuyerActions({ ad }: { ad: Ad }) {
   const { t } = useTranslation();
-  const words = useTradeWords();
   const openThread = useOpenThread();
   const latest = useOffers({ role: 'buyer', show: 'current', adId: ad.id }).data?.pages[0]
     ?.items[0];
 
-  if (latest?.status === 'pending' || latest?.status === 'accepted') {
+  if (latest && isStanding(latest)) {
     return (
       <Button
         label={t(latest.dealId ? 'offers.buyer.viewDeal' : 'offers.buyer.viewOffer')}
@@ -31,14 +31,7 @@ export function AdBuyerActions({ ad }: { ad: Ad }) {
     requireSignIn(() => openThread.mutate(ad.id, { onSuccess: ({ id }) => go('Thread', { id }) }));
 
   const [main, ...others] = offerTypesFor(ad).map((type, index) => (
-    <Button
-      key={type}
-      variant={index === 0 ? 'primary' : 'secondary'}
-      grow
-      compact
-      label={t(`offers.buyer.${type}`, { price: words.money(ad.priceCents ?? 0) })}
-      onPress={() => requireSignIn(() => go('OfferSheet', { adId: ad.id, type }))}
-    />
+    <ProposeButton key={type} ad={ad} type={type} variant={index === 0 ? 'primary' : 'secondary'} />
   ));
   const askButton = (
     <Button

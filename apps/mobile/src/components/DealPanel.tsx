@@ -1,7 +1,10 @@
 import type { Deal, DealLeg } from '@swapshelf/contracts/deals';
 import Handshake from 'lucide-react-native/icons/handshake';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { useDeal } from '../api/deals';
+import { go } from '../navigation/go';
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { QueryState, StaleNotice } from '../ui/QueryState';
@@ -52,7 +55,7 @@ function Standing({ deal }: { deal: Deal }) {
   );
 }
 
-function Contacts({ deal: { others, me } }: { deal: Deal }) {
+function Contacts({ deal: { others, me, threadId } }: { deal: Deal }) {
   const { t } = useTranslation();
   const words = useTradeWords();
   if (!others.some((party) => party.contactEmail)) return null;
@@ -63,6 +66,15 @@ function Contacts({ deal: { others, me } }: { deal: Deal }) {
           party.contactEmail && (
             <ContactRow key={party.id} name={words.name(party)} address={party.contactEmail} />
           ),
+      )}
+      {!!threadId && (
+        <Button
+          variant="secondary"
+          compact
+          icon={MessageCircle}
+          label={t('offers.deal.conversation')}
+          onPress={() => go('Thread', { id: threadId })}
+        />
       )}
       <Text variant="small" color="muted">
         {t('offers.deal.myContact', { address: me.contactEmail })}

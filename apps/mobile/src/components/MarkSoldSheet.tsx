@@ -56,7 +56,11 @@ function Choices({ adId, onClose }: Props) {
               <ListRow
                 icon={Handshake}
                 title={t('offers.sold.to', { name })}
-                subtitle={t('offers.sold.toHint')}
+                subtitle={t(
+                  deal.others.some((party) => party.confirmation === 'awaited')
+                    ? 'offers.sold.toHintAwaiting'
+                    : 'offers.sold.toHint',
+                )}
                 onPress={() => choose(deal.id)}
               />
             )}

@@ -13,7 +13,7 @@ import { useTradeWords } from './use-trade-words';
 function stepsOf({ kind, legs, me }: Deal) {
   const mine = legs.filter((leg) => [leg.giverId, leg.receiverId].includes(me.id));
   const uses = (handover: string) => mine.some((leg) => leg.handover === handover);
-  const closing = me.confirmation === 'not_needed' ? 'awaitSold' : 'markSold';
+  const closing = me.confirmation === 'awaited' ? 'markSold' : 'awaitSold';
   return [
     ...(uses('in_person') ? (['meet'] as const) : []),
     ...(uses('cod') ? (['post'] as const) : []),

@@ -10,7 +10,7 @@ const counts = Array.from({ length: MAX_STARS }, (_, index) => index + 1);
 export function Stars({ value }: { value: number }) {
   const { t } = useTranslation();
   return (
-    <Row gap="none" accessible role="img" aria-label={t('offers.rating.stars', { count: value })}>
+    <Row gap="xs" accessible role="img" aria-label={t('offers.rating.stars', { count: value })}>
       {counts.map((count) => (
         <Icon
           key={count}

@@ -67,7 +67,13 @@ export function OfferForm(props: OfferFormProps) {
     >
       <Panel divided>
         <AdRow ad={ad} />
-        {parent?.offeredCopy && <CopyRow copy={parent.offeredCopy} />}
+        {parent?.offeredCopy && (
+          <CopyRow copy={parent.offeredCopy}>
+            <Text variant="label" color="accent">
+              {t('offers.sheet.inExchange')}
+            </Text>
+          </CopyRow>
+        )}
       </Panel>
       {ad.reserved && role === 'buyer' && (
         <Notice tone="warning" message={t('offers.sheet.reserved')} />

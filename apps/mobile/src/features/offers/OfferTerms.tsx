@@ -23,7 +23,8 @@ export function OfferTerms({ offer }: { offer: Offer }) {
           <Text variant="label" color="muted">
             {t(myRole === 'buyer' ? 'offers.terms.youGive' : 'offers.terms.youGet')}
           </Text>
-          <CopyRow copy={offeredCopy} />
+          {/* Its photos follow, so none of them stands in for the cover. */}
+          <CopyRow copy={{ ...offeredCopy, thumbnailUrls: [] }} />
           <Row wrap gap="xs">
             {offeredCopy.thumbnailUrls.map((url, index) => (
               <Picture

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Thread } from '@swapshelf/contracts/messages';
-import { focusManager } from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useEffect, useRef, useSyncExternalStore, type ComponentRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useOutbox } from '../../api/outbox';
 import { useMarkRead, useMessages } from '../../api/threads';
 import { useTradeWords } from '../../components/deal/use-trade-words';
+import { useInFront } from '../../platform/use-in-front';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { itemsOf } from '../../ui/PagedList';
@@ -15,40 +15,19 @@ import { QueryState, StaleNotice } from '../../ui/QueryState';
 import { Stack } from '../../ui/Stack';
 import { space } from '../../ui/theme';
 import { OutgoingEntry } from './OutgoingEntry';
+import { ThreadProposals } from './ThreadProposals';
 import { TimelineEntry } from './TimelineEntry';
-
-const NEAR_THE_END = 120;
+import { useThreadScroll } from './use-thread-scroll';
 
 /** A thread counts as read only while it is on top and the app is in front. */
 function useReadReceipt(thread: Thread, newestPosition: number | undefined) {
-  const isAppInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppInFront = useInFront();
   const isWatched = useIsFocused() && isAppInFront;
   const { mutate } = useMarkRead(thread.id);
   const { unreadCount } = thread;
   useEffect(() => {
     if (isWatched && unreadCount > 0 && newestPosition) mutate(newestPosition);
   }, [isWatched, unreadCount, newestPosition, mutate]);
-}
-
-/** Follows new entries and the keyboard, unless the reader has scrolled up to read. */
-function useFollowEnd(writtenCount: number) {
-  const ref = useRef<ComponentRef<typeof ScrollView>>(null);
-  const isAtEnd = useRef(true);
-  const lastOffset = useRef(0);
-  const follow = () => isAtEnd.current && ref.current?.scrollToEnd({ animated: false });
-  useEffect(() => {
-    if (writtenCount > 0) isAtEnd.current = true;
-  }, [writtenCount]);
-
-  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    // Content that grows also leaves room below, so only a move upwards counts as leaving.
-    if (below < NEAR_THE_END) isAtEnd.current = true;
-    else if (contentOffset.y < lastOffset.current) isAtEnd.current = false;
-    lastOffset.current = contentOffset.y;
-  };
-  return { ref, onScroll, scrollEventThrottle: 50, onContentSizeChange: follow, onLayout: follow };
 }
 
 /** Messages, offers and what became of them, oldest first. */
@@ -65,10 +44,9 @@ export function Timeline({ thread }: { thread: Thread }) {
 
   return (
     <ScrollView
-      {...useFollowEnd(outgoing.length)}
+      {...useThreadScroll(outgoing.length, query.data?.pages.length ?? 0)}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ minIndexForVisible: 1 }}
       contentContainerStyle={styles.content}
     >
       {query.hasNextPage && (
@@ -96,6 +74,7 @@ export function Timeline({ thread }: { thread: Thread }) {
           message={t('messages.start', { name })}
         />
       )}
+      <ThreadProposals thread={thread} />
       <StaleNotice query={query} />
     </ScrollView>
   );

@@ -5,6 +5,8 @@ import { useEffect } from 'react';
 import { onSignOut, useSession } from '../../api/session';
 import { useUnread } from '../../api/unread';
 import { forgetUnsent } from '../../api/unsent';
+import { useInFront } from '../../platform/use-in-front';
+import { useOnline } from '../../platform/use-online';
 import type { Routes } from '../screens';
 
 declare module '../screens' {
@@ -69,15 +71,20 @@ export const dealsRoutes: Routes = {
 export function DealsListeners() {
   const memberId = useSession((session) => session.memberId);
   useEffect(() => onSignOut(forgetUnsent), []);
+  useEffect(() => () => useUnread.setState(useUnread.getInitialState()), [memberId]);
+
+  // A browser has six connections to a site, so hidden tabs must not each hold one open.
+  const isInFront = useInFront();
+  const isListening = useOnline() && isInFront;
   useEffect(() => {
-    if (!memberId) return;
-    const signedIn = new AbortController();
-    // A download that fails offline is made again at the next start.
+    if (!memberId || !isListening) return;
+    const listening = new AbortController();
+    // A download that fails is made again when the connection or the app comes back.
     import('../../api/live').then(
-      ({ stayUpToDate }) => stayUpToDate(signedIn.signal),
+      ({ stayUpToDate }) => stayUpToDate(listening.signal),
       () => undefined,
     );
-    return () => signedIn.abort();
-  }, [memberId]);
+    return () => listening.abort();
+  }, [memberId, isListening]);
   return null;
 }

@@ -1,7 +1,7 @@
 import type { Deal, DealParty } from '@swapshelf/contracts/deals';
 import type { Db } from '../../platform/db/database.ts';
 import { loadCopies } from './copies.queries.ts';
-import { type DealRecord, starsGivenBy } from './deals.queries.ts';
+import { type DealRecord, findThreadOfDeal, starsGivenBy } from './deals.queries.ts';
 import type { DealPartyRow } from './deals.tables.ts';
 import { loadContacts } from './parties.queries.ts';
 
@@ -41,6 +41,7 @@ export async function viewDeal(db: Db, deal: DealRecord, reader: DealPartyRow): 
     kind: deal.kind,
     status: deal.status,
     reason: deal.reason,
+    threadId: (await findThreadOfDeal(db, deal.id))?.thread_id ?? null,
     me: viewParty(reader),
     others: deal.parties.filter((party) => party.member_id !== reader.member_id).map(viewParty),
     legs: deal.legs.map((leg) => ({

@@ -41,6 +41,9 @@ export const findLegOfAd = (db: Db, adId: string) =>
     .where('deal_status', '<>', 'cancelled')
     .executeTakeFirst();
 
+export const findThreadOfDeal = (db: Db, dealId: string) =>
+  db.selectFrom('offers').select('thread_id').where('deal_id', '=', dealId).executeTakeFirst();
+
 export async function adsSharingOpenDeals(db: Db, adIds: string[]) {
   if (adIds.length === 0) return [];
   const legs = await db

@@ -1,3 +1,4 @@
+import type { Copy } from '@swapshelf/contracts/deals';
 import type { MessageKind } from '@swapshelf/contracts/messages';
 import { formatCents } from '@swapshelf/contracts/money';
 import { OFFER_LIFETIME_DAYS } from '@swapshelf/contracts/offer-lifecycle';
@@ -5,7 +6,7 @@ import type { Offer } from '@swapshelf/contracts/offers';
 import { platforms } from '@swapshelf/contracts/platforms';
 import type { Clock } from '../../adapters/clock.ts';
 import type { Trx } from '../../platform/db/database.ts';
-import type { Letter, Reader } from '../mail/letter.ts';
+import type { AdRow, Letter, Reader } from '../mail/letter.ts';
 import type { MailService } from '../mail/mail.service.ts';
 import { otherSide, sidesOf } from '../threads/sides.ts';
 import { viewOffer } from './offer-view.ts';
@@ -37,6 +38,13 @@ function termsOf({ offer, t, locale }: Occasion) {
   ];
 }
 
+const copyRow = (copy: Copy, { offer, t }: Occasion): AdRow => ({
+  title: copy.title,
+  path: copy.adId ? `/ads/${copy.adId}` : `/threads/${offer.threadId}`,
+  coverUrl: copy.coverUrl ?? copy.thumbnailUrls[0],
+  details: [platforms[copy.platformId].shortName, t(`ads.condition.${copy.condition}`)],
+});
+
 const threadButton = ({ offer, t, values }: Occasion, kind: MessageKind) => ({
   label: t(`mail.deals.${kind}.button`, values),
   path: `/threads/${offer.threadId}`,
@@ -64,6 +72,7 @@ const letters: Partial<Record<MessageKind, (occasion: Occasion) => Letter>> = {
       }),
       paragraphs: termsOf(occasion),
       quote: offer.message || undefined,
+      ads: [offer.copy, offer.offeredCopy].flatMap((copy) => (copy ? copyRow(copy, occasion) : [])),
       after: [t('mail.deals.offer.deadline', { days: OFFER_LIFETIME_DAYS })],
       button: threadButton(occasion, 'offer'),
     };
