@@ -48,7 +48,7 @@ const dealPartySchema = partySchema.extend({
 });
 export type DealParty = z.infer<typeof dealPartySchema>;
 
-export const dealKinds = ['sale', 'swap', 'ring'] as const;
+const dealKinds = ['sale', 'swap', 'ring'] as const;
 export type DealKind = (typeof dealKinds)[number];
 
 export const dealSchema = z.object({

@@ -7,7 +7,7 @@ import { offerSchema, tradeRole } from './offers.ts';
 export const MAX_MESSAGE_LENGTH = 2000;
 
 /** A thread is one timeline: what people write, the offers they make and what became of them. */
-export const messageKinds = [
+const messageKinds = [
   'text',
   'offer',
   'accepted',

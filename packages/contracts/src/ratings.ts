@@ -13,7 +13,6 @@ const ratingSchema = z.object({
   rater: partySchema,
   createdAt: timestamp,
 });
-export type Rating = z.infer<typeof ratingSchema>;
 
 export const rateParty = endpoint({
   method: 'POST',

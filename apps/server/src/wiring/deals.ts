@@ -9,13 +9,12 @@ import { registerDealRoutes } from '../features/deals/deals.routes.ts';
 import { createDealsService } from '../features/deals/deals.service.ts';
 import { registerLiveRoutes } from '../features/live/live.routes.ts';
 import { createLiveService } from '../features/live/live.service.ts';
-import { createMessageNotices } from '../features/messages/messages.jobs.ts';
+import { createMessageNotices } from '../features/messages/message-notices.ts';
 import { messagesForExport } from '../features/messages/messages.queries.ts';
 import { registerMessageRoutes } from '../features/messages/messages.routes.ts';
 import { createMessagesService } from '../features/messages/messages.service.ts';
 import { createOfferMail } from '../features/offers/offer-mail.ts';
 import { createOfferTransitions } from '../features/offers/offer-transitions.ts';
-import { registerOfferJobs } from '../features/offers/offers.jobs.ts';
 import { deleteOffersBy, moveOffersToGame } from '../features/offers/offers.queries.ts';
 import { registerOfferRoutes } from '../features/offers/offers.routes.ts';
 import { createOffersService } from '../features/offers/offers.service.ts';
@@ -36,8 +35,8 @@ export function wireDeals(site: WithSearch) {
   const offerMail = createOfferMail(site);
   const transitions = createOfferTransitions({ ...site, threads, offerMail });
   const offers = createOffersService({ ...site, deals, threads, transitions, offerMail });
-  const notices = createMessageNotices(site, site);
-  const messages = createMessagesService({ ...site, threads, live, notices });
+  const notices = createMessageNotices({ ...site, threads });
+  const messages = createMessagesService({ ...site, threads, offers, notices });
   const ratings = createRatingsService(site, deals);
 
   registerLiveRoutes(api, live);
@@ -45,7 +44,7 @@ export function wireDeals(site: WithSearch) {
   registerOfferRoutes(api, offers);
   registerMessageRoutes(api, messages);
   registerRatingRoutes(api, ratings);
-  registerOfferJobs(site, transitions);
+  site.jobs.schedule('offers.expire', '*/10 * * * *', transitions.expireLapsed);
   site.stopping.add(live.stop);
 
   ads.hooks.locking.add((trx, { adIds }) => adsSharingOpenDeals(trx, adIds));

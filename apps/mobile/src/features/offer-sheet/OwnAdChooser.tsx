@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMyAds } from '../../api/my-ads';
 import { useAdLabels } from '../../components/ad-labels';
-import { Cover } from '../../components/Cover';
+import { CopyCover } from '../../components/deal/CopyRow';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { itemsOf } from '../../ui/PagedList';
@@ -46,11 +46,8 @@ export function OwnAdChooser({ ad, onChoose }: Props) {
                 title={own.title}
                 subtitle={labels.copy(own)}
                 leading={
-                  <Cover
-                    title={own.title}
-                    platformId={own.platformId}
-                    url={own.coverUrl ?? own.thumbnailUrl}
-                    width={44}
+                  <CopyCover
+                    copy={{ ...own, thumbnailUrls: own.thumbnailUrl ? [own.thumbnailUrl] : [] }}
                   />
                 }
                 onPress={() => {

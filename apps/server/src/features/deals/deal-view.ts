@@ -1,9 +1,9 @@
 import type { Deal, DealParty } from '@swapshelf/contracts/deals';
 import type { Db } from '../../platform/db/database.ts';
-import { loadCopies } from './copies.queries.ts';
+import { loadCopies } from './copies.ts';
 import { type DealRecord, findThreadOfDeal, starsGivenBy } from './deals.queries.ts';
 import type { DealPartyRow } from './deals.tables.ts';
-import { loadContacts } from './parties.queries.ts';
+import { loadContacts } from './parties.ts';
 
 /** Those whom a member gives to or gets from. In a ring of four, that leaves one party out. */
 export const partnersOf = ({ legs }: DealRecord, memberId: string) => [

@@ -8,7 +8,7 @@ import { createHook } from '../../platform/hooks.ts';
 import { notFound, Problem } from '../../platform/problem.ts';
 import type { AdsService } from '../ads/ads.service.ts';
 import type { LiveService } from '../live/live.service.ts';
-import { copyOf } from './copies.queries.ts';
+import { copyOf } from './copies.ts';
 import { viewDeal } from './deal-view.ts';
 import * as queries from './deals.queries.ts';
 import type { DealRecord } from './deals.queries.ts';

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { decodeCursor } from '../../platform/cursor.ts';
 
 /** Where a list that runs from newest to oldest left off. */
-const keyset = z.object({ at: timestamp.refine((at) => at >= '1970'), id });
+const keyset = z.object({ at: timestamp.startsWith('2'), id });
 export type Keyset = z.infer<typeof keyset>;
 
 export const decodeKeyset = (cursor: string | undefined) => decodeCursor(keyset, cursor);

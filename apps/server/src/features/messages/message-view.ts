@@ -1,8 +1,8 @@
 import type { Message, ThreadSummary } from '@swapshelf/contracts/messages';
 import type { Offer } from '@swapshelf/contracts/offers';
 import type { Db } from '../../platform/db/database.ts';
-import { loadCopies } from '../deals/copies.queries.ts';
-import { loadContacts } from '../deals/parties.queries.ts';
+import { loadCopies } from '../deals/copies.ts';
+import { loadContacts } from '../deals/parties.ts';
 import { otherSide, roleOf } from '../threads/sides.ts';
 import type { MessageRow } from '../threads/threads.tables.ts';
 import { lastMessages, type ThreadAsRead } from './messages.queries.ts';

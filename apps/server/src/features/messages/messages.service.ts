@@ -1,23 +1,20 @@
 import type { Thread } from '@swapshelf/contracts/messages';
 import * as z from 'zod';
-import { type Clock, DAY, HOUR } from '../../adapters/clock.ts';
+import { DAY, HOUR } from '../../adapters/clock.ts';
 import { decodeCursor, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
-import type { Db, Trx } from '../../platform/db/database.ts';
+import type { Db } from '../../platform/db/database.ts';
 import type { Limit, Limits } from '../../platform/limits.ts';
 import { notFound, Problem } from '../../platform/problem.ts';
 import type { AccountsService } from '../accounts/accounts.service.ts';
 import type { AdsService } from '../ads/ads.service.ts';
 import { decodeKeyset } from '../deals/keyset.ts';
-import { loadContacts } from '../deals/parties.queries.ts';
-import type { LiveService } from '../live/live.service.ts';
-import { loadOfferViews, viewOffer } from '../offers/offer-view.ts';
-import { findLatestOffer, findOffers } from '../offers/offers.queries.ts';
-import { otherSide, sidesOf } from '../threads/sides.ts';
-import * as threadQueries from '../threads/threads.queries.ts';
+import { loadContacts } from '../deals/parties.ts';
+import type { OffersService } from '../offers/offers.service.ts';
+import { otherSide } from '../threads/sides.ts';
 import type { ThreadsService } from '../threads/threads.service.ts';
 import type { ThreadRow } from '../threads/threads.tables.ts';
 import { loadThreadViews, viewMessage } from './message-view.ts';
-import type { MessageNotices } from './messages.jobs.ts';
+import type { MessageNotices } from './message-notices.ts';
 import * as queries from './messages.queries.ts';
 
 const messageLimit: Limit = {
@@ -35,12 +32,11 @@ const threadLimit: Limit = {
 
 interface Dependencies {
   db: Db;
-  clock: Clock;
   limits: Limits;
   accounts: AccountsService;
   ads: AdsService;
   threads: ThreadsService;
-  live: LiveService;
+  offers: OffersService;
   notices: MessageNotices;
 }
 
@@ -53,18 +49,17 @@ function requireSide<Row extends ThreadRow>(thread: Row | undefined, memberId: s
 }
 
 export function createMessagesService(dependencies: Dependencies) {
-  const { db, clock, limits, accounts, ads, threads, live, notices } = dependencies;
+  const { db, limits, accounts, ads, threads, offers, notices } = dependencies;
 
   async function getThread(memberId: string, threadId: string): Promise<Thread> {
     const [found] = await queries.findThreadsAsRead(db, memberId, [threadId]);
     const thread = requireSide(found, memberId);
     const view = await loadThreadViews(db, [thread], memberId);
-    const offer = await findLatestOffer(db, threadId);
     const otherId = otherSide(thread, memberId);
     const { isActive } = (await loadContacts(db, [otherId]))(otherId);
     return {
       ...view(thread),
-      latestOffer: offer ? await viewOffer(db, offer, memberId, clock.now()) : null,
+      latestOffer: await offers.latestInThread(memberId, threadId),
       canWrite: isActive && !(await accounts.isBlocked(db, memberId, otherId)),
     };
   }
@@ -82,7 +77,7 @@ export function createMessagesService(dependencies: Dependencies) {
     getThread,
 
     async openThread(buyerId: string, adId: string) {
-      const existing = await threadQueries.findThreadOfBuyer(db, adId, buyerId);
+      const existing = await threads.findOfBuyer(db, adId, buyerId);
       return getThread(buyerId, (existing ?? (await startThread(buyerId, adId))).id);
     },
 
@@ -104,18 +99,16 @@ export function createMessagesService(dependencies: Dependencies) {
     },
 
     async listMessages(memberId: string, threadId: string, cursor?: string) {
-      const thread = requireSide(await threadQueries.findThread(db, threadId), memberId);
+      const thread = requireSide(await threads.find(db, threadId), memberId);
       const before = decodeCursor(z.int32(), cursor) ?? thread.last_position + 1;
       const rows = await queries.pageOfMessages(db, threadId, before, PAGE_LOOKAHEAD);
       const { items, nextCursor } = toPage(rows, ({ position }) => position);
 
-      const offerIds = items.flatMap((row) => row.offer_id ?? []);
-      const offerRows = offerIds.length > 0 ? await findOffers(db, offerIds) : [];
-      const offers =
-        offerRows.length > 0
-          ? offerRows.map(await loadOfferViews(db, offerRows, memberId, clock.now()))
-          : [];
-      const offerOf = (offerId: string | null) => offers.find(({ id }) => id === offerId);
+      const shown = await offers.viewByIds(
+        memberId,
+        items.flatMap((row) => row.offer_id ?? []),
+      );
+      const offerOf = (offerId: string | null) => shown.find(({ id }) => id === offerId);
       return {
         items: items.map((row) => viewMessage(row, memberId, offerOf(row.offer_id))),
         nextCursor,
@@ -125,7 +118,7 @@ export function createMessagesService(dependencies: Dependencies) {
     send: (senderId: string, threadId: string, sent: { body: string; clientId?: string }) =>
       db.transaction().execute(async (trx) => {
         await accounts.requireTerms(trx, senderId);
-        const thread = requireSide(await threadQueries.lockThread(trx, threadId), senderId);
+        const thread = requireSide(await threads.lock(trx, threadId), senderId);
         const repeated =
           sent.clientId && (await queries.findSentMessage(trx, senderId, sent.clientId));
         if (repeated) return viewMessage(repeated, senderId);
@@ -139,18 +132,11 @@ export function createMessagesService(dependencies: Dependencies) {
 
     markRead: (memberId: string, threadId: string, position: number) =>
       db.transaction().execute(async (trx) => {
-        const thread = requireSide(await threadQueries.lockThread(trx, threadId), memberId);
-        const readTo = Math.min(position, thread.last_position);
-        await threadQueries.markRead(trx, threadId, memberId, readTo);
-        await live.notify(trx, [memberId]);
+        const thread = requireSide(await threads.lock(trx, threadId), memberId);
+        await threads.markRead(trx, thread, memberId, position);
       }),
 
-    /** For moderation. The text stays stored as evidence, and is no longer served. */
-    async setHidden(trx: Trx, messageId: string, hidden: boolean) {
-      const message = await threadQueries.setMessageHidden(trx, messageId, hidden);
-      const thread = message && (await threadQueries.findThread(trx, message.thread_id));
-      if (thread) await live.notify(trx, sidesOf(thread));
-    },
+    setHidden: threads.setHidden,
   };
 }
 

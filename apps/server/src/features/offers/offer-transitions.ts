@@ -1,6 +1,6 @@
 import { type OfferAction, offerLifecycle } from '@swapshelf/contracts/offer-lifecycle';
 import type { Clock } from '../../adapters/clock.ts';
-import type { Trx } from '../../platform/db/database.ts';
+import type { Db, Trx } from '../../platform/db/database.ts';
 import type { AdChange } from '../ads/ad-ledger.ts';
 import { endingFor } from '../deals/ad-fate.ts';
 import type { DealEnded, Ending } from '../deals/deals.service.ts';
@@ -10,14 +10,17 @@ import { statusAt } from './offer-view.ts';
 import * as queries from './offers.queries.ts';
 import type { OfferRow } from './offers.tables.ts';
 
+const EXPIRY_BATCH = 200;
+
 interface Dependencies {
+  db: Db;
   clock: Clock;
   threads: ThreadsService;
   offerMail: OfferMail;
 }
 
 /** Moves offers along the lifecycle table, and tells the thread and the other party. */
-export function createOfferTransitions({ clock, threads, offerMail }: Dependencies) {
+export function createOfferTransitions({ db, clock, threads, offerMail }: Dependencies) {
   async function take(
     trx: Trx,
     offer: OfferRow,
@@ -47,6 +50,15 @@ export function createOfferTransitions({ clock, threads, offerMail }: Dependenci
   return {
     take,
     expire,
+
+    /** Reading an offer already shows it as expired. This puts the expiry into its thread. */
+    async expireLapsed() {
+      for (;;) {
+        const lapsed = await queries.lapsedOffers(db, clock.now(), EXPIRY_BATCH);
+        for (const offer of lapsed) await db.transaction().execute((trx) => expire(trx, offer));
+        if (lapsed.length < EXPIRY_BATCH) return;
+      }
+    },
 
     async adChanged(trx: Trx, change: AdChange) {
       const ending = endingFor(change);

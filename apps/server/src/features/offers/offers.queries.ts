@@ -24,7 +24,6 @@ export const findOffers = (db: Db, ids: string[]) =>
 export const findOfferOfDeal = (db: Db, dealId: string) =>
   offers(db).where('deal_id', '=', dealId).executeTakeFirst();
 
-/** The pending or accepted offer of a thread, else the one that ended last. */
 export async function findLatestOffer(db: Db, threadId: string) {
   return offers(db)
     .where('thread_id', '=', threadId)

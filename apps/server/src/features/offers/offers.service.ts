@@ -4,11 +4,9 @@ import {
   type MemberOfferAction,
   OFFER_LIFETIME_DAYS,
   offerLifecycle,
-  offerStatusAt,
 } from '@swapshelf/contracts/offer-lifecycle';
 import type { CounterInput, OfferAnswer, OfferInput } from '@swapshelf/contracts/offers';
 import { type Clock, DAY, HOUR } from '../../adapters/clock.ts';
-import { PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
 import type { Db, Trx } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Limit, Limits } from '../../platform/limits.ts';
@@ -17,15 +15,15 @@ import type { AccountsService } from '../accounts/accounts.service.ts';
 import type { AdsService } from '../ads/ads.service.ts';
 import type { AdRecord } from '../ads/ads.tables.ts';
 import type { CatalogueService } from '../catalogue/catalogue.service.ts';
-import { copyOf } from '../deals/copies.queries.ts';
+import { copyOf } from '../deals/copies.ts';
 import type { DealsService } from '../deals/deals.service.ts';
-import { decodeKeyset } from '../deals/keyset.ts';
-import { otherSide, roleOf, sidesOf } from '../threads/sides.ts';
+import { otherSide, roleOf } from '../threads/sides.ts';
 import type { ThreadsService } from '../threads/threads.service.ts';
 import { dealFor } from './offer-deal.ts';
 import type { OfferMail } from './offer-mail.ts';
+import { createOfferReading, requireOwn } from './offer-reading.ts';
 import type { OfferTransitions } from './offer-transitions.ts';
-import { loadOfferViews, statusAt, viewOffer } from './offer-view.ts';
+import { statusAt, viewOffer } from './offer-view.ts';
 import * as queries from './offers.queries.ts';
 import type { OfferRow, OfferTermsColumns } from './offers.tables.ts';
 import { counterTerms, firstTerms } from './proposals.ts';
@@ -65,12 +63,7 @@ export function createOffersService(dependencies: Dependencies) {
   const { db, clock, limits, accounts, catalogue, ads, deals, threads, transitions, offerMail } =
     dependencies;
 
-  /** A stranger is told that there is no such offer. */
-  async function requireOwn(handle: Db, memberId: string, offerId: string) {
-    const offer = await queries.findOffer(handle, offerId);
-    if (!offer || !sidesOf(offer).includes(memberId)) throw notFound();
-    return offer;
-  }
+  const reading = createOfferReading(db, clock);
 
   async function lockForAction(trx: Trx, memberId: string, id: string, action: MemberOfferAction) {
     const seen = await requireOwn(trx, memberId, id);
@@ -152,12 +145,8 @@ export function createOffersService(dependencies: Dependencies) {
     };
   }
 
-  async function get(memberId: string, offerId: string) {
-    return viewOffer(db, await requireOwn(db, memberId, offerId), memberId, clock.now());
-  }
-
   return {
-    get,
+    ...reading,
 
     async create(buyer: Author, adId: string, sent: OfferInput) {
       const offer = await db.transaction().execute(async (trx) => {
@@ -210,25 +199,7 @@ export function createOffersService(dependencies: Dependencies) {
           await transitions.take(trx, offer, action, { by: memberId });
         }
       });
-      return get(memberId, offerId);
-    },
-
-    async list(memberId: string, { cursor, ...filter }: queries.OfferFilter & { cursor?: string }) {
-      const now = clock.now();
-      const paging = { after: decodeKeyset(cursor), limit: PAGE_LOOKAHEAD, now };
-      const rows = await queries.pageOfOffers(db, memberId, filter, paging);
-      const { items, nextCursor } = toPage(rows, ({ id, created_at }) => ({ at: created_at, id }));
-      return { items: items.map(await loadOfferViews(db, items, memberId, now)), nextCursor };
-    },
-
-    async pendingCounts(sellerId: string) {
-      const counts = await queries.pendingCountsByAd(db, sellerId, clock.now());
-      return Object.fromEntries(counts.map(({ ad_id, count }) => [ad_id ?? '', count]));
-    },
-
-    async exportFor(memberId: string) {
-      const rows = await queries.offersForExport(db, memberId);
-      return rows.map((offer) => ({ ...offer, status: offerStatusAt(offer, clock.now()) }));
+      return reading.get(memberId, offerId);
     },
   };
 }

@@ -6,7 +6,7 @@ import { notFound, Problem } from '../../platform/problem.ts';
 import { partnersOf } from '../deals/deal-view.ts';
 import type { DealsService } from '../deals/deals.service.ts';
 import { decodeKeyset } from '../deals/keyset.ts';
-import { loadContacts } from '../deals/parties.queries.ts';
+import { loadContacts } from '../deals/parties.ts';
 import * as queries from './ratings.queries.ts';
 
 interface NewRating {

@@ -5,12 +5,12 @@ import type { Db, Trx } from '../../platform/db/database.ts';
 import { Problem } from '../../platform/problem.ts';
 import type { AccountsService } from '../accounts/accounts.service.ts';
 import type { AdRecord } from '../ads/ads.tables.ts';
-import { copyOf } from '../deals/copies.queries.ts';
-import { loadContacts } from '../deals/parties.queries.ts';
+import { copyOf } from '../deals/copies.ts';
+import { loadContacts } from '../deals/parties.ts';
 import type { LiveService } from '../live/live.service.ts';
 import { sidesOf } from './sides.ts';
 import * as queries from './threads.queries.ts';
-import type { MessageRow } from './threads.tables.ts';
+import type { MessageRow, ThreadRow } from './threads.tables.ts';
 
 interface NewEntry {
   kind: MessageKind;
@@ -64,6 +64,24 @@ export function createThreadsService({ clock, accounts, live }: Dependencies) {
       await queries.noteEntry(trx, thread, message);
       await live.notify(trx, sidesOf(thread));
       return message;
+    },
+
+    find: queries.findThread,
+    findOfBuyer: queries.findThreadOfBuyer,
+    lock: queries.lockThread,
+    claimReminders: queries.claimReminders,
+
+    /** The thread must be locked, so that no entry arrives between counting and writing. */
+    async markRead(trx: Trx, thread: ThreadRow, memberId: string, position: number) {
+      await queries.markRead(trx, thread.id, memberId, Math.min(position, thread.last_position));
+      await live.notify(trx, [memberId]);
+    },
+
+    /** For moderation. The text stays stored as evidence, and is no longer served. */
+    async setHidden(trx: Trx, messageId: string, hidden: boolean) {
+      const message = await queries.setMessageHidden(trx, messageId, hidden);
+      const thread = message && (await queries.findThread(trx, message.thread_id));
+      if (thread) await live.notify(trx, sidesOf(thread));
     },
   };
 }

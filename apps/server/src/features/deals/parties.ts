@@ -1,8 +1,9 @@
 import type { Party } from '@swapshelf/contracts/deals';
 import type { Db } from '../../platform/db/database.ts';
 import { toMemberSummary } from '../accounts/member-summary.ts';
+import { findMembers } from './summaries.queries.ts';
 
-export interface Contact {
+interface Contact {
   party: Party;
   isActive: boolean;
   /** Callers show it only between the parties of an agreed deal. */
@@ -11,11 +12,7 @@ export interface Contact {
 
 /** Reads several members at once, and returns the way to look each of them up. */
 export async function loadContacts(db: Db, memberIds: string[]) {
-  const members = await db
-    .selectFrom('members')
-    .select(['id', 'display_name', 'town', 'status', 'email', 'contact_email'])
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val([...new Set(memberIds)]))))
-    .execute();
+  const members = await findMembers(db, memberIds);
   return (id: string): Contact => {
     const member = members.find((candidate) => candidate.id === id);
     const isActive = member?.status === 'active';

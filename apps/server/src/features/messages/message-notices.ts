@@ -3,11 +3,11 @@ import type { Trx } from '../../platform/db/database.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { AccountsService } from '../accounts/accounts.service.ts';
-import { loadContacts } from '../deals/parties.queries.ts';
+import { loadContacts } from '../deals/parties.ts';
 import type { MailService } from '../mail/mail.service.ts';
 import type { PushService } from '../push/push.service.ts';
 import { otherSide } from '../threads/sides.ts';
-import { claimReminders } from '../threads/threads.queries.ts';
+import type { ThreadsService } from '../threads/threads.service.ts';
 import type { ThreadRow } from '../threads/threads.tables.ts';
 import { loadThreadViews } from './message-view.ts';
 import { findThreadsAsRead } from './messages.queries.ts';
@@ -18,13 +18,25 @@ const THREADS_NAMED = 10;
 
 const remind = defineJob<{ memberId: string }>('messages.remind', { policy: 'short' });
 
+interface Dependencies extends Pick<Platform, 'db' | 'clock' | 'jobs'> {
+  mail: MailService;
+  push: PushService;
+  accounts: AccountsService;
+  threads: ThreadsService;
+}
+
 /** A push for each message at once, and one mail for all that stay unread. */
-export function createMessageNotices(
-  { db, clock, jobs }: Platform,
-  { mail, push, accounts }: { mail: MailService; push: PushService; accounts: AccountsService },
-) {
+export function createMessageNotices({
+  db,
+  clock,
+  jobs,
+  mail,
+  push,
+  accounts,
+  threads,
+}: Dependencies) {
   async function mailUnread(trx: Trx, memberId: string) {
-    const claimed = await claimReminders(trx, memberId);
+    const claimed = await threads.claimReminders(trx, memberId);
     const blocked = await accounts.blockedWith(trx, memberId);
     const ids = claimed.map((reader) => reader.thread_id);
     const unread = (await findThreadsAsRead(trx, memberId, ids)).filter(
