@@ -6,11 +6,7 @@ import type { IndexWriter } from './index-writer.ts';
 
 // A job only wakes the writer; the backlog remembers what to write. So a job may give up after a
 // minute, and the schedule takes over for as long as an outage lasts.
-const wakeWriter = defineJob('search.index', {
-  retryLimit: 12,
-  retryBackoff: false,
-  retryDelayMax: undefined,
-});
+const wakeWriter = defineJob('search.index', { retryLimit: 12, retryDelay: 1, retryDelayMax: 5 });
 
 export function searchJobs(jobs: Jobs, writer: IndexWriter) {
   jobs.workInBatches(wakeWriter, 1000, () => writer.catchUp());
