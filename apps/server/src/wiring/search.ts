@@ -4,11 +4,11 @@ import { createAdFinder, type FindInIndex } from '../features/search/ad-finder.t
 import { createCardCache } from '../features/search/card-cache.ts';
 import { createIndexWriter } from '../features/search/index-writer.ts';
 import { createOutageGuard } from '../features/search/outage-guard.ts';
-import { preparedReads } from '../features/search/prepared-reads.ts';
 import { searchJobs } from '../features/search/search.jobs.ts';
 import { searchRoutes } from '../features/search/search.routes.ts';
 import { createSearchService } from '../features/search/search.service.ts';
 import { createSqlEngine } from '../features/search/sql-engine.ts';
+import { preparedReads } from '../platform/db/prepared-reads.ts';
 import { readSettings, type Env } from '../platform/settings.ts';
 import { defineSignal } from '../platform/signals.ts';
 import type { WithAds } from './ads.ts';

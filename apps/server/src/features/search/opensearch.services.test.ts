@@ -69,6 +69,7 @@ const refuse = (status, type) => ({ status, body: { error: { type } } });
 
 beforeAll(async () => {
   await settle();
+  expect(await indexes(), 'a first start builds both indexes').toHaveLength(2);
   seller = await signUp(site);
 });
 
