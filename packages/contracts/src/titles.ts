@@ -56,7 +56,7 @@ export const titleKey = (title: string) =>
     .replace(/(\d) (?=\d)/g, '$1.')
     .replace(/ /g, '');
 
-const MAX_INITIALS = 8;
+const MAX_INITIALS = 6;
 
 /**
  * The initials that players use: of the whole title and of each subtitle, with and without a

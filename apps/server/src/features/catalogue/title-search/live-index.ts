@@ -11,6 +11,7 @@ const MAX_RECENT = 2000;
 const PAGE = 500;
 /** A letter or two match much of a large catalogue, and everybody types them. */
 const MAX_REMEMBERED_LENGTH = 3;
+const MIN_REMEMBERED_IDS = 500;
 
 interface Snapshot {
   revision: number;
@@ -18,6 +19,7 @@ interface Snapshot {
   recent: Map<string, IndexedGame>;
   segments: Segment[];
   shortSearches: LRUCache<string, TitleMatch[]>;
+  broadSearches: LRUCache<string, string[]>;
 }
 
 const snapshotOf = (revision: number, base: Segment, recent: Snapshot['recent']): Snapshot => ({
@@ -26,6 +28,7 @@ const snapshotOf = (revision: number, base: Segment, recent: Snapshot['recent'])
   recent,
   segments: recent.size > 0 ? [base, buildSegment(recent.values())] : [base],
   shortSearches: new LRUCache({ max: 500 }),
+  broadSearches: new LRUCache({ maxSize: 500_000, sizeCalculation: (ids) => ids.length }),
 });
 
 export type LiveIndex = ReturnType<typeof createLiveIndex>;
@@ -115,6 +118,11 @@ export function createLiveIndex(db: Db) {
       return matches;
     },
 
-    matchingIds: async (q: string) => allMatchingIds((await current()).segments, q),
+    async matchingIds(q: string): Promise<string[]> {
+      const { segments, broadSearches } = await current();
+      const ids = broadSearches.get(q) ?? allMatchingIds(segments, q);
+      if (ids.length >= MIN_REMEMBERED_IDS) broadSearches.set(q, ids);
+      return ids;
+    },
   };
 }

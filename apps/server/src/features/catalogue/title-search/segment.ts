@@ -1,7 +1,8 @@
-import type { GameListing } from '@swapshelf/contracts/games';
 import { platformIds, type PlatformId } from '@swapshelf/contracts/platforms';
 import { titleInitials, titleWords } from '@swapshelf/contracts/titles';
-import { toListing, type Releases } from '../game-records.ts';
+import type { Releases } from '../game-records.ts';
+import { IntList } from './int-list.ts';
+import { Listings } from './listings.ts';
 import { INITIALS_MARK } from './readings.ts';
 import type { Vocabulary } from './vocabulary.ts';
 
@@ -35,12 +36,12 @@ export interface Segment {
   /** Term `t` is in the names from `postingStarts[t]` up to `postingStarts[t + 1]`. */
   postingStarts: Int32Array;
   postings: Int32Array;
-  listing(game: number): GameListing;
+  listings: Listings;
 }
 
 /** The words that a match has used up are the bits of one integer. */
 const MAX_TERMS = 30;
-const GAMES_PER_PAGE = 1024;
+const STANDING_STEPS = 1000;
 const FAME_WEIGHT = 4 / 100;
 const PORT_WEIGHT = 0.1;
 const MAX_COUNTED_PORTS = 5;
@@ -70,56 +71,26 @@ function invert(terms: Int32Array, termStarts: Int32Array, vocabularySize: numbe
   return { postingStarts, postings };
 }
 
-/** Keeps what the picker shows as JSON outside the heap, a page of games to a buffer. */
-function createListings() {
-  const pages: Buffer[] = [];
-  let open: string[] = [];
-  const closePage = () => {
-    const ends = new Uint32Array(GAMES_PER_PAGE + 1).fill(4 * (GAMES_PER_PAGE + 1));
-    open.forEach((json, index) => (ends[index + 1] = ends[index]! + Buffer.byteLength(json)));
-    pages.push(Buffer.concat([new Uint8Array(ends.buffer), Buffer.from(open.join(''))]));
-    open = [];
-  };
-  return {
-    add({ title, coverUrl, releases }: IndexedGame) {
-      open.push(JSON.stringify([title, coverUrl, releases]));
-      if (open.length === GAMES_PER_PAGE) closePage();
-    },
-    close() {
-      closePage();
-      return pages;
-    },
-  };
-}
-
-const readListing = (ids: string[], pages: Buffer[]) => (game: number) => {
-  const page = pages[Math.floor(game / GAMES_PER_PAGE)]!;
-  const at = 4 * (game % GAMES_PER_PAGE);
-  const json = page.toString('utf8', page.readUInt32LE(at), page.readUInt32LE(at + 4));
-  const [title, coverUrl, releases] = JSON.parse(json) as [string, string | null, Releases];
-  return toListing({ id: ids[game]!, title, coverUrl, releases });
-};
-
 export function createSegmentBuilder() {
   const numbers = new Map<string, number>();
-  const listings = createListings();
+  const listings = new Listings();
   const ids: string[] = [];
-  const platformBits: number[] = [];
-  const standing: number[] = [];
-  const gameOfName: number[] = [];
-  const termStarts = [0];
-  const terms: number[] = [];
-  const wordCounts: number[] = [];
+  const platformBits = new IntList();
+  const standing = new IntList();
+  const gameOfName = new IntList();
+  const termStarts = new IntList();
+  const terms = new IntList();
+  const wordCounts = new IntList();
 
   function addName(name: string) {
     const words = titleWords(name).slice(0, MAX_TERMS);
     const initials = titleInitials(name).map((letters) => INITIALS_MARK + letters);
+    termStarts.push(terms.length);
     for (const term of [...words, ...initials].slice(0, MAX_TERMS)) {
       if (!numbers.has(term)) numbers.set(term, numbers.size);
       terms.push(numbers.get(term)!);
     }
     gameOfName.push(ids.length);
-    termStarts.push(terms.length);
     wordCounts.push(words.length);
   }
 
@@ -128,7 +99,7 @@ export function createSegmentBuilder() {
       [game.title, ...game.aliases].forEach(addName);
       const platforms = Object.keys(game.releases) as PlatformId[];
       platformBits.push(platforms.reduce((bits, platform) => bits | platformBit(platform), 0));
-      standing.push(standingOf(game));
+      standing.push(standingOf(game) * STANDING_STEPS);
       listings.add(game);
       ids.push(game.id);
     },
@@ -137,19 +108,21 @@ export function createSegmentBuilder() {
       const vocabulary = [...numbers.keys()].sort();
       const sortedNumbers = new Int32Array(vocabulary.length);
       vocabulary.forEach((term, sorted) => (sortedNumbers[numbers.get(term)!] = sorted));
-      const sortedTerms = new Int32Array(terms).map((number) => sortedNumbers[number]!);
-      const starts = new Int32Array(termStarts);
+      termStarts.push(terms.length);
+      const starts = termStarts.take();
+      const sortedTerms = terms.take();
+      sortedTerms.forEach((number, at) => (sortedTerms[at] = sortedNumbers[number]!));
       return {
         vocabulary,
         ids,
-        platformBits: new Int32Array(platformBits),
-        standing: new Float32Array(standing),
-        gameOfName: new Int32Array(gameOfName),
+        platformBits: platformBits.take(),
+        standing: new Float32Array(standing.take()).map((steps) => steps / STANDING_STEPS),
+        gameOfName: gameOfName.take(),
         termStarts: starts,
         terms: sortedTerms,
-        wordCounts: new Uint8Array(wordCounts),
+        wordCounts: new Uint8Array(wordCounts.take()),
         ...invert(sortedTerms, starts, vocabulary.length),
-        listing: readListing(ids, listings.close()),
+        listings: listings.close(),
       };
     },
   };

@@ -110,7 +110,11 @@ function createRanking(limit: number) {
       if (best.length === limit) threshold = best.at(-1)!.score;
     },
     result: (): TitleMatch[] =>
-      best.map(({ segment, game, score, fit }) => ({ game: segment.listing(game), score, fit })),
+      best.map(({ segment, game, id, score, fit }) => ({
+        game: segment.listings.read(game, id),
+        score,
+        fit,
+      })),
   };
 }
 

@@ -1,0 +1,45 @@
+import type { GameListing } from '@swapshelf/contracts/games';
+import { toListing, type GameRecord, type Releases } from '../game-records.ts';
+import { IntList } from './int-list.ts';
+
+const GAMES_PER_PAGE = 256;
+
+/** Keeps what the picker shows as JSON outside the heap, a page of games to a buffer. */
+export class Listings {
+  private readonly pages: Buffer[] = [];
+  private readonly endList = new IntList();
+  /** By game: where it ends in its page. */
+  private ends = new Int32Array();
+  private page = '';
+  private pageBytes = 0;
+
+  add({ title, coverUrl, releases }: Pick<GameRecord, 'title' | 'coverUrl' | 'releases'>) {
+    const json = JSON.stringify([title, coverUrl, releases]);
+    this.page += json;
+    this.endList.push((this.pageBytes += Buffer.byteLength(json)));
+    if (this.endList.length % GAMES_PER_PAGE === 0) this.closePage();
+  }
+
+  close() {
+    this.closePage();
+    this.ends = this.endList.take();
+    return this;
+  }
+
+  read(game: number, id: string): GameListing {
+    const start = game % GAMES_PER_PAGE === 0 ? 0 : this.ends[game - 1];
+    const json = this.pages[Math.floor(game / GAMES_PER_PAGE)]!.toString(
+      'utf8',
+      start,
+      this.ends[game],
+    );
+    const [title, coverUrl, releases] = JSON.parse(json) as [string, string | null, Releases];
+    return toListing({ id, title, coverUrl, releases });
+  }
+
+  private closePage() {
+    this.pages.push(Buffer.from(this.page));
+    this.page = '';
+    this.pageBytes = 0;
+  }
+}
