@@ -4,7 +4,7 @@ export const AD_LIFETIME_DAYS = 60;
 export const adStatuses = ['active', 'paused', 'sold', 'held', 'hidden', 'deleted'] as const;
 export type AdStatus = (typeof adStatuses)[number];
 
-export type AdActor = 'owner' | 'moderator' | 'system';
+type AdActor = 'owner' | 'moderator' | 'system';
 
 interface AdTransition {
   actor: AdActor;

@@ -55,7 +55,7 @@ const adStanding = z.object({
 });
 export type AdStanding = z.infer<typeof adStanding>;
 
-export const adSchema = adCard.extend({
+const adSchema = adCard.extend({
   game,
   seller: z.object({ id, displayName: z.string() }),
   boxIncluded: z.boolean().nullable(),
