@@ -261,6 +261,20 @@ describe('states', () => {
     expect(statuses).toEqual(['held', 'active', 'active', 'held']);
   });
 
+  it('lists no ad of a suspended member, not even one that a moderator restores', async () => {
+    const ann = await signUp(site);
+    const [listed, hidden] = [await publish(ann), await publish(ann)];
+    await act(ann, hidden, 'hide');
+    await inTransaction((trx) =>
+      site.accounts.hooks.closed.run(trx, { memberId: ann.id, cause: 'suspended' }),
+    );
+    await inTransaction((trx) => site.ads.restore(trx, hidden.id));
+    expect(await site.ads.cards(site.db, [listed.id, hidden.id])).toMatchObject([
+      { status: 'paused' },
+      { status: 'paused' },
+    ]);
+  });
+
   it('still names the game of an ad that has gone', async () => {
     const ann = await signUp(site);
     const ad = await publish(ann);
