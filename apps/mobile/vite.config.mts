@@ -40,6 +40,24 @@ const libraryPatches = [
   patch(/\/Animated(Flat|Section)List\.js$/, () => 'export default undefined;'),
 ];
 
+const firstScripts = [
+  { name: 'react', test: /\/node_modules\/react(-dom)?\// },
+  { name: 'react-native', test: /\/node_modules\/react-native-web\// },
+  { name: 'contracts', test: /\/(node_modules\/zod\/|packages\/contracts\/|zod-settings)/ },
+  { name: 'libraries', test: /\/node_modules\// },
+  { name: 'app' },
+];
+
+/** Run one after another, the first scripts leave pauses in which a slow phone can react. */
+const runInSteps: Plugin = {
+  name: 'run-in-steps',
+  transformIndexHtml: (_html, { chunk }) =>
+    firstScripts.flatMap(({ name }) => {
+      const file = chunk?.imports.find((path) => new RegExp(`/${name}-.{8}\\.js$`).test(path));
+      return file ? { tag: 'script', attrs: { type: 'module', src: `/${file}` } } : [];
+    }),
+};
+
 const preloadFont: Plugin = {
   name: 'preload-font',
   transformIndexHtml: (_html, { bundle = {} }) =>
@@ -69,7 +87,7 @@ const serviceWorker: Plugin = {
 export default defineConfig({
   root: here('public'),
   publicDir: here('public'),
-  plugins: [entryScript, libraryPatches, preloadFont, serviceWorker],
+  plugins: [entryScript, libraryPatches, runInSteps, preloadFont, serviceWorker],
   resolve: {
     alias: {
       'react-native': 'react-native-web',
@@ -101,7 +119,9 @@ export default defineConfig({
         ineffectiveDynamicImport: false,
         shimmedExport: false,
       },
-      output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
+      output: {
+        codeSplitting: { groups: firstScripts.map((group) => ({ ...group, tags: ['$initial'] })) },
+      },
     },
   },
 });

@@ -1,6 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { persistOptions, queryClient } from './api/query-client';
 import { restoreLanguage } from './i18n/language';
@@ -12,7 +12,9 @@ export function App() {
   const [hasLanguage, setHasLanguage] = useState(false);
   useEffect(() => {
     // English is built in, so a language that fails to load does not stop the app.
-    void Promise.allSettled([restoreLanguage()]).then(() => setHasLanguage(true));
+    void Promise.allSettled([restoreLanguage()]).then(() =>
+      startTransition(() => setHasLanguage(true)),
+    );
     return watchNetwork();
   }, []);
   if (!hasLanguage) return null;

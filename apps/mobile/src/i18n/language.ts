@@ -1,6 +1,6 @@
 import { locales, type Locale } from '@swapshelf/contracts/fields';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
+import { deviceLanguages } from '../platform/device-languages';
 import { storage } from '../platform/storage';
 import { i18n } from './i18n';
 
@@ -19,7 +19,7 @@ export const useLanguage = create<{ choice: LanguageChoice; language: Locale }>(
 const supported = (code: string | null) => locales.find((locale) => locale === code);
 
 function deviceLanguage() {
-  return getLocales().flatMap(({ languageCode }) => supported(languageCode) ?? [])[0] ?? 'en';
+  return deviceLanguages().flatMap((code) => supported(code) ?? [])[0] ?? 'en';
 }
 
 async function apply(choice: LanguageChoice) {

@@ -1,8 +1,9 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { lazy, Suspense, type ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../api/session';
 import { EmptyState } from '../ui/EmptyState';
+import { onDemand } from '../ui/OnDemand';
 import { InTab, Screen } from '../ui/Screen';
 import { SkeletonRows } from '../ui/Skeleton';
 import { routes } from './all-routes';
@@ -12,7 +13,7 @@ import { tabNames } from './screens';
 const components = Object.fromEntries(
   Object.entries(routes).map(([name, { load }]) => [
     name,
-    lazy(async () => ({ default: (await load()) as ComponentType<{ params?: object }> })),
+    onDemand(load as () => Promise<FunctionComponent<{ params?: object }>>, <Loading />),
   ]),
 );
 
@@ -25,9 +26,7 @@ export function RouteScreen({ route }: Props) {
   return (
     <InTab value={tabNames.includes(route.name)}>
       <ScreenBoundary>
-        <Suspense fallback={<Loading />}>
-          <Guarded route={route} />
-        </Suspense>
+        <Guarded route={route} />
       </ScreenBoundary>
     </InTab>
   );

@@ -1,4 +1,5 @@
-import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 const light = {
   sign: '#10249A',
@@ -69,7 +70,16 @@ export const columnWidth = { narrow: 720, wide: 1240 };
 
 const WIDE_FROM = 900;
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+function watchScheme(onChange: () => void) {
+  const listener = Appearance.addChangeListener(onChange);
+  return () => listener.remove();
+}
+
+/** react-native-web's `useColorScheme` subscribes anew at each render, and so can miss a change. */
+export const useScheme = () =>
+  useSyncExternalStore(watchScheme, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
 export const useColors = () => palettes[useScheme()];
 export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
 

@@ -1,7 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
-import { lazy, Suspense, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useBrowse, type Filters } from '../../api/browse';
@@ -12,6 +12,7 @@ import { Shortcuts } from '../../navigation/NavBars';
 import type { ScreenProps, Screens } from '../../navigation/screens';
 import { useOnline } from '../../platform/use-online';
 import { EmptyState } from '../../ui/EmptyState';
+import { onDemand } from '../../ui/OnDemand';
 import { Screen } from '../../ui/Screen';
 import { columnWidth, useIsWide } from '../../ui/theme';
 import { useActiveFilters } from './active-filters';
@@ -20,7 +21,7 @@ import { readFilters, writeFilters } from './filter-params';
 import { FilterChips } from './FilterChips';
 import { SearchBar } from './SearchBar';
 
-const FilterPanel = lazy(async () => ({ default: (await import('./FilterPanel')).FilterPanel }));
+const FilterPanel = onDemand(async () => (await import('./FilterPanel')).FilterPanel);
 
 const SIDE_WIDTH = 320;
 
@@ -60,13 +61,11 @@ export function BrowseScreen({ params }: ScreenProps<'Browse'>) {
       <View style={styles.panes}>
         <View style={isWide && styles.side}>
           {(isWide || isSheetOpen) && (
-            <Suspense>
-              <FilterPanel
-                filters={filters}
-                onApply={change}
-                onClose={isWide ? undefined : () => setSheetOpen(false)}
-              />
-            </Suspense>
+            <FilterPanel
+              filters={filters}
+              onApply={change}
+              onClose={isWide ? undefined : () => setSheetOpen(false)}
+            />
           )}
         </View>
         <AdShelves

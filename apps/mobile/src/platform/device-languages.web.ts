@@ -1,0 +1,3 @@
+/** expo-localization would work out currencies and separators too, which delays the first screen. */
+export const deviceLanguages = () =>
+  navigator.languages.map((tag) => new Intl.Locale(tag).language);
