@@ -22,6 +22,7 @@ export const AdCard = memo(function AdCard({ ad, width }: { ad: ShelvedAd; width
   const { t } = useTranslation();
   const labels = useAdLabels();
   const age = useFormat().age(ad.createdAt);
+  const art = ad.coverUrl ?? ad.thumbnailUrl;
   const delivery = labels.delivery(ad);
   return (
     <Touchable
@@ -30,14 +31,11 @@ export const AdCard = memo(function AdCard({ ad, width }: { ad: ShelvedAd; width
       onPress={() => go('Ad', { id: ad.id })}
       style={{ width }}
     >
-      <Cover
-        title={ad.title}
-        platformId={ad.platformId}
-        url={ad.coverUrl ?? ad.thumbnailUrl}
-        width={width}
-      />
-      <View style={styles.sticker}>
-        <PriceSticker ad={ad} />
+      <View>
+        <Cover title={ad.title} platformId={ad.platformId} url={art} width={width} />
+        <View style={[styles.sticker, art ? styles.low : styles.high]}>
+          <PriceSticker ad={ad} />
+        </View>
       </View>
       <View style={styles.label}>
         <Text variant="strong" numberOfLines={2} style={styles.title}>
@@ -66,7 +64,10 @@ export const AdCard = memo(function AdCard({ ad, width }: { ad: ShelvedAd; width
 });
 
 const styles = StyleSheet.create({
-  sticker: { position: 'absolute', top: -space.sm, right: -6 },
+  sticker: { position: 'absolute', right: -6 },
+  // Box art has its title at the top, and a drawn case has it at the bottom.
+  low: { bottom: space.sm },
+  high: { top: -space.sm },
   label: { marginTop: PLANK_HEIGHT + space.sm, gap: 1 },
   title: { fontSize: 15, lineHeight: 19 },
   delivery: { fontWeight: '400' },

@@ -71,6 +71,8 @@ export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }:
         {label}
       </Text>
       <View style={[styles.count, inline && styles.inlineCount]}>
+        {/* Keeps the name and the number apart for whatever reads them as one text. */}
+        {!!total && <Text style={styles.gap}> </Text>}
         <CountBadge count={total} />
       </View>
     </Touchable>
@@ -96,5 +98,6 @@ const useStyles = makeStyles((colors) => ({
   },
   small: { fontSize: 14, lineHeight: 19, paddingHorizontal: 1 },
   count: { position: 'absolute', top: -2, left: '54%' },
+  gap: { position: 'absolute' },
   inlineCount: { left: 20 },
 }));

@@ -19,7 +19,9 @@ export function Showcase({ ad, large }: { ad: PresentedAd; large?: boolean }) {
           url={ad.game.coverUrl}
           width={width}
         />
-        <View style={styles.sticker}>
+        <View
+          style={[styles.sticker, ad.game.coverUrl ? { bottom: space.md } : { top: -space.md }]}
+        >
           <PriceSticker ad={ad} size={width * 0.44} />
         </View>
       </View>
@@ -36,5 +38,5 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.sm,
     overflow: 'hidden',
   },
-  sticker: { position: 'absolute', top: -space.md, right: -space.xxl },
+  sticker: { position: 'absolute', right: -space.xxl },
 }));
