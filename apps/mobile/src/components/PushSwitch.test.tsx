@@ -45,7 +45,9 @@ test('the switch asks for permission, registers the phone, and removes it again'
   await toggle();
   await screen.findByRole('switch', { checked: true, disabled: false });
   expect(added).toMatchObject([{ body: { token } }]);
-  expect(phone.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  expect(phone.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
 
   await toggle();
   await screen.findByRole('switch', { checked: false, disabled: false });

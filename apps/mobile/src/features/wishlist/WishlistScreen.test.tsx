@@ -16,16 +16,28 @@ import { WishButton } from '../../components/WishButton';
 import { WishlistScreen } from './WishlistScreen';
 import { WishScreen } from './WishScreen';
 
-const mockGame = { id: 'racer', title: 'Racing Legends', coverUrl: null, platforms: ['ps5', 'xsx'] };
+const mockGame = {
+  id: 'racer',
+  title: 'Racing Legends',
+  coverUrl: null,
+  platforms: ['ps5', 'xsx'],
+};
 jest.mock('../../components/use-game-picker', () => ({
   useGamePicker: () => () => Promise.resolve({ game: mockGame, platformId: 'ps5' }),
 }));
 
-const terms = { gameId: 'racer', platformId: 'ps5', maxPriceCents: 3000, maxKm: 25, alertsOn: true };
+const terms = {
+  gameId: 'racer',
+  platformId: 'ps5',
+  maxPriceCents: 3000,
+  maxKm: 25,
+  alertsOn: true,
+};
 const wish = { ...terms, id: MEMBER_ID, game: mockGame, matchCount: 3, lowestPriceCents: 2250 };
 const me = { id: MEMBER_ID, email: 'ann@example.com', lat: 52.53, emailAlerts: true };
 
-const press = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (role: string, name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole(role, { name }));
 
 function serveWishes(...initial: object[]) {
   let items = initial;

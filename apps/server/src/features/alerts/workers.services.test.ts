@@ -62,11 +62,15 @@ async function logged() {
   return Object.fromEntries([...groups].map(([state, { length }]) => [state, length]));
 }
 
-const untilLogged = (counts) => expect.poll(logged, { timeout: 100_000, interval: 250 }).toEqual(counts);
+const untilLogged = (counts) =>
+  expect.poll(logged, { timeout: 100_000, interval: 250 }).toEqual(counts);
 
 test('two workers turn 1,000 matches into 1,000 e-mails, and keep the cap', async () => {
   await Promise.all([startWorker(), startWorker()]);
-  const [publishForCrowd, publishForEager] = [await wishers('crowd', 100), await wishers('eager', 3)];
+  const [publishForCrowd, publishForEager] = [
+    await wishers('crowd', 100),
+    await wishers('eager', 3),
+  ];
 
   const ads = await publishForCrowd(10);
   // Edits match again while the first alerts are leaving.
@@ -99,7 +103,9 @@ test('a worker killed midway loses no alert, and repeats only one that nobody re
   mailgun.fault = () => undefined;
   const heir = await startWorker();
   await heir.runScheduled('mail.due');
-  await expect.poll(async () => (await logged()).sent, { timeout: 100_000 }).toBeGreaterThanOrEqual(980);
+  await expect
+    .poll(async () => (await logged()).sent, { timeout: 100_000 })
+    .toBeGreaterThanOrEqual(980);
 
   const [unreported, ...reported] = unanswered;
   for (const message of reported) {
@@ -113,5 +119,7 @@ test('a worker killed midway loses no alert, and repeats only one that nobody re
   const sent = alertsTo('crowd');
   expect(distinct(sent, memberAndAd)).toBe(1000);
   expect(sent).toHaveLength(1001);
-  expect(sent.filter((each) => each['h:Message-Id'] === unreported['h:Message-Id'])).toHaveLength(2);
+  expect(sent.filter((each) => each['h:Message-Id'] === unreported['h:Message-Id'])).toHaveLength(
+    2,
+  );
 });
