@@ -3,6 +3,7 @@ export const layout = {
   subscribed: 'You get this because you turned on e-mail alerts at Swapshelf.',
   unsubscribe: 'Turn off e-mail alerts',
   townAndDistance: '{{town}}, {{km, number}} km away',
+  townNearby: '{{town}}, under 1 km away',
   inbox: {
     title: 'Test inbox',
     about: 'Mail from this site arrives here, newest first. Only this computer can open it.',

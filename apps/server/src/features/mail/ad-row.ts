@@ -21,6 +21,9 @@ export const adRow = (card: AdCard, reader: Reader): AdRow => ({
     reader.t(`ads.condition.${card.condition}`),
     card.distanceKm === null
       ? card.town
-      : reader.t('mail.layout.townAndDistance', { town: card.town, km: card.distanceKm }),
+      : reader.t(card.distanceKm === 0 ? 'mail.layout.townNearby' : 'mail.layout.townAndDistance', {
+          town: card.town,
+          km: card.distanceKm,
+        }),
   ],
 });

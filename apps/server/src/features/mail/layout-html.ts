@@ -20,10 +20,13 @@ const lines = (text: string) =>
 
 export const paragraph = (text: string) => markup`<p style="margin:0 0 14px">${lines(text)}</p>`;
 
-const cover = (ad: AdRow, link: Link) =>
-  ad.coverUrl
-    ? markup`<img src="${link(ad.coverUrl)}" alt="" width="72" style="display:block;width:72px;border-radius:4px;background:${GROUND}">`
-    : markup`<div aria-hidden="true" style="width:72px;height:96px;border-radius:4px;background:${BLUE};color:${YELLOW};font:800 34px/96px ${FONT};text-align:center">${Array.from(ad.title)[0]}</div>`;
+// The case stays blue where a mail program holds pictures back.
+const cover = ({ coverUrl, title }: AdRow, link: Link) => markup`
+<div aria-hidden="true" style="width:72px;height:96px;overflow:hidden;border-radius:4px;background:${BLUE};color:${YELLOW};font:800 34px/96px ${FONT};text-align:center">${
+  coverUrl
+    ? markup`<img src="${link(coverUrl)}" alt="" width="72" height="96" style="display:block;object-fit:cover">`
+    : Array.from(title)[0]
+}</div>`;
 
 const adRow = (ad: AdRow, link: Link) => markup`
 <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin:0 0 14px;table-layout:fixed"><tr>
