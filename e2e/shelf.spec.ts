@@ -108,7 +108,7 @@ test('a game’s page shows its ads and what was really paid', async ({ site, pa
   await expect(page.getByRole('img', { name: /^Prices paid.*5 sales/ })).toBeVisible();
   await expectAccessible(page, 'game');
   await page.getByText('On offer').scrollIntoViewIfNeeded();
-  await expect(page.getByTestId('ad-card')).toHaveCount(2);
+  await expect(page.getByRole('link', { name: /Lantern Valley/ })).toHaveCount(2);
 });
 
 test('a moderator confirms a barcode', async ({ site, page }) => {

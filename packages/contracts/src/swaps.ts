@@ -69,6 +69,9 @@ const swapProposal = z.object({
 });
 export type SwapProposal = z.infer<typeof swapProposal>;
 
+export const needsMyAnswer = ({ status, legs }: SwapProposal) =>
+  status === 'proposed' && !legs[0]?.accepted;
+
 export type ProposalAction = 'accept' | 'decline' | 'back_out';
 
 /** What a member may do next. The server enforces it and the app takes its buttons from it. */

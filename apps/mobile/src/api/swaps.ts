@@ -4,12 +4,19 @@ import {
   getSwapProposal,
   listSwapProposals,
   listSwaps,
+  needsMyAnswer,
   proposeSwap,
   setSwapSettings,
   startSwapDemo,
   type ProposalAction,
 } from '@swapshelf/contracts/swaps';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  InfiniteQueryObserver,
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 import { call } from './client';
 import { byCursor } from './paging';
 import { queryClient } from './query-client';
@@ -28,14 +35,22 @@ export const useSwapMatches = () =>
     meta: { live: true },
   });
 
-export const useSwapProposals = (state: 'open' | 'past') =>
-  useInfiniteQuery({
+const proposalsQuery = (state: 'open' | 'past') =>
+  infiniteQueryOptions({
     queryKey: ['swaps', 'proposals', state],
     queryFn: ({ pageParam: cursor, signal }) =>
       call(listSwapProposals, { query: { state, cursor }, signal }),
     ...byCursor,
     meta: { live: true },
   });
+
+export const useSwapProposals = (state: 'open' | 'past') => useInfiniteQuery(proposalsQuery(state));
+
+/** Reports how many proposals wait for the member's answer. Returns the way to stop. */
+export const watchWaitingSwaps = (report: (count: number) => void) =>
+  new InfiniteQueryObserver(queryClient, proposalsQuery('open')).subscribe(({ data }) =>
+    report(data?.pages.flatMap((page) => page.items).filter(needsMyAnswer).length ?? 0),
+  );
 
 export const useSwapProposal = (id: string) =>
   useQuery({

@@ -52,7 +52,7 @@ export function PaidChart({ paid: { bars, medianCents } }: { paid: PaidPrices })
 
 const useStyles = makeStyles((colors) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end' },
-  column: { flex: 1, maxWidth: 84 },
+  column: { flex: 1 },
   bar: {
     marginHorizontal: 2,
     borderTopLeftRadius: 2,

@@ -75,12 +75,13 @@ function GamePage({ game, linkedPlatform }: { game: Game; linkedPlatform?: strin
             />
           )}
           <WishButton gameId={game.id} platformId={platformId} />
-          <GameAbout game={game} />
+          {isWide && <GameAbout game={game} />}
         </Stack>
         <Stack grow={isWide}>
           <PriceGuide gameId={game.id} platformId={platformId} />
         </Stack>
       </Columns>
+      {!isWide && <GameAbout game={game} />}
       <Text variant="heading">{t('prices.game.ads')}</Text>
     </Stack>
   );

@@ -4,6 +4,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useTranslation } from 'react-i18next';
 import { listSeveral } from '../../components/ad-drafts/open-wizard';
+import { dotted } from '../../components/ad-labels';
 import { Cover } from '../../components/Cover';
 import { go } from '../../navigation/go';
 import { Badge } from '../../ui/Badge';
@@ -28,14 +29,17 @@ interface Props {
 
 function Copy({ item: { game, platformId, condition, edition } }: Pick<Props, 'item'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const facts = [platforms[platformId].shortName, condition && t(`ads.condition.${condition}`)];
   return (
     <>
-      <Cover title={game.title} url={game.coverUrl} platformId={platformId} width={54} />
-      <Stack gap="none" grow>
+      <Stack style={styles.standing}>
+        <Cover title={game.title} url={game.coverUrl} platformId={platformId} width={54} />
+      </Stack>
+      <Stack gap="none" grow style={styles.words}>
         <Text variant="strong">{game.title}</Text>
         <Text variant="small" color="muted">
-          {[...facts, edition].filter(Boolean).join(' · ')}
+          {dotted(...facts, edition)}
         </Text>
       </Stack>
     </>
@@ -98,5 +102,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   copy: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  action: { maxWidth: '40%' },
+  standing: { alignSelf: 'flex-end' },
+  words: { paddingBottom: space.sm },
+  action: { marginBottom: space.sm, maxWidth: '40%' },
 }));

@@ -79,16 +79,26 @@ export function RingDrawing({ legs }: { legs: (SwapLeg & { accepted?: boolean })
             {kind}
           </Text>
         </View>
-        {legs.map((leg, position) => (
-          <View key={position} style={[styles.spot, around(arrows[position]?.middle ?? centre)]}>
-            <View style={[styles.way, { borderColor: inks[sideOf(position) ?? 'other'] }]}>
-              <Icon icon={leg.handover === 'cod' ? Package : Handshake} size={13} color="onSign" />
-              <Text variant="caption" color="onSign" allowFontScaling={false} numberOfLines={1}>
-                {t('swaps.km', { km: leg.distanceKm })}
-              </Text>
-            </View>
-          </View>
-        ))}
+        {legs.map(
+          (leg, position) =>
+            sideOf(position) && (
+              <View
+                key={position}
+                style={[styles.spot, around(arrows[position]?.middle ?? centre)]}
+              >
+                <View style={[styles.way, { borderColor: inks[sideOf(position) ?? 'other'] }]}>
+                  <Icon
+                    icon={leg.handover === 'cod' ? Package : Handshake}
+                    size={13}
+                    color="onSign"
+                  />
+                  <Text variant="caption" color="onSign" allowFontScaling={false} numberOfLines={1}>
+                    {t('swaps.km', { km: leg.distanceKm })}
+                  </Text>
+                </View>
+              </View>
+            ),
+        )}
         {legs.map((leg, position) => (
           <RingStation
             key={position}

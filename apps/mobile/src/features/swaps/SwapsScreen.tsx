@@ -1,3 +1,4 @@
+import { needsMyAnswer } from '@swapshelf/contracts/swaps';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSwapProposals } from '../../api/swaps';
@@ -6,7 +7,6 @@ import { itemsOf } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
 import { MatchList } from './MatchList';
-import { needsMyAnswer } from './proposal-standing';
 import { ProposalList } from './ProposalList';
 
 const TABS = ['matches', 'open', 'past'] as const;

@@ -1,8 +1,5 @@
-import type { SwapProposal } from '@swapshelf/contracts/swaps';
+import { needsMyAnswer, type SwapProposal } from '@swapshelf/contracts/swaps';
 import type { Tone } from '../../ui/theme';
-
-export const needsMyAnswer = ({ status, legs }: SwapProposal) =>
-  status === 'proposed' && !legs[0]?.accepted;
 
 const TONES = {
   proposed: 'accent',

@@ -7,16 +7,16 @@ export interface Point {
 export const RING_WIDTH = 328;
 export const STATION = { width: 104, height: 126, coverWidth: 72 };
 
-const RADIUS_X = 112;
 const MARGIN = 14;
 const CLEARANCE = 7;
 const STEPS = 90;
 
-/** Four cases need a taller ring, to leave room for the arrows between them. */
-const SHAPES: Record<number, { radiusX: number; radiusY: number }> = {
-  2: { radiusX: 104, radiusY: 104 },
-  3: { radiusX: RADIUS_X + 6, radiusY: 124 },
-  4: { radiusX: 130, radiusY: 152 },
+const SWAP_SHAPE = { radiusX: 100, radiusY: 104, sag: 0 };
+
+/** The arrow to the reader sags below the name plates, between which it would have no room. */
+const RING_SHAPES: Record<number, typeof SWAP_SHAPE> = {
+  3: { radiusX: 116, radiusY: 124, sag: 42 },
+  4: { radiusX: 124, radiusY: 152, sag: 56 },
 };
 
 function arrowHead(from: Point, tip: Point) {
@@ -31,17 +31,18 @@ function arrowHead(from: Point, tip: Point) {
  * get at the bottom right, whatever the size, so that both are always found in the same place.
  */
 export function ringLayout(size: number) {
-  const { radiusX = RADIUS_X, radiusY = RADIUS_X } = SHAPES[size] ?? {};
+  const { radiusX, radiusY, sag } = RING_SHAPES[size] ?? SWAP_SHAPE;
   const angleOf = (position: number) => Math.PI / 2 + (Math.PI * (2 * position + 1)) / size;
   const positions = Array.from({ length: size }, (_, position) => position);
   const heights = positions.map((position) => Math.sin(angleOf(position)) * radiusY);
   const above = Math.max(radiusY + MARGIN, STATION.height / 2 - Math.min(...heights)) + MARGIN;
-  const below = Math.max(radiusY + MARGIN, STATION.height / 2 + Math.max(...heights)) + MARGIN;
+  const below = radiusY + sag + 2 * MARGIN;
   const centre = { x: RING_WIDTH / 2, y: above };
 
+  const sagAt = (position: number) => Math.sin(Math.max(0, position - size + 1) * Math.PI) * sag;
   const pointAt = (position: number): Point => ({
     x: centre.x + Math.cos(angleOf(position)) * radiusX,
-    y: centre.y + Math.sin(angleOf(position)) * radiusY,
+    y: centre.y + Math.sin(angleOf(position)) * radiusY + sagAt(position),
   });
   const stations = positions.map(pointAt);
   const isFree = ({ x, y }: Point) =>
@@ -64,7 +65,7 @@ export function ringLayout(size: number) {
         .map(({ x, y }) => `${x},${y}`)
         .join(' '),
       head: arrowHead(beforeTip, tip),
-      middle: points[Math.floor(points.length * 0.46)] ?? centre,
+      middle: points[Math.floor(points.length / 2)] ?? centre,
     };
   });
 

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { useSession } from '../../api/session';
 import type { Routes } from '../screens';
 
 declare module '../screens' {
@@ -11,9 +14,12 @@ declare module '../screens' {
   }
 }
 
+const useWaitingSwaps = create<number>(() => 0);
+
 export const swapsRoutes: Routes = {
   Swaps: {
     path: 'swaps',
+    useBadge: () => useWaitingSwaps(),
     access: 'member',
     load: async () => (await import('../../features/swaps/SwapsScreen')).SwapsScreen,
   },
@@ -45,5 +51,18 @@ export const swapsRoutes: Routes = {
 
 /** Mounted once, for as long as the app runs. */
 export function SwapsListeners() {
+  const memberId = useSession((session) => session.memberId);
+  useEffect(() => {
+    if (!memberId) return;
+    // A download that fails offline is made again at the next start.
+    const watching = import('../../api/swaps').then(
+      ({ watchWaitingSwaps }) => watchWaitingSwaps((count) => useWaitingSwaps.setState(count)),
+      () => undefined,
+    );
+    return () => {
+      void watching.then((stop) => stop?.());
+      useWaitingSwaps.setState(0);
+    };
+  }, [memberId]);
   return null;
 }

@@ -6,6 +6,7 @@ export interface Sale {
   priceCents: number;
 }
 
+const MIN_BARS = 5;
 const MAX_BARS = 7;
 const BAR_EUROS = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000];
 
@@ -23,8 +24,11 @@ function barsOf(prices: number[], lowCents: number, highCents: number) {
   const spanned = (width: number) => Math.floor(highCents / width) - Math.floor(lowCents / width);
   const width = BAR_EUROS.map((euros) => euros * 100).find((cents) => spanned(cents) < MAX_BARS);
   if (!width) return [];
-  return Array.from({ length: spanned(width) + 1 }, (_, bar) => {
-    const fromCents = (Math.floor(lowCents / width) + bar) * width;
+  const length = Math.max(MIN_BARS, spanned(width) + 1);
+  const emptyBefore = Math.floor((length - spanned(width) - 1) / 2);
+  const first = Math.max(0, Math.floor(lowCents / width) - emptyBefore);
+  return Array.from({ length }, (_, bar) => {
+    const fromCents = (first + bar) * width;
     const toCents = fromCents + width;
     const count = prices.filter((price) => price >= fromCents && price < toCents).length;
     return { fromCents, toCents, count };
