@@ -78,7 +78,11 @@ export function useWishForm({ game, platformId, wish }: WishSubject, onDone: () 
     const terms = wishTerms.safeParse({ ...values, maxPriceCents: price.ok ? price.cents : null });
     const found = fieldMessages(terms.error);
     if (!price.ok) found.maxPriceCents = translateCode(price.code);
-    if (needsPlace && !values.place) found.place = t('wishlist.errors.placeRequired');
+    if (needsPlace && !values.place) {
+      found.place = t('common.invalid.required');
+      // On a small phone the field lies below the fold, so the footer says it too.
+      found.form = t('wishlist.errors.placeRequired');
+    }
     setErrors(found);
     if (terms.success && Object.keys(found).length === 0 && !save.isPending)
       save.mutate(terms.data);
