@@ -21,7 +21,8 @@ export function sendSecurityHeaders(server: FastifyInstance, publicUrl: string) 
         connectSrc: [() => callable.join(' ')],
         fontSrc: ["'self'"],
         manifestSrc: ["'self'"],
-        workerSrc: ["'self'"],
+        // The HEIC decoder makes its worker from a blob.
+        workerSrc: ["'self'", 'blob:'],
         formAction: ["'self'"],
         baseUri: ["'none'"],
         frameAncestors: ["'none'"],
