@@ -144,7 +144,13 @@ export function createSignInClient(clientId: string, send: SignInTransport) {
   }
 
   async function resend({ email, kind }: Challenge): Promise<Challenge> {
-    if (kind === 'signUp') return resendSignUpCode(email);
+    if (kind === 'signUp') {
+      // The first code may have been accepted with its reply lost, which leaves nothing to confirm.
+      return resendSignUpCode(email).catch((error: unknown) => {
+        if (!refusedAs(error, 'InvalidParameter')) throw error;
+        return sendSignInCode(email);
+      });
+    }
     const challenge = await sendSignInCode(email);
     // The first challenge may have been a decoy for an unfinished sign-up, with no mail behind
     // it. For anybody else this call is refused or sends nothing.

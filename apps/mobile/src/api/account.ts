@@ -11,7 +11,8 @@ import { call } from './client';
 import { rememberMe } from './me';
 import { signOut } from './session';
 
-const EXPORT_TIMEOUT_MS = 120_000;
+/** Both go through all of a member’s ads, and a trader has thousands. */
+const timeoutMs = 120_000;
 
 export const useRequestContactAddress = () =>
   useMutation({
@@ -32,11 +33,14 @@ export const useResetContactAddress = () =>
 export const useExportData = () =>
   useMutation({
     async mutationFn() {
-      const data = await call(exportMe, { timeoutMs: EXPORT_TIMEOUT_MS });
+      const data = await call(exportMe, { timeoutMs });
       const bytes = new TextEncoder().encode(JSON.stringify(data, null, 2));
       await saveFile({ name: 'swapshelf-my-data.json', mimeType: 'application/json', bytes });
     },
   });
 
 export const useDeleteAccount = (onDeleted: () => void) =>
-  useMutation({ mutationFn: () => call(deleteMe), onSuccess: () => signOut().then(onDeleted) });
+  useMutation({
+    mutationFn: () => call(deleteMe, { timeoutMs }),
+    onSuccess: () => signOut().then(onDeleted),
+  });

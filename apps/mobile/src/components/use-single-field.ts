@@ -6,7 +6,7 @@ import { errorMessage, fieldMessages } from '../i18n/errors';
 export function useSingleField(
   schema: z.ZodType<string>,
   send: (value: string) => Promise<unknown>,
-  initial = '',
+  { initial = '', clearsWhenSent = false } = {},
 ) {
   const [value, setValue] = useState(initial);
   const [error, setError] = useState<string>();
@@ -18,7 +18,10 @@ export function useSingleField(
     setError(fieldMessages(checked.error)['']);
     if (!checked.success || isSending) return;
     setSending(true);
-    await send(checked.data).catch((failure: unknown) => setError(errorMessage(failure)));
+    await send(checked.data).then(
+      () => clearsWhenSent && setValue(''),
+      (failure: unknown) => setError(errorMessage(failure)),
+    );
     setSending(false);
   }
 

@@ -10,11 +10,9 @@ import { useSingleField } from '../../components/use-single-field';
 
 export function WelcomeStep({ me }: { me: Me }) {
   const { t } = useTranslation();
-  const form = useSingleField(
-    displayName,
-    useJoin().mutateAsync,
-    me.needsName ? '' : me.displayName,
-  );
+  const form = useSingleField(displayName, useJoin().mutateAsync, {
+    initial: me.needsName ? '' : me.displayName,
+  });
 
   return (
     <Screen

@@ -19,9 +19,8 @@ export function WordListScreen() {
   const words = useWords();
   const add = useAddWords().mutateAsync;
   const remove = useRemoveWord().mutate;
-  const form = useSingleField(typedList, async (typed) => {
-    await add(typed.split(/\s*\n\s*/));
-    form.field.onChangeText('');
+  const form = useSingleField(typedList, (typed) => add(typed.split(/\s*\n\s*/)), {
+    clearsWhenSent: true,
   });
 
   return (

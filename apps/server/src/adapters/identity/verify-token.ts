@@ -64,4 +64,3 @@ export function createTokenVerifier(provider: IdentityProvider, clock: Clock) {
     }
   };
 }
-export type TokenVerifier = ReturnType<typeof createTokenVerifier>;

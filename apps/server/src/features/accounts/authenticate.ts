@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { KeysUnavailable, type IdentityProvider } from '../../adapters/identity/identity.ts';
 import { createTokenVerifier, type Identity } from '../../adapters/identity/verify-token.ts';
+import { preparedReads } from '../../platform/db/prepared-reads.ts';
 import type { Viewer } from '../../platform/http/api.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -12,8 +13,12 @@ import { requireActive } from './accounts.service.ts';
  * Turns a bearer token into a member. The signature's verdict is remembered, but the member's
  * standing is read every time, so that a closed account is refused at once by every process.
  */
-export function createAuthenticator({ db, clock, log }: Platform, provider: IdentityProvider) {
+export function createAuthenticator(
+  { db, driver, clock, log }: Platform,
+  provider: IdentityProvider,
+) {
   const verify = createTokenVerifier(provider, clock);
+  const prepared = preparedReads(driver);
 
   function refuseWhileKeysAreAway(error: unknown): never {
     if (!(error instanceof KeysUnavailable)) throw error;
@@ -41,7 +46,7 @@ export function createAuthenticator({ db, clock, log }: Platform, provider: Iden
   return async (token: string): Promise<Viewer> => {
     const identity = await verify(token).catch(refuseWhileKeysAreAway);
     if (!identity) throw new Problem(401, 'common.errors.signInRequired');
-    const known = await queries.findStanding(db, provider.id, identity.subject);
+    const known = await queries.findStanding(prepared, provider.id, identity.subject);
     // Whoever enters a new code after deleting their account starts a new one.
     const isNew = !known || (known.deleted_at !== null && identity.signedInAt > known.deleted_at);
     const { id, moderator } = requireActive(isNew ? await join(identity) : known);

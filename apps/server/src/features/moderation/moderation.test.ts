@@ -257,7 +257,7 @@ describe('the word list', () => {
     expect(ad.status).toBe('active');
   });
 
-  test('matches whole words, unless a * says otherwise', () => {
+  test('matches whole words, unless a * says otherwise', async () => {
     const word = fc.stringMatching(/^[a-z]{2,8}$/);
     const gap = fc.constantFrom(' ', '\n', ', ', '-', ' (');
     const finds = (entry, text) =>
@@ -268,6 +268,6 @@ describe('the word list', () => {
       expect(finds(`${one}*`, one + two)).toBe(true);
       expect(finds(`*${two}`, one + two)).toBe(true);
     });
-    fc.assert(rule, { seed: 6 });
+    await fc.assert(rule, { seed: 6 });
   });
 });

@@ -60,6 +60,9 @@ describe.each([
     );
     expect(await failure(provider.answer(challenge, code))).toBe('accepted');
     expect(await failure(provider.answer(challenge, code))).toBe('accounts.errors.wrongCode');
+
+    const again = await provider.resend(challenge);
+    expect(await failure(provider.answer(again, await lastCode(site, email)))).toBe('accepted');
   });
 
   test.each(['new', 'known'])('a %s member’s code expires and can be resent', async (kind) => {
