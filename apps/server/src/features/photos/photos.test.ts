@@ -70,6 +70,12 @@ describe('an upload', () => {
     expect(reply).toMatchObject({ status, body: { detail: expect.stringContaining(cause) } });
   });
 
+  it('that is too large is not cut off while it is still being sent', async () => {
+    const reply = await ann.post('/photos', Buffer.alloc(11 * 1024 * 1024));
+    expect(reply.status).toBe(413);
+    expect(reply.headers.get('connection')).not.toBe('close');
+  });
+
   it('onto a full disk says so, and works again afterwards', async () => {
     const full = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
     vi.spyOn(site.storage, 'put').mockRejectedValueOnce(full);

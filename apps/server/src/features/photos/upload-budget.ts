@@ -5,6 +5,18 @@ import { tooBusy } from './pictures.ts';
 /** About two hundred of the app's photos. */
 const MAX_BYTES_IN_FLIGHT = 8 * MAX_PHOTO_BYTES;
 
+const MAX_DISCARDED_BYTES = 5 * MAX_PHOTO_BYTES;
+
+/**
+ * Fastify hangs up on a body that is too large, and a client that is still sending then sees a
+ * broken pipe in place of the reason. With the connection kept, Node discards the rest.
+ */
+async function letSenderFinish(request: FastifyRequest, reply: FastifyReply) {
+  const announced = Number(request.headers['content-length']);
+  if (reply.statusCode === 413 && announced <= MAX_DISCARDED_BYTES)
+    reply.removeHeader('connection');
+}
+
 /** An upload is held whole in memory, so one that would not fit is refused before it is read. */
 export function limitBytesInFlight(server: FastifyInstance, url: string) {
   let inFlight = 0;
@@ -19,6 +31,8 @@ export function limitBytesInFlight(server: FastifyInstance, url: string) {
   }
 
   server.addHook('onRoute', (route) => {
-    if (route.url === url) route.onRequest = [admit, ...[route.onRequest ?? []].flat()];
+    if (route.url !== url) return;
+    route.onRequest = [admit, ...[route.onRequest ?? []].flat()];
+    route.onSend = [letSenderFinish, ...[route.onSend ?? []].flat()];
   });
 }
