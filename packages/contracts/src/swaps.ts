@@ -37,6 +37,10 @@ export function sidesOf<Leg extends SwapLeg>(legs: Leg[]) {
   return { given, received, next };
 }
 
+/** The handover, or `same_place` for a meeting whose distance is not worth stating. */
+export const wayOf = ({ handover, distanceKm }: SwapLeg) =>
+  handover === 'in_person' && distanceKm === 0 ? 'same_place' : handover;
+
 const swapMatch = z.object({
   key: z.string().describe('The same for every member of the ring'),
   legs: z.array(swapLeg).describe(LEG_ORDER),

@@ -15,8 +15,8 @@ export const swaps = {
   },
   dissolved: {
     subject: 'The swap for {{received}} is off',
-    swap: 'This swap will not take place.',
-    ring: 'This ring has dissolved.',
+    swap: 'The swap of your {{given}} for {{received}} will not take place.',
+    ring: 'The ring in which you would have got {{received}} for your {{given}} has dissolved.',
     next: 'Nothing is reserved for it. Do not hand over or send your game.',
     button: 'See other matches',
   },

@@ -91,6 +91,8 @@ export const shelf = {
     tooManyRows: 'An import takes at most {{limit, number}} rows. Split the list',
     fileTooLarge: 'The file is larger than {{limit, number}} MB. Split it, or save it as CSV',
     nothingToImport: 'There is no title in this. Put one game on each line',
+    noTitleColumn:
+      'The header in line {{line, number}} has no column for the title. Add one called “Title”',
     tooManyImports: 'You can check {{limit, number}} lists an hour. Try again later',
   },
   barcodes: {

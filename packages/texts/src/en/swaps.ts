@@ -4,6 +4,7 @@ export const swaps = {
   direct: 'Direct swap',
   ringOf: 'Ring of {{members, number}}',
   km: '{{km, number}} km',
+  nearby: 'Nearby',
   you: 'You',
   youGive: 'You give',
   youGet: 'You get',
@@ -13,10 +14,13 @@ export const swaps = {
   getFrom: 'You get this from {{name}}',
   youPay: 'You pay {{amount}}',
   youReceive: 'You receive {{amount}}',
-  withTopUp: 'With a top-up of {{amount}}',
   listedAt: 'Listed at {{amount}}',
   delivery: 'You pay {{amount}} for delivery',
-  handover: { in_person: 'In person, {{km, number}} km', cod: 'By post, {{km, number}} km' },
+  handover: {
+    same_place: 'In person, nearby',
+    in_person: 'In person, {{km, number}} km',
+    cod: 'By post, {{km, number}} km',
+  },
   legs: {
     given: 'You give {{title}} to {{to}}.',
     received: '{{from}} gives you {{title}}.',

@@ -93,7 +93,7 @@ export function RingDrawing({ legs }: { legs: (SwapLeg & { accepted?: boolean })
                     color="onSign"
                   />
                   <Text variant="caption" color="onSign" allowFontScaling={false} numberOfLines={1}>
-                    {t('swaps.km', { km: leg.distanceKm })}
+                    {leg.distanceKm > 0 ? t('swaps.km', { km: leg.distanceKm }) : t('swaps.nearby')}
                   </Text>
                 </View>
               </View>

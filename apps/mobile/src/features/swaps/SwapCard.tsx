@@ -1,5 +1,5 @@
 import { platforms } from '@swapshelf/contracts/platforms';
-import { sidesOf, type SwapLeg } from '@swapshelf/contracts/swaps';
+import { sidesOf, wayOf, type SwapLeg } from '@swapshelf/contracts/swaps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -60,7 +60,7 @@ function Side(props: { leg: SwapLeg; whom: string; link?: boolean; isReceived?: 
   const facts = [
     `${platforms[leg.platformId].shortName} · ${t(`ads.condition.${leg.condition}`)}`,
     valueCents && t('swaps.listedAt', { amount: money(valueCents) }),
-    t(`swaps.handover.${leg.handover}`, { km: leg.distanceKm }),
+    t(`swaps.handover.${wayOf(leg)}`, { km: leg.distanceKm }),
     isReceived && deliveryCostCents && t('swaps.delivery', { amount: money(deliveryCostCents) }),
   ];
   const heading = (

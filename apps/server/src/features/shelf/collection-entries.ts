@@ -2,6 +2,7 @@ import { MAX_EDITION_LENGTH, type Condition } from '@swapshelf/contracts/ad-inpu
 import { MAX_TITLE_LENGTH } from '@swapshelf/contracts/games';
 import { platformNamed } from '@swapshelf/contracts/platform-names';
 import type { PlatformId } from '@swapshelf/contracts/platforms';
+import { Problem } from '../../platform/problem.ts';
 import { HEADER_SEARCH_ROWS, type SheetRow } from '../../platform/spreadsheet/sheet-row.ts';
 import { columnsOf, parseCondition, parseYear, type Column } from './collection-words.ts';
 
@@ -97,8 +98,10 @@ export function entriesOf(table: Table): Entry[] {
   const rows = table.rows
     .map(({ line, cells }) => ({ line, cells: cells.map(tidy) }))
     .filter(({ cells }) => cells.some(Boolean));
-  const header = rows.slice(0, HEADER_SEARCH_ROWS).findLast(({ cells }) => columnsOf(cells));
-  const titleColumn = header ? 0 : likeliestTitleColumn(rows.map(({ cells }) => cells));
+  const headers = rows.slice(0, HEADER_SEARCH_ROWS).filter(({ cells }) => columnsOf(cells));
+  // What stands above a table is notes. A lone word such as "Games" may also stand inside a list.
+  const tableStart = headers.find(({ cells }) => cells.filter(Boolean).length > 1)?.line ?? 0;
+  const titleColumn = headers.length > 0 ? 0 : likeliestTitleColumn(rows.map(({ cells }) => cells));
   let groupPlatformId = table.name ? platformNamed(table.name) : undefined;
   let layout: { columns: Columns; width: number } | undefined;
 
@@ -109,8 +112,13 @@ export function entriesOf(table: Table): Entry[] {
     const columns = columnsOf(cells);
     const headedPlatform = filled.length === 1 ? platformNamed(text) : undefined;
     groupPlatformId = headedPlatform ?? groupPlatformId;
+    if (columns && columns.title === undefined) {
+      throw new Problem(422, 'shelf.errors.noTitleColumn', { values: { line } });
+    }
     if (columns) layout = { columns, width: cells.length };
-    if (columns || headedPlatform) return { ...row, isHeading: true, titles: [], unread: [] };
+    if (columns || headedPlatform || line < tableStart) {
+      return { ...row, isHeading: true, titles: [], unread: [] };
+    }
 
     const fields =
       layout && cells.findLastIndex(Boolean) < layout.width

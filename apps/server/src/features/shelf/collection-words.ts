@@ -21,14 +21,21 @@ const COLUMN_NAMES: Record<Column, string[]> = {
   year: words('year, release year, jahr, erscheinungsjahr, année, año, anno, jaar'),
 };
 
-/** Where each known column is, if these cells are a header. */
+const NUMBERING = words('id, no, nr, number, nummer');
+
+/** Where each column is, if these cells are a header. Its title column may have any name. */
 export function columnsOf(cells: string[]): Partial<Record<Column, number>> | undefined {
   const names = cells.map(plain);
   const found = Object.entries(COLUMN_NAMES).flatMap(([column, known]) => {
     const name = known.find((candidate) => names.includes(candidate));
     return name ? [[column, names.indexOf(name)] as const] : [];
   });
-  return found.some(([column]) => column === 'title') ? Object.fromEntries(found) : undefined;
+  const columns: Partial<Record<Column, number>> = Object.fromEntries(found);
+  if (columns.title !== undefined) return columns;
+  if (found.length < 2) return undefined;
+  const isUnnamed = (at: number) => !found.some(([, index]) => index === at);
+  const title = names.findIndex((name, at) => isUnnamed(at) && name && !NUMBERING.includes(name));
+  return title < 0 ? columns : { ...columns, title };
 }
 
 const CONDITION_NAMES: Record<Condition, string[]> = {

@@ -51,7 +51,7 @@ describe.runIf(hasSharedData)('200 real titles as people write them', () => {
     const draws = await fc.sample(
       fc.noBias(fc.tuple(fc.nat(releases.length - 1), fc.nat(3), dice)),
       {
-        seed: Number(process.env.TITLES_SEED ?? 7),
+        seed: 7,
         numRuns: 200,
       },
     );
@@ -71,17 +71,9 @@ describe.runIf(hasSharedData)('200 real titles as people write them', () => {
       const { status, candidates, platformId } = rows[at];
       const isRight =
         titleKey(candidates[0]?.title ?? '') === titleKey(title) && platformId === platform;
-      return {
-        line,
-        title,
-        isRight,
-        isAsked: !['matched', 'repeated'].includes(status),
-        status,
-        got: candidates.map((c) => c.title).join('|'),
-      };
+      return { line, title, isRight, isAsked: !['matched', 'repeated'].includes(status) };
     });
 
-    if (process.env.TITLES_SEED) console.log(outcomes.filter((o) => o.isAsked || !o.isRight));
     expect(outcomes.filter(({ isAsked, isRight }) => !isAsked && !isRight)).toEqual([]);
     expect(outcomes.filter(({ isAsked }) => !isAsked).length).toBeGreaterThanOrEqual(190);
   }, 180_000);

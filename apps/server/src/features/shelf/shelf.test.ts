@@ -188,7 +188,9 @@ describe('reviewing an import', () => {
     const file =
       'Meine Spiele;;\r\nZustand;Titel;Konsole\r\nwie neu;Bloodborne;PS4\r\nnaja;Bloodborne;PC';
     const { rows } = await ok(ann.post('/shelf/import/file', Buffer.from(file)));
-    expect(rows.slice(2)).toMatchObject([
+    expect(rows).toMatchObject([
+      { text: 'Meine Spiele', status: 'heading' },
+      { status: 'heading' },
       { line: 3, status: 'matched', condition: 'like_new', unread: [] },
       { line: 4, status: 'which_platform', condition: null, unread: ['PC', 'naja'] },
     ]);
@@ -198,6 +200,10 @@ describe('reviewing an import', () => {
     expect(await review(Buffer.from('1,PS4,Bloodborne\n2,Wii,"Ready, Set, Grow!"\n'))).toEqual([
       'Bloodborne / ps4',
       'Ready, Set, Grow! / wii',
+    ]);
+    expect(await review(Buffer.from('Nr;Artikel;System;Zustand\n1;Bloodborne;PS4;gut'))).toEqual([
+      'heading',
+      'Bloodborne / ps4',
     ]);
     const sheets = { PS4: [['Title'], ['GTA V']], 'Xbox 360': [['GTA V']] };
     expect(await review(workbook(sheets))).toEqual([
@@ -215,6 +221,7 @@ describe('reviewing an import', () => {
       zipSync({ 'xl/a.xml': new Uint8Array(65 * 2 ** 20) }, { level: 1 }),
       413,
     ],
+    ['no title column', Buffer.from('platform,edition\nPS4,Portal\n'), 422],
     ['only a header', Buffer.from('title,platform\n'), 422],
     ['a picture', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0, 0, 0, 1]), 422],
   ])('refuses a file with %s', async (_, file, status) => {

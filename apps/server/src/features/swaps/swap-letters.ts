@@ -1,21 +1,27 @@
 import { formatCents } from '@swapshelf/contracts/money';
 import { platforms } from '@swapshelf/contracts/platforms';
-import { sidesOf, type SwapLeg, type SwapProposal } from '@swapshelf/contracts/swaps';
+import { sidesOf, wayOf, type SwapLeg, type SwapProposal } from '@swapshelf/contracts/swaps';
 import type { AdRow, Letter, Reader, Section } from '../mail/letter.ts';
 
 const nameOf = (leg: SwapLeg, { t }: Reader) => leg.giver.displayName ?? t('accounts.deletedUser');
 
-function legRow(leg: SwapLeg, role: string, path: string, { t, locale }: Reader): AdRow {
+interface Side {
+  role: string;
+  topUp: 'swaps.youPay' | 'swaps.youReceive';
+  path: string;
+}
+
+function legRow(leg: SwapLeg, { role, topUp, path }: Side, { t, locale }: Reader): AdRow {
   const amount = formatCents(leg.topUpCents, locale);
   return {
     title: leg.game.title,
     coverUrl: leg.game.coverUrl,
     path,
+    price: leg.topUpCents > 0 ? t(topUp, { amount }) : undefined,
     details: [
       role,
       platforms[leg.platformId].shortName,
-      t(`swaps.handover.${leg.handover}`, { km: leg.distanceKm }),
-      ...(leg.topUpCents > 0 ? [t('swaps.withTopUp', { amount })] : []),
+      t(`swaps.handover.${wayOf(leg)}`, { km: leg.distanceKm }),
     ],
   };
 }
@@ -33,6 +39,10 @@ export function proposalLetter(proposal: SwapProposal, reader: Reader): Letter {
     received: received.game.title,
     members: legs.length,
   };
+  const to = t('swaps.giveTo', { name: nameOf(next, reader) });
+  const from = t('swaps.getFrom', { name: nameOf(received, reader) });
+  const giving: Side = { role: to, topUp: 'swaps.youReceive', path };
+  const getting: Side = { role: from, topUp: 'swaps.youPay', path };
   const kind = legs.length === 2 ? 'swap' : 'ring';
   return {
     subject: t(`mail.swaps.${status}.subject`, values),
@@ -40,10 +50,7 @@ export function proposalLetter(proposal: SwapProposal, reader: Reader): Letter {
       t(`mail.swaps.${status}.${kind}`, values),
       ...(reason ? [t(`swaps.reasons.${reason}`)] : []),
     ],
-    ads: [
-      legRow(given, t('swaps.giveTo', { name: nameOf(next, reader) }), path, reader),
-      legRow(received, t('swaps.getFrom', { name: nameOf(received, reader) }), path, reader),
-    ],
+    ads: reason ? [] : [legRow(given, giving, reader), legRow(received, getting, reader)],
     after: [t(`mail.swaps.${status}.next`)],
     button: { label: t(`mail.swaps.${status}.button`), path: reason ? '/swaps' : path },
   };
@@ -58,7 +65,7 @@ export function matchesSection(matches: SwapLeg[][], reader: Reader): Section {
       const { given, received } = sidesOf(legs);
       const values = { given: given.game.title, members: legs.length };
       const role = t(`mail.swaps.digest.${legs.length === 2 ? 'swap' : 'ring'}`, values);
-      return legRow(received, role, '/swaps', reader);
+      return legRow(received, { role, topUp: 'swaps.youPay', path: '/swaps' }, reader);
     }),
     button: { label: t('mail.swaps.digest.button'), path: '/swaps' },
   };
