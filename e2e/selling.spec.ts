@@ -3,6 +3,7 @@ import { ok } from '../apps/server/test/client.ts';
 import { addGame } from '../apps/server/test/games.ts';
 import { signUp } from '../apps/server/test/members.ts';
 import { plainJpeg } from '../apps/server/test/photos.ts';
+import { hasSharedData, sharedData } from '../apps/server/test/shared-data.ts';
 import { DAY } from '../apps/server/src/adapters/clock.ts';
 import { enterPlace, pickGame } from './support/picker.ts';
 import { actAs } from './support/members.ts';
@@ -187,6 +188,25 @@ test('a draft and its photos outlive the page, failed uploads and the server’s
     photos: [{ width: 1600 }, { width: 1600 }],
   });
   for (const { url } of ad.photos) expect((await fetch(site.url + url)).status).toBe(200);
+});
+
+test('the browser converts an iPhone’s HEIC, and keeps it when another file is no picture', async ({
+  page,
+  site,
+}) => {
+  test.skip(!hasSharedData, 'Needs the real photos');
+  const wizard = wizardOn(page);
+  await openAs(page, site, await signUp(site), '/sell');
+  await wizard.button('Write first, choose the game later').click();
+  await wizard.openStep('Photos');
+  const uploaded = page.waitForResponse('**/api/v1/photos', { timeout: 60_000 });
+  await wizard.addPhotos(
+    ['README.rst', 'IMG_5195.HEIC'].map((name) => sharedData('photos/exif-samples', name)),
+  );
+  const { width, height } = await (await uploaded).json();
+  expect(Math.max(width, height)).toBe(1600);
+  await expect(shown(page, 'A picture could not be read')).toBeVisible();
+  await expectAccessible(page, 'wizard-heic');
 });
 
 test('the owner edits, pauses and deletes an ad', async ({ page, site }) => {

@@ -13,10 +13,16 @@ export async function pickPhotos(source: PhotoSource) {
 
 export const takeInterruptedPhotos = () => Promise.resolve([]);
 
+/** Only Safari reads HEIC by itself. The decoder is large, so it is fetched when first needed. */
+async function decodeHeic(blob: Blob) {
+  const { heicTo } = await import('heic-to/csp');
+  return heicTo({ blob, type: 'bitmap' });
+}
+
 export async function toJpegBase64(uri: string) {
   const file = await (await fetch(uri)).blob();
   URL.revokeObjectURL(uri);
-  const picture = await createImageBitmap(file);
+  const picture = await createImageBitmap(file).catch(() => decodeHeic(file));
   const scale = Math.min(1, PHOTO_LONG_EDGE / Math.max(picture.width, picture.height));
   const scaled = (edge: number) => Math.max(1, Math.round(edge * scale));
   const [width, height] = [scaled(picture.width), scaled(picture.height)];
