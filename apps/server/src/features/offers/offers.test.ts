@@ -12,7 +12,7 @@ import {
 } from '../../../test/deals.ts';
 import { findGame } from '../../../test/games.ts';
 import { inbox } from '../../../test/mail.ts';
-import { signUp } from '../../../test/members.ts';
+import { lastCode, newAddress, signUp } from '../../../test/members.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
 import { useSite } from '../../../test/site.ts';
 import { DAY } from '../../adapters/clock.ts';
@@ -154,6 +154,16 @@ describe('a deal', () => {
     for (const path of ['/offers', `/offers?adId=${ad.id}`, '/threads']) {
       expect((await ok(outsider.get(path))).items).toEqual([]);
     }
+  });
+
+  test('a contact address takes the sign-in address’s place once it is verified', async () => {
+    const ann = await signUp(site);
+    const { offer } = await agreeSale(ann, buyer);
+    const email = newAddress();
+    await ok(ann.post('/me/contact-email', { email }));
+    expect((await readOffer(buyer, offer)).contactEmail).toBe(ann.email);
+    await ok(ann.post('/me/contact-email/verify', { code: await lastCode(site, email) }));
+    expect((await readOffer(buyer, offer)).contactEmail).toBe(email);
   });
 
   test('a call-off releases the ad, hides the addresses and points the seller to those waiting', async () => {
