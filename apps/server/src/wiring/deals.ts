@@ -23,6 +23,7 @@ import { registerRatingRoutes } from '../features/ratings/ratings.routes.ts';
 import { createRatingsService } from '../features/ratings/ratings.service.ts';
 import { moveThreadsToGame, purgeThreads } from '../features/threads/threads.queries.ts';
 import { createThreadsService } from '../features/threads/threads.service.ts';
+import type { Trx } from '../platform/db/database.ts';
 import type { WithSearch } from './search.ts';
 
 export type WithDeals = ReturnType<typeof wireDeals>;
@@ -51,13 +52,20 @@ export function wireDeals(site: WithSearch) {
   ads.hooks.admitting.add((within, { adId, memberId }) => isPartyToAd(within, adId, memberId));
   deals.hooks.ended.add(transitions.dealEnded);
   // Deals first, since they lock ads, and ads are locked before offers.
-  for (const { adChanged, membersParted } of [createDealReactions(deals), transitions]) {
-    ads.hooks.changed.add(adChanged);
-    accounts.hooks.closed.add((trx, { memberId }) => membersParted(trx, [memberId], memberId));
-    accounts.hooks.blocked.add((trx, { blockerId, blockedId }) =>
-      membersParted(trx, [blockerId, blockedId], blockerId),
-    );
+  const reactions = createDealReactions(deals);
+  ads.hooks.changed.add(reactions.adChanged);
+  ads.hooks.changed.add(transitions.adChanged);
+
+  async function part(trx: Trx, memberIds: string[], by: string) {
+    await reactions.membersParted(trx, memberIds, by);
+    await transitions.membersParted(trx, memberIds, by);
+    // Locking the offers waited for any acceptance under way, whose deal shows only now.
+    await reactions.membersParted(trx, memberIds, by);
   }
+  accounts.hooks.closed.add((trx, { memberId }) => part(trx, [memberId], memberId));
+  accounts.hooks.blocked.add((trx, { blockerId, blockedId }) =>
+    part(trx, [blockerId, blockedId], blockerId),
+  );
 
   catalogue.hooks.merging.add(async (trx, { fromId, intoId }) => {
     await moveLegsToGame(trx, fromId, intoId);

@@ -45,6 +45,11 @@ const copyRow = (copy: Copy, { offer, t }: Occasion): AdRow => ({
   details: [platforms[copy.platformId].shortName, t(`ads.condition.${copy.condition}`)],
 });
 
+const rowsOf = (occasion: Occasion) =>
+  [occasion.offer.copy, occasion.offer.offeredCopy].flatMap((copy) =>
+    copy ? copyRow(copy, occasion) : [],
+  );
+
 const threadButton = ({ offer, t, values }: Occasion, kind: MessageKind) => ({
   label: t(`mail.deals.${kind}.button`, values),
   path: `/threads/${offer.threadId}`,
@@ -72,7 +77,7 @@ const letters: Partial<Record<MessageKind, (occasion: Occasion) => Letter>> = {
       }),
       paragraphs: termsOf(occasion),
       quote: offer.message || undefined,
-      ads: [offer.copy, offer.offeredCopy].flatMap((copy) => (copy ? copyRow(copy, occasion) : [])),
+      ads: rowsOf(occasion),
       after: [t('mail.deals.offer.deadline', { days: OFFER_LIFETIME_DAYS })],
       button: threadButton(occasion, 'offer'),
     };
@@ -86,6 +91,7 @@ const letters: Partial<Record<MessageKind, (occasion: Occasion) => Letter>> = {
         ...termsOf(occasion),
         t('mail.deals.accepted.contact', { ...values, address: offer.contactEmail ?? '' }),
       ],
+      ads: rowsOf(occasion),
       button: threadButton(occasion, 'accepted'),
     };
   },

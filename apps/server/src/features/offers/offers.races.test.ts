@@ -117,6 +117,13 @@ describe.runIf(onPostgres)('racing requests on PostgreSQL', () => {
     ]);
   });
 
+  inRounds('accept against a block leaves no open deal', async (round, ad) => {
+    const offer = await proposePrice(buyer, ad);
+    await race(round, [act(seller, offer, 'accept'), () => buyer.put(`/blocks/${seller.id}`)]);
+    await ok(buyer.delete(`/blocks/${seller.id}`));
+    expect((await readOffer(buyer, offer)).status).toBeOneOf(['cancelled', 'declined']);
+  });
+
   inRounds('a message sent several times at once is stored once', async (round, ad) => {
     const { thread } = await askAbout(buyer, ad);
     const body = { body: 'Still there?', clientId: crypto.randomUUID() };
