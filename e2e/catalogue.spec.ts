@@ -81,7 +81,8 @@ test('a request for a missing game ends in a published ad', async ({ page, newPa
     {
       priceCents: 1750,
       platformId: 'switch',
-      game: { title: 'Puffin Postal Service', coverUrl: expect.stringContaining('/media/art/') },
+      title: 'Puffin Postal Service',
+      coverUrl: expect.stringContaining('/media/art/'),
     },
   ]);
 });

@@ -11,14 +11,17 @@ import type { PlatformChoice } from './platform-choices';
 interface Props {
   game: GameListing;
   choices: PlatformChoice[];
+  /** The best match, or a game with exactly the title that was typed. */
+  isLikely: boolean;
   onOpen: () => void;
   onPick: (platform: PlatformChoice) => void;
 }
 
-/** A game of several platforms has a chip for each, so that one tap still picks it. */
-export function GameChoice({ game, choices, onOpen, onPick }: Props) {
+/** A likely game has a chip for each platform, so that one tap picks it. The others stay compact. */
+export function GameChoice({ game, choices, isLikely, onOpen, onPick }: Props) {
   const { t } = useTranslation();
   if (choices.length === 1) return <GameRow game={game} platformId={choices[0]} onPress={onOpen} />;
+  if (!isLikely) return <GameRow game={game} onPress={onOpen} />;
   return (
     <Stack gap="none" role="group" aria-label={game.title}>
       <GameRow game={game} yearOnly onPress={onOpen} />

@@ -50,9 +50,16 @@ test('a game of one platform is picked with one tap', async () => {
 });
 
 test('a game of several platforms offers each, and any where the caller allows it', async () => {
-  const picked = await openPicker({ anyPlatform: true }, { ask: 'any' });
+  const picked = await openPicker({ anyPlatform: true }, { ask: 'any', q: 'oka' });
   await fireEvent.press(await screen.findByText('Any platform', hidden));
   await waitFor(() => expect(picked).toHaveBeenCalledWith({ game: okami, platformId: null }));
+});
+
+test('a game further down asks for its platform', async () => {
+  const picked = await openPicker();
+  await fireEvent.press(await screen.findByText('PS2, Wii · 2006', hidden));
+  await fireEvent.press(await screen.findByText('2008', hidden));
+  await waitFor(() => expect(picked).toHaveBeenCalledWith({ game: okami, platformId: 'wii' }));
 });
 
 test('backing out gives the caller nothing', async () => {

@@ -1,8 +1,10 @@
 import { MAX_TITLE_SEARCH_LENGTH, type GameListing } from '@swapshelf/contracts/games';
 import { platformId, type PlatformId } from '@swapshelf/contracts/platforms';
+import { titleKey } from '@swapshelf/contracts/titles';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { teachBarcode } from '../../api/barcodes';
 import { useGameSearch } from '../../api/games';
 import { ScanButton } from '../../components/ScanButton';
@@ -13,6 +15,7 @@ import { Panel } from '../../ui/Panel';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
+import { space } from '../../ui/theme';
 import { useDebounced } from '../../ui/use-debounced';
 import { GameChoice } from './GameChoice';
 import { MissingGame } from './MissingGame';
@@ -53,21 +56,23 @@ export function GamePickerScreen({ params }: ScreenProps<'GamePicker'>) {
     <Screen
       title={t('catalogue.picker.title')}
       headerContent={
-        <TextField
-          label={t('catalogue.picker.search')}
-          hideLabel
-          placeholder={t('catalogue.picker.placeholder')}
-          icon={Search}
-          value={typed}
-          onChangeText={setTyped}
-          onSubmitEditing={() => best && open(best)}
-          maxLength={MAX_TITLE_SEARCH_LENGTH}
-          autoFocus
-          autoCorrect={false}
-          autoComplete="off"
-          enterKeyHint="search"
-          suffix={<ScanButton onGame={open} onUnknown={setBarcode} />}
-        />
+        <View style={styles.search}>
+          <TextField
+            label={t('catalogue.picker.search')}
+            hideLabel
+            placeholder={t('catalogue.picker.placeholder')}
+            icon={Search}
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={() => best && open(best)}
+            maxLength={MAX_TITLE_SEARCH_LENGTH}
+            autoFocus
+            autoCorrect={false}
+            autoComplete="off"
+            enterKeyHint="search"
+            suffix={<ScanButton onGame={open} onUnknown={setBarcode} />}
+          />
+        </View>
       }
       top={<PlatformFilter value={platform} onChange={setPlatform} />}
     >
@@ -78,11 +83,12 @@ export function GamePickerScreen({ params }: ScreenProps<'GamePicker'>) {
           <>
             {items.length > 0 && (
               <Panel divided title={q === '' ? t('catalogue.picker.wellKnown') : undefined}>
-                {items.map((game) => (
+                {items.map((game, place) => (
                   <GameChoice
                     key={game.id}
                     game={game}
                     choices={choicesFor(game)}
+                    isLikely={q !== '' && (place === 0 || titleKey(game.title) === titleKey(q))}
                     onOpen={() => open(game)}
                     onPick={(chosen) => pick(game, chosen)}
                   />
@@ -112,3 +118,7 @@ export function GamePickerScreen({ params }: ScreenProps<'GamePicker'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

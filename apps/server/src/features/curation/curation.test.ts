@@ -8,8 +8,7 @@ import { inbox } from '../../../test/mail.ts';
 import { signUp } from '../../../test/members.ts';
 import { plainJpeg } from '../../../test/photos.ts';
 import { useSite } from '../../../test/site.ts';
-
-const DAY = 24 * 60 * 60_000;
+import { DAY } from '../../adapters/clock.ts';
 
 const site = useSite();
 let moderator;

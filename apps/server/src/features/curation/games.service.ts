@@ -1,5 +1,6 @@
 import type { GameContent } from '@swapshelf/contracts/curation';
 import type { PlatformId } from '@swapshelf/contracts/platforms';
+import { DAY } from '../../adapters/clock.ts';
 import type { Trx } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -10,7 +11,7 @@ import { renderPicture } from '../photos/pictures.ts';
 import * as queries from './curation.queries.ts';
 import type { RequestsService } from './requests.service.ts';
 
-const UNUSED_ART_KEPT_MS = 7 * 24 * 60 * 60_000;
+const UNUSED_ART_KEPT_MS = 7 * DAY;
 
 type Site = Pick<Platform, 'db' | 'clock'> & { catalogue: CatalogueService; media: Media };
 

@@ -2,6 +2,7 @@ import type { GameRequest, QueuedRequest } from '@swapshelf/contracts/curation';
 import { id as idSchema, type Page } from '@swapshelf/contracts/fields';
 import type { Game } from '@swapshelf/contracts/games';
 import type { PlatformId } from '@swapshelf/contracts/platforms';
+import { DAY } from '../../adapters/clock.ts';
 import { decodeCursor, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
 import type { Trx } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
@@ -14,14 +15,13 @@ import type { MailService } from '../mail/mail.service.ts';
 import type { GameRequestRow } from './curation.tables.ts';
 import * as queries from './requests.queries.ts';
 
-const DAY_MS = 24 * 60 * 60_000;
-const ANSWERS_KEPT_MS = 90 * DAY_MS;
+const ANSWERS_KEPT_MS = 90 * DAY;
 const OWN_SHOWN = 5;
 
 const requestLimit: Limit = {
   name: 'game-requests',
   max: 100,
-  windowMs: DAY_MS,
+  windowMs: DAY,
   code: 'curation.errors.tooManyRequests',
 };
 

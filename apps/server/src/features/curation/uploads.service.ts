@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import type { CatalogueImport } from '@swapshelf/contracts/curation';
 import type { Locale } from '@swapshelf/contracts/fields';
+import { DAY } from '../../adapters/clock.ts';
 import type { Storage } from '../../adapters/storage/storage.ts';
 import { newId } from '../../platform/ids.ts';
 import { defineJob } from '../../platform/jobs/job.ts';
@@ -18,7 +19,7 @@ const RETRIES = 3;
 const MAX_ROWS = 100_000;
 const MAX_LISTED_RENAMES = 20;
 const LISTED = 5;
-const KEPT_MS = 7 * 24 * 60 * 60_000;
+const KEPT_MS = 7 * DAY;
 
 export const uploadJob = defineJob<{ id: string }>('curation.upload', { retryLimit: RETRIES });
 

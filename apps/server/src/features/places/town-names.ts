@@ -30,6 +30,7 @@ export const localNames: Record<string, Record<string, [string, ...string[]]>> =
     Athens: ['Athína', 'Athen', 'Αθήνα'],
     Thessaloníki: ['Thessaloníki', 'Θεσσαλονίκη'],
     Pátra: ['Pátra', 'Patras', 'Πάτρα'],
+    Corfu: ['Kérkyra', 'Κέρκυρα'],
     Piraeus: ['Peiraiás', 'Πειραιάς'],
     Irákleion: ['Irákleio', 'Heraklion', 'Ηράκλειο'],
   },

@@ -8,7 +8,7 @@ import type { TitleMatch, TitleQuery } from './title-search.ts';
 
 /** Up to this many changed games live in a small second segment; more rebuild the first. */
 const MAX_RECENT = 2000;
-const PAGE = 500;
+const PAGE = 250;
 /** A letter or two match much of a large catalogue, and everybody types them. */
 const MAX_REMEMBERED_LENGTH = 3;
 const MIN_REMEMBERED_IDS = 500;
@@ -40,7 +40,8 @@ export type LiveIndex = ReturnType<typeof createLiveIndex>;
 export function createLiveIndex(db: Db) {
   let snapshot: Snapshot | undefined;
   let stale = true;
-  let rebuilding = false;
+  /** Settles with the old titles if the running update turns out to be a rebuild. */
+  let meanwhile = Promise.withResolvers<Snapshot>();
   let updating: Promise<Snapshot> | undefined;
 
   async function rebuild(revision: number) {
@@ -60,8 +61,10 @@ export function createLiveIndex(db: Db) {
     if (!known) return rebuild(revision);
     if (revision === known.revision) return known;
     const changed = await queries.indexedAfterRevision(db, known.revision, MAX_RECENT + 1);
-    rebuilding = known.recent.size + changed.length > MAX_RECENT;
-    if (rebuilding) return rebuild(revision);
+    if (known.recent.size + changed.length > MAX_RECENT) {
+      meanwhile.resolve(known);
+      return rebuild(revision);
+    }
 
     const merged = await queries.mergedAfterRevision(db, known.revision);
     const recent = new Map(known.recent);
@@ -79,6 +82,7 @@ export function createLiveIndex(db: Db) {
       do {
         stale = false;
         snapshot = await catchUp(snapshot);
+        meanwhile = Promise.withResolvers();
       } while (stale);
       return snapshot;
     } catch (error) {
@@ -86,7 +90,6 @@ export function createLiveIndex(db: Db) {
       throw error;
     } finally {
       updating = undefined;
-      rebuilding = false;
     }
   }
 
@@ -94,7 +97,8 @@ export function createLiveIndex(db: Db) {
   const upToDate = async () => updating ?? (snapshot && !stale ? snapshot : (updating = update()));
 
   /** A small change is waited for. A rebuild takes seconds, so the old titles serve meanwhile. */
-  const current = async () => (snapshot && rebuilding ? snapshot : upToDate());
+  const current = async () =>
+    snapshot && !stale && !updating ? snapshot : Promise.race([upToDate(), meanwhile.promise]);
 
   return {
     upToDate,
