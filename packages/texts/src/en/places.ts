@@ -3,6 +3,7 @@ export const places = {
     label: 'Postcode or town',
     country: 'Country',
     countryIs: 'Country: {{country}}',
+    credit: 'Towns and postcodes: GeoNames.org, CC BY 4.0',
     offline: 'Places cannot be looked up while you are offline',
   },
   countries: {

@@ -62,6 +62,9 @@ export function CountryField({ value, onChange }: Props) {
             if (country !== value) onChange(country);
           }}
         />
+        <Text variant="caption" color="muted">
+          {t('places.field.credit')}
+        </Text>
       </Sheet>
     </Stack>
   );

@@ -28,7 +28,7 @@ interface Target extends Candidate {
   rows: KeyedRow[];
 }
 
-const SLICE = 1000;
+const SLICE = 250;
 
 /** Readable in an address, and the same on every site that imports the same row. */
 export function newGameId(title: string, seed: string) {
