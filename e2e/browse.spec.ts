@@ -11,11 +11,18 @@ const cards = (page) => page.getByTestId('ad-card').filter({ visible: true });
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const searchFor = (game, rest = '') => `/?q=${encodeURIComponent(game.title)}${rest}`;
 
+/** OpenSearch finds an ad a moment after it is published. */
+const untilListed = (site, game, count) =>
+  expect
+    .poll(async () => (await site.visitor.get(`/ads?gameId=${game.id}`)).body.items.length)
+    .toBe(count);
+
 /** A game of its own with an ad about 5 km from central Berlin and one about 40 km away. */
 async function nearAndFar(site) {
   const [seller, game] = await Promise.all([signUp(site), addGame(site)]);
   await publishAd(seller, { gameId: game.id, country: 'DE', postcode: '10999', priceCents: 500 });
   await publishAd(seller, { gameId: game.id, country: 'DE', town: 'Strausberg', priceCents: 4000 });
+  await untilListed(site, game, 2);
   return game;
 }
 
@@ -78,6 +85,7 @@ test('check 9: a fixed-price ad has no "Propose price"', async ({ page, site }) 
   const photos = [(await uploadPhoto(seller)).id];
   const open = await publishAd(seller, { gameId: game.id, priceMode: 'offers' });
   await publishAd(seller, { gameId: game.id, photos, description: '<b>Played once</b>' });
+  await untilListed(site, game, 2);
 
   await page.goto(searchFor(game));
   await cards(page).filter({ hasText: '25 €' }).click();
@@ -103,6 +111,7 @@ test('check 11: offline, the cards remain, also after a restart', async ({ newPa
   await expect(cards(page)).toHaveCount(2);
 
   await publishAd(await signUp(site), { gameId: game.id });
+  await untilListed(site, game, 3);
   await pullToRefresh(page);
   await expect(cards(page)).toHaveCount(3);
   await expect
@@ -116,10 +125,8 @@ test('check 11: offline, the cards remain, also after a restart', async ({ newPa
   await expect(button(page, 'Filters')).toBeDisabled();
   await expectAccessible(page, 'browse-offline');
 
-  await expect(async () => {
-    await page.reload();
-    await expect(cards(page)).toHaveCount(3, { timeout: 3000 });
-  }).toPass();
+  await page.reload();
+  await expect(cards(page)).toHaveCount(3);
 });
 
 test('a wide window filters from the side, all by keyboard', async ({ page, site }) => {
@@ -170,6 +177,8 @@ test('a long list mounts few cards, and keeps its place behind an ad', async ({ 
   const ad = { gameId: game.id, platformId: 'ps5', condition: 'good', inPerson: true };
   const ads = Array.from({ length: 100 }, (_, index) => ({ ...ad, priceCents: (index + 1) * 100 }));
   await seller.post('/me/ads', { ads });
+  const dearest = `/ads?gameId=${game.id}&minPriceCents=10000`;
+  await expect.poll(async () => (await site.visitor.get(dearest)).body.items).toHaveLength(1);
   const requests = [];
   page.on('request', (request) => request.url().includes('/api/v1/ads?') && requests.push(request));
   await page.goto(searchFor(game, '&sort=cheapest'));

@@ -8,11 +8,11 @@ import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CountBadge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { makeStyles, MIN_TARGET, radius, space } from '../ui/theme';
+import { columnWidth, makeStyles, MIN_TARGET, radius, space } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { open } from './go';
 import { KnownRoutes } from './screens';
@@ -45,6 +45,7 @@ export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }:
   const total = useBadge();
   const label = t(`ui.nav.${name}`);
   const isTicket = name === 'Sell';
+  const hasIcon = useWindowDimensions().width >= columnWidth.wide || !inline || isTicket;
   const ink = isTicket ? 'onTicket' : isCurrent ? 'ticket' : 'onSignMuted';
   return (
     <Touchable
@@ -60,7 +61,7 @@ export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }:
         isTicket && styles.ticket,
       ]}
     >
-      <Icon icon={icons[name]} color={ink} />
+      {hasIcon && <Icon icon={icons[name]} color={ink} />}
       <Text
         variant="sign"
         color={ink}
@@ -99,5 +100,5 @@ const useStyles = makeStyles((colors) => ({
   small: { fontSize: 14, lineHeight: 19, paddingHorizontal: 1 },
   count: { position: 'absolute', top: -2, left: '54%' },
   gap: { position: 'absolute' },
-  inlineCount: { left: 20 },
+  inlineCount: { top: -6, left: 'auto', right: -6 },
 }));

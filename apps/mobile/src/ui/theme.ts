@@ -68,7 +68,7 @@ export const SIGN_FONT = 'BarlowCondensed-BoldItalic';
 export const signFamily = Platform.OS === 'web' ? `${SIGN_FONT}, sans-serif` : SIGN_FONT;
 export const columnWidth = { narrow: 720, wide: 1240 };
 
-const WIDE_FROM = 900;
+const WIDE_FROM = 1000;
 
 function watchScheme(onChange: () => void) {
   const listener = Appearance.addChangeListener(onChange);

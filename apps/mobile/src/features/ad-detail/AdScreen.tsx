@@ -61,6 +61,9 @@ export function AdScreen({ params: { id } }: ScreenProps<'Ad'>) {
               <>
                 <WantList ad={loaded} />
                 <Seller ad={loaded} />
+                {!loaded.isOwn && (
+                  <WishButton gameId={loaded.gameId} platformId={loaded.platformId} />
+                )}
               </>
             }
             belowGame={<MoreAboutGame ad={loaded} />}
@@ -122,12 +125,7 @@ function MoreAboutGame({ ad }: { ad: Ad }) {
           onPress={() => go('Game', { id: gameId, platform: platformId })}
         />
       </Panel>
-      {!ad.isOwn && (
-        <>
-          <WishButton gameId={gameId} platformId={platformId} />
-          <ReportButton target={{ type: 'ad', id: ad.id }} />
-        </>
-      )}
+      {!ad.isOwn && <ReportButton target={{ type: 'ad', id: ad.id }} />}
     </>
   );
 }
