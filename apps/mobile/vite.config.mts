@@ -76,6 +76,8 @@ const serviceWorker: Plugin = {
     const files = JSON.stringify(
       Object.keys(bundle)
         .filter((file) => /\.(js|css|woff2)$/.test(file))
+        // The HEIC decoder is 3 MB, and few people need it.
+        .filter((file) => !file.includes('/heic-to-'))
         .map((file) => `/${file}`),
     );
     const release = createHash('sha256').update(files).digest('hex');
@@ -109,7 +111,7 @@ export default defineConfig({
     assetsDir: 'static',
     assetsInlineLimit: 0,
     reportCompressedSize: false,
-    chunkSizeWarningLimit: 1200,
+    chunkSizeWarningLimit: 3100,
     rolldownOptions: {
       // React Native libraries publish JSX in .js files, and re-export types as if they were values.
       moduleTypes: { '.js': 'jsx' },

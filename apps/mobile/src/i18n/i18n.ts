@@ -1,5 +1,5 @@
 import { en } from '@swapshelf/texts/en';
-import { createInstance, type ParseKeys } from 'i18next';
+import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 declare module 'i18next' {
@@ -7,8 +7,6 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
-
-export type TextKey = ParseKeys;
 
 export const i18n = createInstance();
 

@@ -27,7 +27,8 @@ export function open(name: string, params?: object) {
   if (!isDoubleTap) navigationRef.dispatch(StackActions.push(name, params));
 }
 
-export const go: (...destination: Destination) => void = open;
+/** `open`, with the name and parameters checked. */
+export const go = (...[name, params]: Destination) => open(name, params);
 
 /** Like `go`, but going back will skip the current screen. */
 export function goInstead(...[name, params]: Destination) {

@@ -1,12 +1,6 @@
-import {
-  getActionFromState,
-  getStateFromPath,
-  type LinkingOptions,
-  type ParamListBase,
-} from '@react-navigation/native';
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { serverUrl } from '../platform/server-url';
 import { routes } from './all-routes';
-import { navigationRef } from './go';
 import { tabNames } from './screens';
 
 const pathsOf = (isTab: boolean) =>
@@ -26,10 +20,3 @@ export const linking: LinkingOptions<ParamListBase> = {
   prefixes: ['swapshelf://', serverUrl],
   config,
 };
-
-/** Opens an address within the site, such as the one in a notification. */
-export function openPath(path: string) {
-  const state = getStateFromPath(path, config);
-  const action = state && getActionFromState(state, config);
-  if (action) navigationRef.dispatch(action);
-}

@@ -1,12 +1,16 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, IconButtonInk } from './IconButton';
-import { Row, Stack } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { makeStyles, space, useIsWide } from './theme';
+
+/** Actions move to a line of their own rather than leave the title less than this. */
+const TITLE_ROOM = 124;
+const TITLE_SCALE = 1.4;
 
 interface Props {
   title: string;
@@ -21,24 +25,27 @@ export function Header({ title, maxWidth, onBack, actions, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
+  const { fontScale } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   return (
     <View style={isWide ? styles.plain : [styles.sign, { paddingTop: top }]}>
       <IconButtonInk value={isWide ? 'accent' : 'onSign'}>
         <View style={[styles.column, { maxWidth }]}>
-          <Row gap="none" style={[styles.bar, !onBack && styles.withoutBack]}>
+          <Row wrap gap="none" style={[styles.bar, !onBack && styles.withoutBack]}>
             {onBack && <IconButton icon={ArrowLeft} label={t('ui.back')} onPress={onBack} />}
-            <Stack grow>
+            <View
+              style={[styles.title, { flexBasis: TITLE_ROOM * Math.min(fontScale, TITLE_SCALE) }]}
+            >
               <Text
                 variant="title"
                 level={1}
                 color={isWide ? 'text' : 'onSign'}
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={TITLE_SCALE}
               >
                 {title}
               </Text>
-            </Stack>
+            </View>
             {actions}
           </Row>
           {children}
@@ -53,5 +60,6 @@ const useStyles = makeStyles((colors) => ({
   plain: { paddingTop: space.md },
   column: { width: '100%', alignSelf: 'center' },
   bar: { minHeight: 54, padding: space.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
   withoutBack: { paddingLeft: space.lg },
 }));

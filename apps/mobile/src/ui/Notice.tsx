@@ -28,10 +28,13 @@ export function Notice({ message, title, tone = 'accent', icon = Info, action }:
       <Stack gap="xs" align="flex-start" grow>
         {!!title && <Text variant="label">{title}</Text>}
         <Text variant="small">{message}</Text>
-        {action && <Button variant="secondary" compact {...action} />}
+        {action && <Button variant="secondary" compact {...action} style={styles.action} />}
       </Stack>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: space.md, borderRadius: radius.sm } });
+const styles = StyleSheet.create({
+  notice: { padding: space.md, borderRadius: radius.sm },
+  action: { marginTop: space.xs },
+});
