@@ -23,7 +23,7 @@ export async function wirePhotos(site: WithMail) {
     uploadsPerDay: settings.MAX_UPLOADS_PER_DAY,
   });
 
-  photoRoutes(site.server, site.api, photos);
+  photoRoutes(site.api, photos);
   mediaRoutes(site.server, storage);
   site.jobs.schedule('photos.sweep', '17 * * * *', photos.sweep);
 

@@ -1,4 +1,3 @@
-import { API_PREFIX } from '@swapshelf/contracts/endpoint';
 import { uploadPhoto } from '@swapshelf/contracts/photos';
 import type { FastifyInstance } from 'fastify';
 import parseRange from 'range-parser';
@@ -7,7 +6,6 @@ import type { Api } from '../../platform/http/api.ts';
 import { notFound } from '../../platform/problem.ts';
 import { MEDIA_PATH } from './media.ts';
 import type { PhotosService } from './photos.service.ts';
-import { limitBytesInFlight } from './upload-budget.ts';
 
 const UNSATISFIABLE = -1;
 
@@ -19,8 +17,7 @@ const mediaHeaders = {
   'cross-origin-resource-policy': 'cross-origin',
 };
 
-export function photoRoutes(server: FastifyInstance, api: Api, photos: PhotosService) {
-  limitBytesInFlight(server, API_PREFIX + uploadPhoto.path);
+export function photoRoutes(api: Api, photos: PhotosService) {
   api.route(uploadPhoto, ({ viewer, body }) => photos.upload(viewer.id, body));
 }
 

@@ -85,7 +85,7 @@ describe('an upload', () => {
     expect(await exists((await uploadPhoto(ann)).url)).toBe(true);
   });
 
-  it('is turned away while others fill the memory set aside, and not afterwards', async () => {
+  it('is turned away while its member’s stalled ones fill their share, which spares others', async () => {
     const headers = {
       authorization: `Bearer ${ann.tokens.idToken}`,
       'content-type': 'image/jpeg',
@@ -97,6 +97,7 @@ describe('an upload', () => {
     for (const upload of stalled) upload.on('error', () => undefined).flushHeaders();
     const statusOfText = async () => (await ann.post('/photos', Buffer.from('text'))).status;
     await expect.poll(statusOfText, { interval: 500, timeout: 10_000 }).toBe(503);
+    expect((await (await signUp(site)).post('/photos', Buffer.from('text'))).status).toBe(415);
     for (const upload of stalled) upload.destroy();
     await expect.poll(statusOfText, { interval: 500, timeout: 10_000 }).toBe(415);
   });

@@ -22,7 +22,7 @@ const inTurn = pLimit(1);
 const refusal = (status: number, reason: string, values?: { limit: number }) =>
   new Problem(status, `photos.errors.${reason}`, { field: 'photo', values });
 
-export const tooBusy = () => new Problem(503, 'photos.errors.busy', { retryAfterSeconds: 2 });
+const tooBusy = () => new Problem(503, 'photos.errors.busy', { retryAfterSeconds: 2 });
 
 function damaged(): never {
   throw refusal(400, 'damaged');

@@ -8,6 +8,7 @@ import { Problem } from '../problem.ts';
 import type { Signals } from '../signals.ts';
 import { preferredLocale } from '../translate.ts';
 import { acceptBytes } from './bodies.ts';
+import { createUploadBudget } from './upload-budget.ts';
 
 export interface Viewer {
   id: string;
@@ -60,6 +61,7 @@ export type Api = ReturnType<typeof createApi>;
 export function createApi(server: FastifyInstance, signals: Signals) {
   const endpoints: Endpoint[] = [];
   let authenticate: ((token: string) => Promise<Viewer>) | undefined;
+  const admitUpload = createUploadBudget();
   server.decorateRequest('viewer', undefined);
 
   async function identify(request: FastifyRequest, access: Endpoint['access']) {
@@ -107,7 +109,7 @@ export function createApi(server: FastifyInstance, signals: Signals) {
         bodyLimit: upload?.maxBytes,
         config: { longLived, ...(unlimited && { rateLimit: false }) },
         // Before the body is read, so that a visitor cannot upload anything.
-        preParsing: (request) => identify(request, access),
+        preParsing: [(request) => identify(request, access), ...(upload ? [admitUpload] : [])],
         // No body at all means the same as `{}`.
         preValidation: endpoint.body ? async (request) => void (request.body ??= {}) : undefined,
         handler,

@@ -6,6 +6,7 @@ import { Problem } from '../problem.ts';
 import { preferredLocale, translator } from '../translate.ts';
 
 const MAX_LISTED_ERRORS = 20;
+const MAX_DISCARDED_BYTES = 100 * 1024 * 1024;
 const retrySoon = { retryAfterSeconds: 2 };
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
@@ -62,6 +63,11 @@ export function replyWithProblem(error: Error, request: FastifyRequest, reply: F
   const { status, code, details } = asProblem(error as FastifyError, request);
   const { field, values, retryAfterSeconds } = details;
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  // Fastify hangs up on a body that is too large, and a client that is still sending then sees a
+  // broken pipe in place of the reason. With the connection kept, Node discards the rest.
+  if (status === 413 && Number(request.headers['content-length']) <= MAX_DISCARDED_BYTES) {
+    reply.removeHeader('connection');
+  }
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   return send(status, code, t(code, values), field ? [describe({ field, code, values })] : []);
 }
