@@ -6,8 +6,9 @@ import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
 const REQUIRED_MAJOR = 24;
-// By default the young generation alone grows to about 130 MB under load.
+// V8's defaults trade about 100 MB under load for no speed that we can measure.
 const YOUNG_GENERATION = '--max-semi-space-size';
+const HEAP_FLAGS = [`${YOUNG_GENERATION}=8`, '--heap-growing-percent=15'];
 
 function packagedNode() {
   const require = createRequire(import.meta.url);
@@ -17,7 +18,7 @@ function packagedNode() {
 
 function relaunch(execPath) {
   const [, script, ...args] = process.argv;
-  const execArgv = [`${YOUNG_GENERATION}=16`, ...process.execArgv];
+  const execArgv = [...HEAP_FLAGS, ...process.execArgv];
   // Where Node can, it replaces this process and does not return.
   if (process.platform !== 'win32')
     process.execve?.(execPath, [execPath, ...execArgv, script, ...args], process.env);
