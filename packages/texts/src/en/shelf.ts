@@ -93,7 +93,7 @@ export const shelf = {
     nothingToImport: 'There is no title in this. Put one game on each line',
     noTitleColumn:
       'The header in line {{line, number}} has no column for the title. Add one called “Title”',
-    tooManyImports: 'You can check {{limit, number}} lists an hour. Try again later',
+    tooManyImports: 'You can check {{limit, number}} lists of this length an hour. Try again later',
   },
   barcodes: {
     scan: 'Scan the barcode',

@@ -17,7 +17,10 @@ const REVIEWS_AN_HOUR = {
   windowMs: 3_600_000,
   code: 'shelf.errors.tooManyImports',
 };
-const ROWS_BETWEEN_PAUSES = 10;
+// A row that matches nothing costs several searches.
+const LONG_FROM_ROWS = 200;
+const LONG_REVIEWS_AN_HOUR = { ...REVIEWS_AN_HOUR, name: 'long-shelf-reviews', max: 20 };
+const ROWS_BETWEEN_PAUSES = 2;
 
 const isHeader = (cells: string[]) => columnsOf(cells) !== undefined;
 const readFile = (bytes: Uint8Array) =>
@@ -49,6 +52,7 @@ export function createShelfImport({ db, limits, catalogue }: Needs) {
       const games = entries.filter((entry) => !entry.isHeading).length;
       if (games === 0) throw new Problem(422, 'shelf.errors.nothingToImport');
       if (games > MAX_IMPORT_ROWS) throw tooManyRows(MAX_IMPORT_ROWS);
+      if (games > LONG_FROM_ROWS) await limits.consume(LONG_REVIEWS_AN_HOUR, memberId);
 
       const onShelf = await shelfItems(db, memberId);
       const seen = new Map<string, ImportRow['status']>(

@@ -18,15 +18,23 @@ const copiesOf = (memberId: string | null) => sql`
   )`;
 
 /** A condition on `ads`: the seller says that they want a game which this member has. */
-export const wantsACopyOf = (memberId: string) => sql<boolean>`(not ads.reserved and (
-  (ads.exchange_game_id is not null and (ads.exchange_game_id, ads.exchange_platform_id) in (
-    select game_id, platform_id from (${copiesOf(memberId)}) copy
-  )) or (ads.show_wishlist and exists (
-    select from wishlist_items wish join (${copiesOf(memberId)}) copy
-      on copy.game_id = wish.game_id and copy.platform_id = coalesce(wish.platform_id, copy.platform_id)
-    where wish.member_id = ads.seller_id
-  ))
-))`;
+export function wantsACopyOf(memberId: string) {
+  // Each copy twice, since it also answers a wish for any platform.
+  const fulfilled = sql`
+    select game_id, unnest(array[platform_id, '']) from (${copiesOf(memberId)}) copy`;
+  // `offset 0` keeps the look at one seller's wishes. Without it PostgreSQL first gathers everyone
+  // who wants any of the copies, which for popular games takes a hundred times as long.
+  return sql<boolean>`(exists (${copiesOf(memberId)}) and not ads.reserved and (
+    (ads.exchange_game_id is not null
+      and (ads.exchange_game_id, ads.exchange_platform_id) in (${fulfilled}))
+    or (ads.show_wishlist and exists (
+      select from wishlist_items wish
+      where wish.member_id = ads.seller_id
+        and ((wish.game_id, coalesce(wish.platform_id, '')) in (${fulfilled})) is true
+      offset 0
+    ))
+  ))`;
+}
 
 interface WantRow {
   gameId: string;
