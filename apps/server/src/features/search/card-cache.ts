@@ -19,8 +19,14 @@ export interface LoadedCard {
   version: number;
 }
 
+/** One character such as ’ would double the size of its card in memory, and of every page with it. */
+const asAscii = (json: string) =>
+  Buffer.from(
+    json.replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`),
+  ).toString('latin1');
+
 function toReadyCard({ card, position, version }: LoadedCard): ReadyCard {
-  const opening = JSON.stringify({ ...card, distanceKm: undefined }).slice(0, -1);
+  const opening = asAscii(JSON.stringify({ ...card, distanceKm: undefined }).slice(0, -1));
   return { id: card.id, version, lat: position.lat, lng: position.lng, opening };
 }
 

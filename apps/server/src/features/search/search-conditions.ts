@@ -10,7 +10,7 @@ export const allOf = (conditions: (Sql | false | undefined)[]) =>
     sql` and `,
   );
 
-export const earliest = ({ postedSince = new Date(0) }: AdSearch) => postedSince.toISOString();
+export const earliest = ({ postedSince }: AdSearch) => postedSince?.toISOString() ?? '-infinity';
 
 export const origin = ({ position = { lat: 0, lng: 0 } }: AdSearch) => pointOf(position);
 
