@@ -7,6 +7,7 @@ import { v7 as uuidv7 } from 'uuid';
 import * as z from 'zod';
 import { adRequests, adsIndex, toBookmark } from './ads-index.ts';
 import { gameRequests, gamesIndex, gameSource } from './games-index.ts';
+import { perTick } from './per-tick.ts';
 import {
   SearchUnavailable,
   type Documents,
@@ -31,8 +32,10 @@ export interface OpenSearchSettings {
 }
 
 interface SearchReply<Hit> {
-  timed_out: boolean;
-  _shards: { failed: number };
+  status: number;
+  error?: { type: string };
+  timed_out?: boolean;
+  _shards?: { failed: number };
   hits?: { hits: Hit[] };
 }
 
@@ -55,6 +58,17 @@ function withoutSecrets(error: unknown) {
   }
   const kind = error instanceof Error ? error.name : 'unknown error';
   return new SearchUnavailable(`OpenSearch could not be reached (${kind})`);
+}
+
+/** A reply with status 200 can still hold a refusal, or a page with ads missing. */
+function hitsOf<Hit>(reply: SearchReply<Hit> | undefined) {
+  if (reply?.error) {
+    throw new SearchUnavailable(`OpenSearch answered ${reply.status} (${reply.error.type})`);
+  }
+  if (!reply || reply.timed_out || reply._shards?.failed) {
+    throw new SearchUnavailable('OpenSearch answered from only part of the index');
+  }
+  return reply.hits?.hits ?? [];
 }
 
 function toFailure({ _id: id, status, error }: BulkItem): WriteFailure[] {
@@ -81,26 +95,31 @@ export function createOpenSearch({
     }
   }
 
-  async function search<Hit>(kind: IndexKind, field: string, requests: object[], wanted: number) {
-    let hits: Hit[] = [];
-    for (const body of requests) {
-      const reply = await call<SearchReply<Hit>>(
-        {
-          method: 'POST',
-          path: `/${liveAlias(kind)}/_search`,
-          querystring: { filter_path: `timed_out,_shards.failed,hits.hits.${field}` },
-          body,
-        },
+  /** Makes a function that tries requests in turn, until one gives as many hits as are wanted. */
+  function searcher<Hit>(kind: IndexKind, field: string) {
+    const kept = ['status', 'error.type', 'timed_out', '_shards.failed', `hits.hits.${field}`];
+    const querystring = `filter_path=${kept.map((path) => `responses.${path}`).join()}`;
+    const path = `/${liveAlias(kind)}/_msearch`;
+    const ask = perTick(async (bodies: object[]) => {
+      const bulkBody = bodies.flatMap((body) => [{}, body]);
+      const { responses } = await call<{ responses: SearchReply<Hit>[] }>(
+        { method: 'POST', path, querystring, bulkBody },
         { requestTimeout: searchTimeoutMs },
       );
-      if (reply.timed_out || reply._shards.failed > 0) {
-        throw new SearchUnavailable('OpenSearch answered from only part of the index');
+      return responses;
+    });
+
+    return async (requests: object[], wanted: number) => {
+      let hits: Hit[] = [];
+      for (const request of requests) {
+        hits = hitsOf(await ask(request));
+        if (hits.length >= wanted) break;
       }
-      hits = reply.hits?.hits ?? [];
-      if (hits.length >= wanted) break;
-    }
-    return hits;
+      return hits;
+    };
   }
+  const searchAds = searcher<Parameters<typeof toBookmark>[0]>('ads', 'sort');
+  const searchGames = searcher<{ _source: { game: GameDocument } }>('games', '_source');
 
   async function indexesOf(kind: IndexKind) {
     const indexes = await call<Record<string, { aliases: object }>>({
@@ -116,14 +135,12 @@ export function createOpenSearch({
     indexesOf,
 
     async findAds(adSearch) {
-      type Hit = Parameters<typeof toBookmark>[0];
-      const hits = await search<Hit>('ads', 'sort', adRequests(adSearch), adSearch.limit);
+      const hits = await searchAds(adRequests(adSearch), adSearch.limit);
       return hits.map(toBookmark);
     },
 
     async findGames({ q, platform }) {
-      type Hit = { _source: { game: GameDocument } };
-      const hits = await search<Hit>('games', '_source', gameRequests(q, platform), 1);
+      const hits = await searchGames(gameRequests(q, platform), 1);
       return hits.map((hit) => hit._source.game);
     },
 
@@ -154,8 +171,8 @@ export function createOpenSearch({
         path: `/${index}`,
         body: {
           aliases: { [nextAlias(kind)]: {} },
-          // With the interval named, an idle index goes on refreshing instead of stalling a search.
-          settings: { number_of_shards: 1, refresh_interval: '1s', ...settings },
+          // Filled without refreshes, it starts out with few segments for searches to visit.
+          settings: { number_of_shards: 1, refresh_interval: '-1', ...settings },
           mappings: { dynamic: 'strict', properties },
         },
       });
@@ -163,6 +180,8 @@ export function createOpenSearch({
     },
 
     async promote(kind, index) {
+      // With the interval named, an idle index goes on refreshing instead of stalling a search.
+      await call({ method: 'PUT', path: `/${index}/_settings`, body: { refresh_interval: '1s' } });
       await call({ method: 'POST', path: `/${index}/_refresh` });
       const { live } = await indexesOf(kind);
       const actions = [

@@ -3,8 +3,8 @@ import type { Position } from '@swapshelf/contracts/distance';
 import { LRUCache } from 'lru-cache';
 import type { Hit } from '../../adapters/search/ad-search.ts';
 
-/** About 35 MB. */
-const MAX_CARDS = 40_000;
+/** About 27 MB. */
+const MAX_CARDS = 30_000;
 
 export interface ReadyCard extends Position {
   id: string;

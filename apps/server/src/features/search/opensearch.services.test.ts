@@ -65,6 +65,7 @@ async function newGameAds(overrides) {
   return { gameId, ads: await storeAds(site, seller.id, columns) };
 }
 
+const answer = (response) => ({ status: 200, body: { responses: [response] } });
 const refuse = (status, type) => ({ status, body: { error: { type } } });
 
 beforeAll(async () => {
@@ -139,6 +140,16 @@ describe('with a healthy cluster', () => {
 
   browseSuite(site, settle);
 
+  test('searches that travel together each get their own page', async () => {
+    const queries = Array.from({ length: 40 }, (_, euros) => ({
+      sort: 'cheapest',
+      minPriceCents: euros * 100,
+    }));
+    const together = await Promise.all(queries.map((query) => browse(site.visitor, query)));
+    for (const query of queries)
+      expect(together.shift()).toEqual(await browse(site.visitor, query));
+  });
+
   test('reindex shows progress, leaves no gap and keeps the changes made meanwhile', async () => {
     const oldest = await publishAd(seller);
     await settle();
@@ -175,7 +186,8 @@ describe('with a failing cluster', () => {
   test.each([
     ['refuses with 429', () => refuse(429, 'too_many_requests')],
     ['answers 503', () => refuse(503, 'unavailable')],
-    ['answers from some shards', () => ({ status: 200, body: { _shards: { failed: 1 } } })],
+    ['answers from some shards', () => answer({ status: 200, _shards: { failed: 1 } })],
+    ['puts off one search', () => answer({ status: 429, error: { type: 'rejected' } })],
     ['hangs', () => 'hang'],
   ])('that %s, the database lists by date without distance', async (_, fault) => {
     const at = (age, price_cents, place) => ({

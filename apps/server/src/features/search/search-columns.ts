@@ -41,6 +41,8 @@ const nearestIn = (index: number, origin: number, degrees: number) =>
     (index + 1) / CELLS_PER_DEGREE + origin,
   );
 
+export const cellOf = ({ lat, lng }: Position) => row(lat) * COLUMNS + (column(lng) % COLUMNS);
+
 /** Every cell that a circle touches, or null where they are too many to be worth listing. */
 export function cellsWithin(centre: Position, km: number): number[] | null {
   const latSpan = km / (EARTH_RADIUS_KM * toRadians(1));

@@ -23,6 +23,7 @@ const ORDERS = {
   newest: {
     column: sql`created_at`,
     type: 'timestamptz',
+    lowest: sql`'-infinity'`,
     valueOf: (key: number) => new Date(key).toISOString(),
     key: sql`round(date_part('epoch', rank) * 1000)`,
     range: (search: AdSearch) => sql`created_at >= ${unseen(earliest(search), 'timestamptz')}`,
@@ -30,6 +31,7 @@ const ORDERS = {
   cheapest: {
     column: sql`price_rank`,
     type: 'int',
+    lowest: sql`-2147483647`,
     valueOf: (key: number) => key,
     key: sql`rank`,
     range(search: AdSearch) {
@@ -61,24 +63,38 @@ const page = (order: Order, search: AdSearch, candidates: Sql) => sql<Hit>`
 export interface Lanes {
   column: 'game_id' | 'cell';
   values: string[] | number[];
+  /** The cell that is likeliest to fill a page by itself. */
+  likeliest?: number;
 }
 
 /**
- * Merges one ordered index range for each game or cell. With more lanes than places on the page,
- * it first finds the lanes that start best, since no other can contribute.
+ * Merges one ordered index range for each game or cell. With far more lanes than places on the
+ * page, it first finds the lanes that start best, since no other can contribute.
  */
-export function mergeLanes(sort: keyof typeof ORDERS, search: AdSearch, { column, values }: Lanes) {
+export function mergeLanes(sort: keyof typeof ORDERS, search: AdSearch, lanes: Lanes) {
+  const { column, values, likeliest } = lanes;
   const order = ORDERS[sort];
-  const heads = (count: Sql) => sql`lateral (
+  const matchesIn = (lane: Sql, bound?: Sql) => sql`
     select id, version, ${order.column} as rank from ads
-    where ${sql.id(column)} = lane and ${stretch(order, search)} and ${opaque(search)}
-    order by ${order.column} desc, id desc limit ${count}) head`;
+    where ${allOf([sql`${sql.id(column)} = ${lane}`, stretch(order, search), bound, opaque(search)])}
+    order by ${order.column} desc, id desc`;
+
+  // Nothing below a full page from one cell can be on the page. This spares reading the whole of
+  // a city that lies just beyond the radius.
+  const bound =
+    likeliest === undefined
+      ? undefined
+      : sql`${order.column} >= coalesce((
+          select rank from (${matchesIn(unseen(likeliest, 'int'))} offset ${pageSize(search)} limit 1) bound
+        ), ${order.lowest})`;
+
+  const heads = (count: Sql) => sql`lateral (${matchesIn(sql`lane`, bound)} limit ${count}) head`;
   const all = sql`unnest(${unseen(values, column === 'cell' ? 'int[]' : 'text[]')}) lane`;
   const best = sql`(
     select lane from ${all}, ${heads(sql`1`)}
     order by rank desc, id desc limit ${pageSize(search)}) best`;
-  const lanes = values.length > 2 * search.limit ? best : all;
-  return page(order, search, sql`select head.* from ${lanes}, ${heads(pageSize(search))}`);
+  const searched = values.length > 2 * search.limit ? best : all;
+  return page(order, search, sql`select head.* from ${searched}, ${heads(pageSize(search))}`);
 }
 
 function walkByDistance(search: AdSearch) {

@@ -6,7 +6,7 @@ import {
   type Bookmark,
   type Hit,
 } from '../../adapters/search/ad-search.ts';
-import { cellsWithin } from './search-columns.ts';
+import { cellOf, cellsWithin } from './search-columns.ts';
 import { filters, type Sql } from './search-conditions.ts';
 import * as queries from './search.queries.ts';
 
@@ -21,7 +21,7 @@ function gameLanes({ gameIds }: AdSearch): queries.Lanes | null {
 
 function cellLanes({ position, maxKm }: AdSearch): queries.Lanes | null {
   const cells = position && maxKm !== undefined && cellsWithin(position, reachKm(maxKm));
-  return cells ? { column: 'cell', values: cells } : null;
+  return cells ? { column: 'cell', values: cells, likeliest: cellOf(position) } : null;
 }
 
 /** `prepared` is the same database, through statements that are planned only once. */
