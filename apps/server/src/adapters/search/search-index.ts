@@ -3,7 +3,7 @@ import type { PlatformId } from '@swapshelf/contracts/platforms';
 import type { AdSearch, Bookmark } from './ad-search.ts';
 
 /** An active ad. It holds nothing that names its seller. */
-export interface AdDocument {
+interface AdDocument {
   id: string;
   gameId: string;
   gameTitle: string;

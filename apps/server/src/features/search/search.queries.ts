@@ -17,7 +17,12 @@ const CARRIED = sql`id, version, created_at, price_rank, traits, platform_id, ga
 const unseen = (value: unknown, type: string) => sql`(select ${value}::${sql.raw(type)})`;
 
 /** Filters that the planner can neither estimate nor serve from another index. */
-const opaque = (search: AdSearch) => sql`case when ${filters(search)} then true end`;
+const opaque = (search: AdSearch, then: Sql = sql`true`) =>
+  sql`case when ${filters(search)} then ${then} end`;
+
+/** Tries a condition on the whole row of a walk's entry. `offset 0` keeps it to that one row. */
+const rowMeets = (condition?: Sql) =>
+  condition && sql`exists (select from ads where ads.id = walk.id and ${condition} offset 0)`;
 
 const ORDERS = {
   newest: {
@@ -97,7 +102,7 @@ export function mergeLanes(sort: keyof typeof ORDERS, search: AdSearch, lanes: L
   return page(order, search, sql`select head.* from ${searched}, ${heads(pageSize(search))}`);
 }
 
-function walkByDistance(search: AdSearch) {
+function walkByDistance(search: AdSearch, passes: Sql) {
   const limit = reach(search);
   const conditions = allOf([
     sql`status = 'active'`,
@@ -109,12 +114,13 @@ function walkByDistance(search: AdSearch) {
     select id, version, key from (
       select ${CARRIED}, ${distance(search)} as key from ads where ${conditions}
       order by key fetch first ${sql.lit(WALK_BUDGET.nearest)} rows with ties) walk
-    where ${opaque(search)} order by key, id desc limit ${pageSize(search)}`;
+    where ${passes} order by key, id desc limit ${pageSize(search)}`;
 }
 
 /** Follows the sort's own index for a bounded time. A page that it fills is right. */
-export function walk(search: AdSearch) {
-  if (search.sort === 'nearest') return walkByDistance(search);
+export function walk(search: AdSearch, condition?: Sql) {
+  const passes = opaque(search, rowMeets(condition));
+  if (search.sort === 'nearest') return walkByDistance(search, passes);
   const order = ORDERS[search.sort];
   const [platform, ...others] = search.platforms ?? [];
   const conditions = allOf([
@@ -124,7 +130,7 @@ export function walk(search: AdSearch) {
   const entries = sql`
     select ${CARRIED}, ${order.column} as rank from ads where ${conditions}
     order by ${order.column} desc, id desc limit (select ${sql.lit(WALK_BUDGET[search.sort])})`;
-  return page(order, search, sql`select * from (${entries}) walk where ${opaque(search)}`);
+  return page(order, search, sql`select * from (${entries}) walk where ${passes}`);
 }
 
 /**

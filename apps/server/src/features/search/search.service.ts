@@ -60,7 +60,7 @@ export function createSearchService({ clock, engine, findAds, cards, matchingGam
     if (query.payWithShelf) {
       if (!search.viewerId) throw new Problem(401, 'search.errors.shelfNeedsSignIn');
       // Shelves are private and never indexed, so only the database can apply this filter.
-      const hits = await engine.gather({ ...search, after }, [payable(search.viewerId)]);
+      const hits = await engine.findWhere({ ...search, after }, payable(search.viewerId));
       return { source: 'sql', hits };
     }
     if (search.gameIds?.length === 0) return { source: 'sql', hits: [] };

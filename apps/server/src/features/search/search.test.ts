@@ -1,8 +1,8 @@
-import { browseAds } from '@swapshelf/contracts/browse';
+import { browseAds, browseSorts } from '@swapshelf/contracts/browse';
 import { describe, expect, test } from 'vitest';
 import { publishAd } from '../../../test/ads.ts';
 import { browseSuite } from '../../../test/browse-suite.ts';
-import { BERLIN, browse, browsePath } from '../../../test/browse.ts';
+import { BERLIN, browse, browsePages, browsePath, storeAds } from '../../../test/browse.ts';
 import { ok } from '../../../test/client.ts';
 import { addGame, findGame } from '../../../test/games.ts';
 import { signUp } from '../../../test/members.ts';
@@ -79,6 +79,29 @@ test.each([
 test('paying with the shelf needs a member', async () => {
   expect((await site.visitor.get('/ads?payWithShelf=true')).status).toBe(401);
   expect((await site.visitor.get('/ads?payWithShelf=false')).status).toBe(200);
+});
+
+test('paying with the shelf pages through the ads that want my game, in every sort', async () => {
+  const [member, seller] = [await signUp(site), await signUp(site)];
+  const [mine, theirs] = [await addGame(site), await addGame(site)];
+  await ok(member.post('/shelf', { gameId: mine.id, platformId: 'ps5' }));
+  const wanting = (exchange_platform_id) => ({
+    game_id: theirs.id,
+    platform_id: 'ps5',
+    exchange_mode: 'specific',
+    exchange_game_id: mine.id,
+    exchange_platform_id,
+  });
+  const ads = await storeAds(site, seller.id, Array(45).fill(['ps5', 'xsx']).flat().map(wanting));
+  const payable = ads.filter((ad) => ad.exchange_platform_id === 'ps5').map(({ id }) => id);
+
+  for (const sort of browseSorts) {
+    const { ids } = await browsePages(member, { payWithShelf: true, sort, ...BERLIN });
+    expect(ids.sort(), sort).toEqual(payable.sort());
+  }
+  const { cards } = await browsePages(member, { gameId: theirs.id });
+  const badged = cards.filter((card) => card.payableWithShelf).map(({ id }) => id);
+  expect(badged.sort()).toEqual(payable);
 });
 
 describe('on SQL', () => browseSuite(site));

@@ -54,7 +54,12 @@ export function createSqlEngine(db: Db, prepared: Db) {
 
   return {
     find,
-    gather,
+
+    /** With one more condition over `ads`. Its text is another feature's, so it is not prepared. */
+    async findWhere(search: AdSearch, condition: Sql) {
+      const { rows } = await queries.walk(search, condition).execute(db);
+      return rows.length === search.limit ? rows : gather(search, [condition]);
+    },
 
     /** The database's last word on another engine's hits: those that pass now, as they are now. */
     async confirm(search: AdSearch, hits: Bookmark[]): Promise<Hit[]> {
