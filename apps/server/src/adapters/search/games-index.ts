@@ -39,6 +39,11 @@ export function gameSource(game: GameDocument) {
   const names = [game.title, ...game.aliases];
   const words = names.flatMap(titleWords);
   const initials = names.flatMap(titleInitials);
+  const numerals = words.flatMap((word) => otherNumeral(word) ?? []);
+  // As in "ffx" and "gtav".
+  const numbered = initials.flatMap((letters) =>
+    numerals.flatMap((numeral) => [letters + numeral, letters + otherNumeral(numeral)]),
+  );
   const runTogether = names
     .map(titleWords)
     .flatMap((name) => name.map((_, index) => name.slice(index).join('').slice(0, LONGEST_START)));
@@ -47,7 +52,7 @@ export function gameSource(game: GameDocument) {
     game,
     platforms: Object.keys(game.releases),
     keys: names.map(titleKey),
-    words: [...words, ...words.flatMap((word) => otherNumeral(word) ?? []), ...initials],
+    words: [...words, ...numerals, ...initials, ...numbered],
     wordStarts: words,
     otherStarts: [...runTogether, ...initials],
     // Famous, recent and short titles first, roughly as the catalogue ranks them.
@@ -88,7 +93,12 @@ function gameRequest(q: string, platform: PlatformId | undefined, typos: boolean
   });
   const bool = {
     must,
-    should: scored(5 * must.length, { term: { keys: titleKey(q) } }),
+    should: [
+      scored(5 * must.length, { term: { keys: titleKey(q) } }),
+      ...typed
+        .filter((word) => OPTIONAL_WORDS.has(word))
+        .map((word) => scored(1, { term: { words: word } })),
+    ],
     filter: platform ? [{ term: { platforms: platform } }] : [],
   };
   return {
