@@ -24,7 +24,7 @@ export interface PlaceInput {
   town?: string | null;
 }
 
-export const place = z.object({
+const place = z.object({
   country: z.string(),
   postcode: z.string().nullable(),
   town: z.string(),
@@ -34,7 +34,7 @@ export const place = z.object({
 export type Place = z.infer<typeof place>;
 
 /** `central` means only the built-in postcodes of the largest cities. */
-export const postcodeCoverage = z.enum(['all', 'central']);
+const postcodeCoverage = z.enum(['all', 'central']);
 export type PostcodeCoverage = z.infer<typeof postcodeCoverage>;
 
 export const searchPlaces = endpoint({

@@ -31,7 +31,7 @@ test('initials cover the title and its subtitles', () => {
   expect(titleInitials('Grand Theft Auto V')).toEqual(['gta']);
 });
 
-test('any text gives storable words, which stay as they are when normalised again', () => {
+test('any text gives storable words, which stay as they are when normalised again', async () => {
   const anyUnit = fc.integer({ min: 0, max: 0xffff }).map((code) => String.fromCharCode(code));
   const anyText = fc.oneof(
     fc.string({ unit: anyUnit }),
@@ -43,17 +43,17 @@ test('any text gives storable words, which stay as they are when normalised agai
     for (const word of words) expect(word).toMatch(/^[\p{L}\p{N}]+$/u);
     expect(titleWords(words.join(' '))).toEqual(words);
   });
-  fc.assert(property, quick);
+  await fc.assert(property, quick);
 });
 
-test('case, accents and separators do not change a key', () => {
+test('case, accents and separators do not change a key', async () => {
   const words = fc.array(fc.stringMatching(/^([a-z]{2,8}|\d{1,4})$/), { minLength: 1 });
   const separator = fc.constantFrom('  ', '-', ': ', ' – ', '_', '! ', '\u00a0');
   const property = fc.property(words, separator, (parts, between) => {
     const retyped = parts.join(between).toUpperCase().replaceAll('E', 'É');
     expect(titleKey(retyped)).toBe(titleKey(parts.join(' ')));
   });
-  fc.assert(property, quick);
+  await fc.assert(property, quick);
 });
 
 test('every platform is known by each of its names, and by no maker alone', () => {

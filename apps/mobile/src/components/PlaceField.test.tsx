@@ -1,4 +1,4 @@
-import { listCountries, searchPlaces } from '@swapshelf/contracts/places';
+import { listCountries, searchPlaces, type Place } from '@swapshelf/contracts/places';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { answer } from '../../test/api';
@@ -7,14 +7,14 @@ import { PlaceField } from './PlaceField';
 
 const dresden = { country: 'DE', postcode: '01067', town: 'Dresden', lat: 51.06, lng: 13.72 };
 const wien = { country: 'AT', postcode: null, town: 'Wien', lat: 48.21, lng: 16.37 };
-const replies = {
+const replies: Record<string, object> = {
   'DE 01067': { items: [dresden], exact: dresden },
   'AT wi': { items: [wien] },
 };
 
 const changed = jest.fn();
 
-function Form({ initial = null }) {
+function Form({ initial = null }: { initial?: Place | null }) {
   const [place, setPlace] = useState(initial);
   return (
     <PlaceField

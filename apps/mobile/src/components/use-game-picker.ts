@@ -2,7 +2,7 @@ import type { GameListing } from '@swapshelf/contracts/games';
 import type { PlatformId } from '@swapshelf/contracts/platforms';
 import { go, goBack, navigationRef } from '../navigation/go';
 
-export interface PickerOptions {
+interface PickerOptions {
   /** The platform filter to start with. */
   platformId?: PlatformId | null;
   /** Offers "Any platform" as well. */

@@ -14,12 +14,13 @@ jest.mock('../../platform/photo-picker', () => ({
   toJpegBase64: async () => 'AQI=',
 }));
 
-const asModerator = { as: 'moderator' };
+const asModerator = { as: 'moderator' } as const;
 const createdAt = new Date().toISOString();
-const page = (items) => ({ items, nextCursor: null });
-const press = async (name, role = 'button') =>
+const page = (items: object[]) => ({ items, nextCursor: null });
+const press = async (name: string, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const type = (label: string, text: string) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
 
 const game = {
   id: 'ico',
@@ -132,6 +133,6 @@ test('an edit sends only what changed, and keeps it when refused', async () => {
   await type('Other titles', 'Iko\n\n');
   await press('Save');
   expect(await screen.findByText('Not now')).toBeOnTheScreen();
-  expect(edits[0].body).toEqual({ aliases: ['Iko'] });
+  expect(edits[0]?.body).toEqual({ aliases: ['Iko'] });
   expect(screen.getByLabelText('Other titles')).toHaveDisplayValue('Iko\n\n');
 });

@@ -5,11 +5,12 @@ import { answer, problem } from '../../../test/api';
 import { currentRoute, renderScreen } from '../../../test/render';
 import { useGamePicker } from '../../components/use-game-picker';
 import { goBack } from '../../navigation/go';
+import type { Screens } from '../../navigation/screens';
 import { GamePickerScreen } from './GamePickerScreen';
 
 jest.mock('../../components/ScanButton', () => ({ ScanButton: () => null }));
 
-const game = (title, releaseYears) => ({
+const game = (title: string, releaseYears: Record<string, number>) => ({
   id: title,
   title,
   coverUrl: null,
@@ -19,13 +20,13 @@ const game = (title, releaseYears) => ({
 });
 const okami = game('Okami', { ps2: 2006, wii: 2008 });
 const ico = game('Ico', { ps2: 2001 });
-const page = (items) => ({ items, nextCursor: null });
+const page = (items: object[]) => ({ items, nextCursor: null });
 
 /** The picker is drawn below the route that `pickGame` opens, which tests leave blank. */
 const hidden = { includeHiddenElements: true };
 
-async function openPicker(options = {}, params = undefined) {
-  let pickGame;
+async function openPicker(options = {}, params?: Screens['GamePicker']) {
+  let pickGame: ReturnType<typeof useGamePicker>;
   function Caller() {
     pickGame = useGamePicker();
     return <GamePickerScreen params={params} />;
@@ -77,7 +78,7 @@ test('a missing game is requested with the chosen platform', async () => {
   expect(await screen.findByText('Game not found')).toBeOnTheScreen();
   await fireEvent.press(screen.getByRole('button', { name: 'Request addition' }));
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
-  expect(requests[0].body).toEqual({ title: 'zzz', platformId: 'wii' });
+  expect(requests[0]?.body).toEqual({ title: 'zzz', platformId: 'wii' });
 });
 
 test('a failed search can be tried again', async () => {

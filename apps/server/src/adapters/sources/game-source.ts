@@ -17,7 +17,7 @@ export interface SourceGame {
   videoUrls?: string[];
 }
 
-export interface SourcePage {
+interface SourcePage {
   games: SourceGame[];
   /** Where to go on once these games are saved. */
   bookmark: object;

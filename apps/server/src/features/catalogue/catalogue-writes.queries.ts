@@ -2,14 +2,9 @@ import type { PlatformId } from '@swapshelf/contracts/platforms';
 import { sql } from 'kysely';
 import type { Db, Trx } from '../../platform/db/database.ts';
 import { anyOf, jsonb } from '../../platform/db/json-rows.ts';
+import type { BarcodeEntry } from './catalogue.tables.ts';
 import { platformsOf, type GameRecord } from './game-records.ts';
 import { storedTitleKey } from './import/import-row.ts';
-
-export interface BarcodeEntry {
-  barcode: string;
-  gameId: string;
-  platformId: PlatformId | null;
-}
 
 /** Adds or replaces games. It takes no platform away: `removePlatforms` does that. */
 export async function saveGames(trx: Trx, games: GameRecord[], revision: number) {

@@ -1,6 +1,12 @@
 import type { PlatformId } from '@swapshelf/contracts/platforms';
 import type { GameRecord } from './game-records.ts';
 
+export interface BarcodeEntry {
+  barcode: string;
+  gameId: string;
+  platformId: PlatformId | null;
+}
+
 declare module '../../platform/db/database.ts' {
   interface Tables {
     games: {

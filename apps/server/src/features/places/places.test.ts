@@ -176,7 +176,7 @@ test('places sync downloads a country, again if the connection drops', async () 
 describe('keys', () => {
   const quick = { seed: 5, numRuns: 500 };
 
-  test('spacing, case and a country prefix do not change a postcode', () => {
+  test('spacing, case and a country prefix do not change a postcode', async () => {
     const gap = fc.constantFrom('', ' ', '-', '\u00a0');
     const digits = fc.stringMatching(/^\d{4,5}$/);
     const property = fc.property(
@@ -189,10 +189,10 @@ describe('keys', () => {
         expect(postcodeKey(country, typed)).toBe(code);
       },
     );
-    fc.assert(property, quick);
+    await fc.assert(property, quick);
   });
 
-  test('any text gives storable keys', () => {
+  test('any text gives storable keys', async () => {
     const anyUnit = fc.integer({ min: 0, max: 0xffff }).map((code) => String.fromCharCode(code));
     const property = fc.property(
       fc.constantFrom(...euroCountries),
@@ -201,6 +201,6 @@ describe('keys', () => {
         expect(postcodeKey(country, text) + townKey(text)).toMatch(/^[\p{L}\p{N}]*$/u);
       },
     );
-    fc.assert(property, quick);
+    await fc.assert(property, quick);
   });
 });

@@ -3,15 +3,26 @@ import { setImmediate } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { unescapeCell } from '../csv.ts';
 import { Problem } from '../problem.ts';
-import { addRow, HEADER_SEARCH_ROWS, type SheetOptions, type SheetRow } from './sheet-row.ts';
+import {
+  addRow,
+  HEADER_SEARCH_ROWS,
+  tooManyRows,
+  type SheetOptions,
+  type SheetRow,
+} from './sheet-row.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const CHUNK_LENGTH = 64 * 1024;
+/** Never ends within a Windows line break. */
+const CHUNK = /[^]{1,65536}(?:\r?\n)?/g;
+const LINE_BREAK = /\r\r\n|\r\n?/g;
+const MAX_ROW_LENGTH = 1024 * 1024;
+/** A spreadsheet may save every one of its million rows, however empty. */
+const MAX_BLANK_LINES = 2 ** 20;
 /** Excel's own way of naming the delimiter. */
-const SEPARATOR_LINE = /^"?sep=(.)"?(?=\n)/;
+const SEPARATOR_LINE = /^"?sep=(.)"?(?=[\r\n])/;
 
 function chooseDelimiter(text: string, isHeader: SheetOptions['isHeader']) {
-  const start = text.slice(0, CHUNK_LENGTH);
+  const start = text.slice(0, 65536).replace(LINE_BREAK, '\n');
   const preview = HEADER_SEARCH_ROWS;
   const [widest] = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(start, { delimiter, preview, skipEmptyLines: true });
@@ -23,20 +34,26 @@ function chooseDelimiter(text: string, isHeader: SheetOptions['isHeader']) {
   return guess.errors.some(({ type }) => type === 'Delimiter') ? '\t' : guess.meta.delimiter;
 }
 
-async function* chunksOf(text: string) {
-  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
-    yield text.slice(start, start + CHUNK_LENGTH);
+/** The parser starts an unfinished row again with each chunk, so one endless row is refused. */
+async function* chunksOf(text: string, lineNow: () => number) {
+  let [line, lineStart] = [0, 0];
+  for (const { 0: chunk, index: start } of text.matchAll(CHUNK)) {
+    if (lineNow() !== line) [line, lineStart] = [lineNow(), start];
+    if (start - lineStart > MAX_ROW_LENGTH) {
+      throw new Problem(413, 'catalogue.files.rowTooLong', { values: { line } });
+    }
+    yield chunk.replace(LINE_BREAK, '\n');
     await setImmediate();
   }
 }
 
 export function readCsv(saved: string, { maxRows, isHeader }: SheetOptions): Promise<SheetRow[]> {
-  const withSeparator = saved.replace(/\r\r\n|\r\n?/g, '\n');
-  const text = withSeparator.replace(SEPARATOR_LINE, '');
-  const delimiter = SEPARATOR_LINE.exec(withSeparator)?.[1] ?? chooseDelimiter(text, isHeader);
-  const source = Readable.from(chunksOf(text));
+  const text = saved.replace(SEPARATOR_LINE, '');
+  const delimiter = SEPARATOR_LINE.exec(saved)?.[1] ?? chooseDelimiter(text, isHeader);
   const rows: SheetRow[] = [];
   let line = 1;
+  let parsed = 0;
+  const source = Readable.from(chunksOf(text, () => line));
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(source, {
       delimiter,
@@ -45,6 +62,7 @@ export function readCsv(saved: string, { maxRows, isHeader }: SheetOptions): Pro
         if (errors.length > 0) {
           throw new Problem(422, 'catalogue.files.quotes', { values: { line } });
         }
+        if (++parsed > maxRows + MAX_BLANK_LINES) throw tooManyRows(maxRows);
         addRow(rows, line, cells.map(unescapeCell), maxRows);
         line += cells.join('').split('\n').length;
       },

@@ -3,7 +3,11 @@ import { Problem } from '../../../platform/problem.ts';
 import { readCsv } from '../../../platform/spreadsheet/read-csv.ts';
 import { decodeText } from '../../../platform/spreadsheet/read-spreadsheet.ts';
 import { readWorkbook } from '../../../platform/spreadsheet/read-workbook.ts';
-import { tooManyRows, type SheetRow } from '../../../platform/spreadsheet/sheet-row.ts';
+import {
+  MAX_COLUMNS,
+  tooManyRows,
+  type SheetRow,
+} from '../../../platform/spreadsheet/sheet-row.ts';
 import { isZip } from '../../../platform/zip.ts';
 import { quotable } from '../../../platform/quotable.ts';
 import { entryFields, type EntryField } from './file-entry.ts';
@@ -98,18 +102,30 @@ function entriesOf(json: unknown): unknown[] {
   return list && others.length === 0 ? list : [json];
 }
 
-function fromJson(text: string): FileRecords {
+/** A game is an object with a few lists. Counted before parsing, as each costs far more than its bytes. */
+const MAX_BRACKETS_A_ROW = 10;
+
+function fromJson(text: string, maxRows: number): FileRecords {
+  for (let count = 0, brackets = /[[{]/g; brackets.test(text);) {
+    if (++count > maxRows * MAX_BRACKETS_A_ROW) throw tooManyRows(maxRows);
+  }
+  const entries = entriesOf(parseJson(text));
+  if (entries.length > maxRows) throw tooManyRows(maxRows);
+
   const ignored = new Set<string>();
   const fields = new Map<string, EntryField | undefined>();
-  const records = entriesOf(parseJson(text)).map((entry, index) => {
+  const records = entries.map((entry, index) => {
     const record: FileRecord = { position: index + 1, values: {} };
     if (!isObject(entry)) return { ...record, fault: 'catalogue.rows.notAGame' };
-    for (const [name, value] of Object.entries(entry)) {
+    for (const name of Object.keys(entry)) {
       if (!fields.has(name)) fields.set(name, fieldNamed(name));
+      if (fields.size > MAX_COLUMNS) {
+        throw new Problem(413, 'catalogue.files.tooManyFields', { values: { limit: MAX_COLUMNS } });
+      }
       const field = fields.get(name);
       if (!field) ignored.add(name);
       else if (field in record.values) record.fault = 'catalogue.rows.fieldTwice';
-      else record.values[field] = value;
+      else record.values[field] = entry[name];
     }
     return record;
   });
@@ -121,7 +137,7 @@ const JSON_START = /^\s*(?:\{|\[\s*[{\]/]|\/[/*][^]*?\[\s*\{)/;
 async function readAny(bytes: Uint8Array, maxRows: number) {
   if (isZip(bytes)) return fromTable(await readWorkbook(bytes, { maxRows, isHeader }));
   const text = decodeText(bytes);
-  if (JSON_START.test(text.slice(0, 1000))) return fromJson(text);
+  if (JSON_START.test(text.slice(0, 1000))) return fromJson(text, maxRows);
   return fromTable(await readCsv(text, { maxRows, isHeader }));
 }
 

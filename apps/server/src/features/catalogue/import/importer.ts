@@ -3,6 +3,7 @@ import { inSlices } from '../../../platform/slices.ts';
 import type { CatalogueChanges } from '../catalogue-changes.ts';
 import * as writes from '../catalogue-writes.queries.ts';
 import { latestRevision } from '../catalogue.queries.ts';
+import type { BarcodeEntry } from '../catalogue.tables.ts';
 import { compareText, type ImportRow } from './import-row.ts';
 import { planImport, type ImportPlan } from './plan-import.ts';
 
@@ -32,8 +33,8 @@ function counter(label: string, total: number, onProgress: ImportOptions['onProg
 }
 
 /** One entry for each barcode. One that is on several platforms of a game names none of them. */
-function distinctBarcodes(entries: writes.BarcodeEntry[]) {
-  const byBarcode = new Map<string, writes.BarcodeEntry>();
+function distinctBarcodes(entries: BarcodeEntry[]) {
+  const byBarcode = new Map<string, BarcodeEntry>();
   for (const entry of entries.toSorted((a, b) => compareText(a.gameId, b.gameId))) {
     const first = byBarcode.get(entry.barcode) ?? entry;
     const platformId = first.platformId === entry.platformId ? first.platformId : null;

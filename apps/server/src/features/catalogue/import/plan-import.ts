@@ -3,7 +3,7 @@ import { gameId } from '@swapshelf/contracts/games';
 import { titleWords } from '@swapshelf/contracts/titles';
 import type { Db } from '../../../platform/db/database.ts';
 import { inSlices } from '../../../platform/slices.ts';
-import type { BarcodeEntry } from '../catalogue-writes.queries.ts';
+import type { BarcodeEntry } from '../catalogue.tables.ts';
 import * as queries from '../catalogue.queries.ts';
 import { blankGame, platformsOf, type GameRecord } from '../game-records.ts';
 import { applyRows } from './apply-rows.ts';

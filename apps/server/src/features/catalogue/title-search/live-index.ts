@@ -31,8 +31,6 @@ const snapshotOf = (revision: number, base: Segment, recent: Snapshot['recent'])
   broadSearches: new LRUCache({ maxSize: 500_000, sizeCalculation: (ids) => ids.length }),
 });
 
-export type LiveIndex = ReturnType<typeof createLiveIndex>;
-
 /**
  * This process's copy of every title. It is loaded by the first search and then follows the
  * database. Searching waits for the database, so never do it inside a transaction.
