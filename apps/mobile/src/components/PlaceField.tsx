@@ -89,7 +89,7 @@ export function PlaceField({ value, onChange, label, error }: Props) {
         maxLength={100}
         autoCorrect={false}
         autoComplete="postal-code"
-        selectTextOnFocus
+        selectTextOnFocus={!!value && edit?.typed === undefined}
       />
       {suggestions.length > 0 && (
         <Panel divided>
