@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { locales } from './locales.ts';
 
 export const PAGE_SIZE = 20;
 
-export const locales = ['en', 'de'] as const;
+export { locales };
 export type Locale = (typeof locales)[number];
 
 // PostgreSQL cannot store NUL or half of a surrogate pair; other control characters only deceive.

@@ -1,4 +1,5 @@
 import { locales } from '@swapshelf/contracts/fields';
+import { languageNames } from '@swapshelf/texts/languages';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { chooseLanguage, useLanguage, type LanguageChoice } from '../i18n/language';
@@ -7,7 +8,7 @@ import { RadioGroup } from '../ui/RadioGroup';
 export function LanguagePicker() {
   const { t } = useTranslation();
   const { choice } = useLanguage();
-  const { mutate } = useMutation({ mutationFn: chooseLanguage });
+  const { mutate } = useMutation({ mutationFn: chooseLanguage, networkMode: 'always' });
   return (
     <RadioGroup<LanguageChoice>
       label={t('ui.language.label')}
@@ -16,7 +17,7 @@ export function LanguagePicker() {
       onChange={(chosen) => mutate(chosen)}
       options={[
         { value: 'device', label: t('ui.language.device') },
-        ...locales.map((value) => ({ value, label: t(`ui.language.names.${value}`) })),
+        ...locales.map((value) => ({ value, label: languageNames[value] })),
       ]}
     />
   );

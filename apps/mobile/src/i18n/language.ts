@@ -1,13 +1,11 @@
 import { locales, type Locale } from '@swapshelf/contracts/fields';
+import { translations } from '@swapshelf/texts/languages';
 import { create } from 'zustand';
 import { deviceLanguages } from '../platform/device-languages';
 import { storage } from '../platform/storage';
 import { i18n } from './i18n';
 
 const STORAGE_KEY = 'language';
-
-/** English is built in. Any other language is fetched only by those who read it. */
-const translations: Partial<Record<Locale, () => Promise<object>>> = {};
 
 export type LanguageChoice = Locale | 'device';
 
@@ -24,8 +22,11 @@ function deviceLanguage() {
 
 async function apply(choice: LanguageChoice) {
   const language = choice === 'device' ? deviceLanguage() : choice;
-  const texts = await translations[language]?.();
-  if (texts) i18n.addResourceBundle(language, 'translation', texts);
+  // English is built in. Any other language is fetched only by those who read it.
+  if (language !== 'en') {
+    const { texts } = await translations[language]();
+    i18n.addResourceBundle(language, 'translation', texts);
+  }
   await i18n.changeLanguage(language);
   useLanguage.setState({ choice, language });
   if (typeof document !== 'undefined') document.documentElement.lang = language;

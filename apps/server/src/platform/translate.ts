@@ -2,6 +2,7 @@ import type { TextValues } from '@swapshelf/contracts/errors';
 import { locales, type Locale } from '@swapshelf/contracts/fields';
 import { en } from '@swapshelf/texts/en';
 import { enMail } from '@swapshelf/texts/en-mail';
+import { translations } from '@swapshelf/texts/languages';
 import { createInstance } from 'i18next';
 
 const i18n = createInstance();
@@ -12,6 +13,11 @@ await i18n.init({
   interpolation: { escapeValue: false },
 });
 
+for (const [locale, load] of Object.entries(translations)) {
+  const { texts, mail } = await load();
+  i18n.addResourceBundle(locale, 'translation', { ...texts, mail });
+}
+
 export type Translate = (key: string, values?: TextValues) => string;
 
 export const translator =
@@ -19,8 +25,12 @@ export const translator =
   (key, values = {}) =>
     i18n.t(key, { lng: locale, replace: values, count: values.count as number | undefined });
 
-/** The first language in an Accept-Language header that we have texts for. */
+/** The most wanted language in an Accept-Language header that we have texts for. */
 export function preferredLocale(header = ''): Locale {
-  const wanted = header.split(',').map((range) => range.trim().slice(0, 2).toLowerCase());
-  return wanted.find((code): code is Locale => locales.includes(code as Locale)) ?? 'en';
+  const offered = header.split(',').flatMap((range) => {
+    const [tag = '', weight = '1'] = range.toLowerCase().replaceAll(' ', '').split(';q=');
+    const locale = locales.find((code) => code === tag.split('-')[0]);
+    return locale && Number(weight) > 0 ? { locale, weight: Number(weight) } : [];
+  });
+  return offered.sort((a, b) => b.weight - a.weight)[0]?.locale ?? 'en';
 }

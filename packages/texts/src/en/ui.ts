@@ -51,7 +51,6 @@ export const ui = {
   language: {
     label: 'Language',
     device: 'Same as this device',
-    names: { en: 'English', de: 'Deutsch' },
   },
   linkCopied: 'Link copied',
   banner: { label: 'Advertisement', privacy: 'Advertising privacy choices' },

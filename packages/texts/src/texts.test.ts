@@ -1,0 +1,92 @@
+import { globSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { languageLists } from '../../../scripts/languages.ts';
+import { root } from '../../../scripts/run.ts';
+import { enMail } from './en-mail.ts';
+import { en } from './en.ts';
+import { translations } from './languages.ts';
+
+const PLURAL_FORM = /_(zero|one|two|few|many|other)$/;
+
+const flatten = (tree, prefix = '') =>
+  Object.entries(tree).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
+
+const sentencesOf = (texts, mail) => Object.fromEntries(flatten({ ...texts, mail }));
+const placeholdersOf = (sentence) => [...new Set(sentence.match(/{{.*?}}/g))].sort();
+
+const english = sentencesOf(en, enMail);
+const isPlural = (key) => `${key}_other` in english;
+const keyOf = (form) =>
+  isPlural(form.replace(PLURAL_FORM, '')) ? form.replace(PLURAL_FORM, '') : form;
+const keys = [...new Set(Object.keys(english).map(keyOf))];
+
+const languages = [
+  ['en', english],
+  ...(await Promise.all(
+    Object.entries(translations).map(async ([locale, load]) => {
+      const { texts, mail } = await load();
+      return [locale, sentencesOf(texts, mail)];
+    }),
+  )),
+];
+
+test('the lists of languages match the folder (`npm run build` rewrites them)', async () => {
+  const stale = (await languageLists()).filter(({ isStale }) => isStale);
+  expect(stale.map(({ filepath }) => filepath)).toEqual([]);
+});
+
+describe.each(languages)('the language %s', (locale, sentences) => {
+  test('has every key, in each of its plural forms, and no other', () => {
+    const { pluralCategories } = new Intl.PluralRules(locale).resolvedOptions();
+    const wanted = keys.flatMap((key) =>
+      isPlural(key) ? pluralCategories.map((form) => `${key}_${form}`) : key,
+    );
+    expect({
+      missing: wanted.filter((key) => !sentences[key]?.trim()),
+      extra: Object.keys(sentences).filter((key) => !wanted.includes(key)),
+    }).toEqual({ missing: [], extra: [] });
+  });
+
+  test('has the placeholders that English has', () => {
+    const differing = Object.entries(sentences).filter(([form, sentence]) => {
+      const models = [english[form], english[`${keyOf(form)}_other`]].filter(Boolean);
+      return !models.some((model) => `${placeholdersOf(model)}` === `${placeholdersOf(sentence)}`);
+    });
+    expect(differing).toEqual([]);
+  });
+});
+
+describe('the code', () => {
+  const files = globSync('{apps/*,packages/contracts}/src/**/*.{ts,tsx}', { cwd: root });
+  const source = files
+    .filter((file) => !/\.(test|access)\.tsx?$/.test(file))
+    .map((file) => readFileSync(join(root, file), 'utf8'))
+    .join('\n');
+  const areas = [...Object.keys(en), 'mail'].join('|');
+  const found = (pattern) => [...new Set(Array.from(source.matchAll(pattern), ([, text]) => text))];
+  const literals = found(new RegExp(`['"\`]((?:${areas})(?:\\.\\w+)+)['"\`]`, 'g'));
+  const templates = found(new RegExp(`\`((?:${areas})\\.[^\`]*\\$\\{[^\`]*)\``, 'g'));
+
+  test('names only keys that exist', () => {
+    // A bare `area.name` may as well be a column or a job, so it counts only where a key is due.
+    const named = [
+      ...literals.filter((literal) => literal.split('.').length > 2),
+      ...found(/(?:\b(?:t|translateCode)\(|Problem\(\s*\d+,|\bcode:)\s*'(\w+\.[\w.]+)'/g),
+    ];
+    expect(named.length).toBeGreaterThan(500);
+    expect(named.filter((key) => !keys.includes(key))).toEqual([]);
+  });
+
+  test('uses every key', () => {
+    const patterns = templates.map(
+      (template) => new RegExp(`^${template.replace(/\$\{.*\}/s, '.+')}$`),
+    );
+    const unused = keys.filter(
+      (key) => !literals.includes(key) && !patterns.some((pattern) => pattern.test(key)),
+    );
+    expect(unused).toEqual([]);
+  });
+});
