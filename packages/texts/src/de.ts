@@ -500,6 +500,9 @@ export const texts: Texts = {
       noHeader: 'Es fehlt eine Kopfzeile mit den Spalten „title“ und „platforms“',
       columnTwice: 'Zwei Spalten stehen für „{{field}}“. Entferne eine oder benenne sie um',
       json: 'Das ist kein gültiges JSON: {{cause}}',
+      rowTooLong:
+        'Der Eintrag in Zeile {{line}} endet nicht. Such nach einem offenen Anführungszeichen',
+      tooManyFields: 'Die Datei hat mehr als {{limit, number}} verschiedene Felder',
       noGames: 'Die Datei enthält keine Spiele',
     },
     rows: {

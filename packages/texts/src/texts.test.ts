@@ -68,7 +68,7 @@ describe('the code', () => {
   const areas = [...Object.keys(en), 'mail'].join('|');
   const found = (pattern) => [...new Set(Array.from(source.matchAll(pattern), ([, text]) => text))];
   const literals = found(new RegExp(`['"\`]((?:${areas})(?:\\.\\w+)+)['"\`]`, 'g'));
-  const templates = found(new RegExp(`\`((?:${areas})\\.[^\`]*\\$\\{[^\`]*)\``, 'g'));
+  const templates = found(new RegExp(`\`((?:${areas})\\.[\\w.]*\\$\\{[^\`]*\\}[\\w.]*)\``, 'g'));
 
   test('names only keys that exist', () => {
     // A bare `area.name` may as well be a column or a job, so it counts only where a key is due.
