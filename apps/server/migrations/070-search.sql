@@ -61,6 +61,8 @@ create index browse_nearest on ads using gist (point)
   include (id, created_at, price_rank, traits, version, platform_id, game_id, seller_id)
   where status = 'active';
 
+create index browse_point on ads (point, id) where status = 'active';
+
 -- What OpenSearch has yet to learn. A row is added in the transaction that changes its subject and
 -- removed once the cluster has confirmed the write, so no change is lost to a crash.
 create table search_backlog (

@@ -88,6 +88,14 @@ export function browseSuite(site, settle = () => {}) {
     },
   );
 
+  test('paging by distance loses no ad of two places that are equally far', async () => {
+    const origin = { lat: 10, lng: 0 };
+    const places = [-0.01, 0.01].map((lng) => ({ lat: 10, lng }));
+    const { gameId, ads } = await adsOfNewGame(Array(35).fill(places).flat());
+    const { ids } = await browsePages(site.visitor, { gameId, sort: 'nearest', ...origin });
+    expect(ids.sort()).toEqual(ads.map(({ id }) => id).sort());
+  });
+
   test('the distance filter goes by the distance as displayed', async () => {
     const { gameId } = await adsOfNewGame([BERLIN]);
     const from = (km) => ({ gameId, maxKm: 25, lat: BERLIN.lat + km / 111.19508, lng: BERLIN.lng });
@@ -169,7 +177,12 @@ export function browseSuite(site, settle = () => {}) {
         (id, at) => !(Math.abs(km.get(id) - km.get(shown[at].id)) < 0.001),
       );
       expect(misplaced).toEqual([]);
-      expect(new Set(ids).size).toBe(ids.length);
+      const placeOf = new Map(expected.map((ad) => [ad.id, `${ad.lat} ${ad.lng}`]));
+      const byPlace = (list) => Map.groupBy(list, (id) => placeOf.get(id));
+      const expectedByPlace = byPlace(placeOf.keys());
+      for (const [place, found] of byPlace(ids)) {
+        expect(found).toEqual(expectedByPlace.get(place).slice(0, found.length));
+      }
     }
 
     test('any filters and any sort agree with the in-memory oracle', () =>

@@ -14,8 +14,15 @@ const ANY_TRAIT = 255;
 export const traitMask = (choices?: (keyof typeof TRAITS)[]) =>
   choices?.reduce((mask, trait) => mask | TRAITS[trait], 0) ?? ANY_TRAIT;
 
-/** A position as the text of a `cube`. */
-export function pointOf({ lat, lng }: Position) {
+/**
+ * A searcher is moved this far north and east, less than a millimetre. Otherwise the places on
+ * either side of them would be equally far, and a walk takes one distance to mean one place.
+ */
+const NUDGE_DEGREES = Math.PI * 1e-9;
+
+/** A searcher's position as the text of a `cube`. */
+export function pointOf(position: Position) {
+  const [lat, lng] = [position.lat + NUDGE_DEGREES, position.lng + NUDGE_DEGREES];
   const fromAxis = EARTH_RADIUS_KM * Math.cos(toRadians(lat));
   const x = fromAxis * Math.cos(toRadians(lng));
   const y = fromAxis * Math.sin(toRadians(lng));

@@ -102,19 +102,33 @@ export function mergeLanes(sort: keyof typeof ORDERS, search: AdSearch, lanes: L
   return page(order, search, sql`select head.* from ${searched}, ${heads(pageSize(search))}`);
 }
 
+/**
+ * Thousands of ads can share a city's centroid, and the index by distance has them in no order. So
+ * the walk stops at any full page, and the farthest place on it is then read in the order of ids.
+ * That read says `between`, because for `=` the planner would take the unordered index again.
+ */
 function walkByDistance(search: AdSearch, passes: Sql) {
   const limit = reach(search);
+  const unread = allOf([sql`status = 'active'`, search.after && beyond(search, search.after)]);
   const conditions = allOf([
-    sql`status = 'active'`,
+    unread,
     limit !== undefined &&
       sql`point <@ (select cube_enlarge(${origin(search)}::cube, ${limit}::float8, 3))`,
-    search.after && beyond(search, search.after),
   ]);
   return sql<Hit>`
-    select id, version, key from (
-      select ${CARRIED}, ${distance(search)} as key from ads where ${conditions}
-      order by key fetch first ${sql.lit(WALK_BUDGET.nearest)} rows with ties) walk
-    where ${passes} order by key, id desc limit ${pageSize(search)}`;
+    with near as (
+      select id, version, key, point from (
+        select ${CARRIED}, ${distance(search)} as key from ads where ${conditions}
+        order by key limit ${sql.lit(WALK_BUDGET.nearest)}) walk
+      where ${passes} order by key limit ${pageSize(search)}
+    ), farthest as (select key, point from near order by key desc limit 1)
+    select id, version, key from near where key < (select key from farthest)
+    union all (
+      select id, version, (select key from farthest) from ads walk
+      where point between (select point from farthest) and (select point from farthest)
+        and ${unread} and ${passes}
+      order by point desc, id desc limit ${pageSize(search)})
+    order by key, id desc limit ${pageSize(search)}`;
 }
 
 /** Follows the sort's own index for a bounded time. A page that it fills is right. */
