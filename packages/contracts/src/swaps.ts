@@ -48,10 +48,10 @@ const swapMatch = z.object({
 });
 export type SwapMatch = z.infer<typeof swapMatch>;
 
-export const proposalStatuses = ['proposed', 'agreed', 'completed', 'dissolved'] as const;
+const proposalStatuses = ['proposed', 'agreed', 'completed', 'dissolved'] as const;
 export type ProposalStatus = (typeof proposalStatuses)[number];
 
-export const dissolveReasons = [
+const dissolveReasons = [
   'declined',
   'backed_out',
   'expired',

@@ -1,7 +1,5 @@
 import Papa from 'papaparse';
 
-export const CSV_TYPE = 'text/csv; charset=utf-8';
-
 // Without it Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
 

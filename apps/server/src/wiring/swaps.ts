@@ -17,6 +17,7 @@ import {
   searchContext,
 } from '../features/swaps/market.queries.ts';
 import { createMarket } from '../features/swaps/market.ts';
+import { createMatchDigest } from '../features/swaps/match-digest.ts';
 import { createProposalEndings } from '../features/swaps/proposal-endings.ts';
 import { moveLegsToGame } from '../features/swaps/proposals.queries.ts';
 import { createProposalsService } from '../features/swaps/proposals.service.ts';
@@ -65,7 +66,9 @@ function wireRings(site: WithCuration) {
   const endings = createProposalEndings(site);
   const proposals = createProposalsService({ ...site, endings });
   swapRoutes(api, swaps, proposals);
-  swapJobs({ ...site, market, swaps, endings });
+  const digest = createMatchDigest({ ...site, swaps });
+  swapJobs({ ...site, market, digest, endings });
+  alerts.hooks.digesting.add(digest.section);
 
   const setUpDemo = site.config.demo ? wireDemoSwaps(site, proposals) : undefined;
   api.route(startSwapDemo, ({ viewer }) => setUpDemo?.(viewer.id) ?? Promise.reject(notFound()));

@@ -59,6 +59,10 @@ function GamePage({ game, linkedPlatform }: { game: Game; linkedPlatform?: strin
     ...game.platforms.map((value) => ({ value, label: platforms[value].shortName })),
   ];
 
+  // A trailer would push the ads out of sight, and each ad's own page has it.
+  const hasNoAds = ads.data?.pages[0]?.items.length === 0;
+  const about = <GameAbout game={hasNoAds ? game : { ...game, videoUrls: [] }} />;
+
   const header = (
     <Stack gap="lg">
       <Columns gap={isWide ? 'xl' : 'lg'} align={isWide ? 'flex-start' : undefined}>
@@ -75,13 +79,13 @@ function GamePage({ game, linkedPlatform }: { game: Game; linkedPlatform?: strin
             />
           )}
           <WishButton gameId={game.id} platformId={platformId} />
-          {isWide && <GameAbout game={game} />}
+          {isWide && about}
         </Stack>
         <Stack grow={isWide}>
           <PriceGuide gameId={game.id} platformId={platformId} />
         </Stack>
       </Columns>
-      {!isWide && <GameAbout game={game} />}
+      {!isWide && about}
       <Text variant="heading">{t('prices.game.ads')}</Text>
     </Stack>
   );

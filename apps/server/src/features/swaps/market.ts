@@ -7,6 +7,9 @@ import { WantGraph } from './want-graph.ts';
 const SELLERS_PER_QUERY = 500;
 const CHANGES_KEPT_DAYS = 3;
 
+/** A snapshot reads `oldest running:first unfinished:running`. */
+const endOf = (snapshot: string | null) => BigInt(snapshot?.split(':')[1] ?? 0);
+
 export type Market = ReturnType<typeof createMarket>;
 
 /** This process's copy of the want graph. It is read on first use and caught up on every use. */
@@ -27,6 +30,8 @@ export function createMarket({ db, clock }: Pick<Platform, 'db' | 'clock'>) {
     // After so long, changes that this copy has not seen may have been forgotten.
     if (known && dayjs(at).diff(known.at, 'day') >= CHANGES_KEPT_DAYS - 1) known = undefined;
     const { snapshot, memberIds } = await changesSince(db, known?.snapshot ?? null);
+    // A failover can take the database back in time, and then hands out the same numbers again.
+    if (known && endOf(snapshot) < endOf(known.snapshot)) known = undefined;
     const graph = known?.graph ?? new WantGraph();
     await readSellers(graph, known ? memberIds : await swapSellerIds(db));
     known = { graph, snapshot, at };

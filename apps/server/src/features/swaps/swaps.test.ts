@@ -239,15 +239,21 @@ describe('proposals', () => {
   });
 
   test('a deleted member dissolves the ring, and the others can still open it', async () => {
-    const { members, proposal } = await agreedRing();
+    const { members, games, proposal } = await agreedRing();
+    await ok(members[1].post('/shelf', { gameId: games[1].id, platformId: 'ps5' }));
+    await ok(members[1].put('/swaps/settings', { maxKm: 10 }));
     expect((await ok(members[1].get('/me/export'))).swaps).toMatchObject([{ id: proposal.id }]);
     await ok(members[1].delete('/me'));
     await site.advance(30 * DAY);
-    await site.runJobs();
+    await site.runScheduled('accounts.sweep');
 
     const seen = await read(members[0], proposal);
     expect(seen.status).toBe('dissolved');
     expect(seen.legs[1].giver).toMatchObject({ displayName: null, town: null });
+    for (const table of ['shelf_items', 'swap_settings']) {
+      const left = site.db.selectFrom(table).selectAll().where('member_id', '=', members[1].id);
+      expect(await left.execute()).toEqual([]);
+    }
   });
 });
 
