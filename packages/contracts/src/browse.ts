@@ -26,15 +26,23 @@ export const postedWithinHours: Record<PostedWithin, number> = {
   '30d': 30 * 24,
 };
 
-/** A number in an address. Left empty it counts as absent, where coercion would make it 0. */
+/** A filter that is left empty or set to "any" counts as absent. */
+const isUnset = (value: unknown) => typeof value === 'string' && /^\s*(any)?\s*$/.test(value);
+
 const optionalNumber = (schema: z.ZodNumber) =>
   z
     .preprocess(
-      (value: number | string) =>
-        typeof value !== 'string' ? value : value.trim() ? Number(value) : undefined,
+      (value: number | string) => (isUnset(value) ? undefined : Number(value)),
       schema.optional(),
     )
     .optional();
+
+const postedWithin = z
+  .preprocess(
+    (value: PostedWithin | 'any') => (isUnset(value) ? undefined : value),
+    z.enum(postedWithinChoices).optional(),
+  )
+  .optional();
 
 const priceBound = optionalNumber(z.int().min(0).max(MAX_BOUND_CENTS));
 
@@ -52,7 +60,7 @@ const browseQuery = pageQuery
     lat: optionalNumber(z.number().min(-90).max(90)),
     lng: optionalNumber(z.number().min(-180).max(180)),
     maxKm: optionalNumber(z.int().min(0).max(MAX_RADIUS_KM)),
-    postedWithin: z.enum(postedWithinChoices).optional(),
+    postedWithin,
     payWithShelf: z
       .preprocess((value: boolean | string) => String(value), z.stringbool())
       .optional()

@@ -49,6 +49,12 @@ test('text finds an ad as the Game picker finds its game', async () => {
   for (const q of ['final fight', "'; --", '%']) expect(await found(q), q).not.toContain(ad.id);
 });
 
+test.each(['any', ''])('a distance and a date of %j filter nothing', async (unset) => {
+  await publishAd(await signUp(site));
+  const filtered = await browse(site.visitor, { maxKm: unset, postedWithin: unset });
+  expect(filtered).toEqual(await browse(site.visitor));
+});
+
 const ID = '00000000-0000-4000-8000-000000000000';
 
 test.each([
