@@ -13,11 +13,20 @@ export async function lastCode(site, address) {
   return letters.map(({ text }) => /^\s*(\d{6,8})\s*$/m.exec(text)?.[1]).find(Boolean);
 }
 
+function requireLoopback(url) {
+  const { hostname } = new URL(url);
+  if (!/^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname)) {
+    throw new Error(`Tests sign in on loopback only, not at ${hostname}`);
+  }
+}
+
 /** The app's own sign-in steps, aimed at the provider that the site names. */
 export async function signInClient(site) {
+  requireLoopback(site.url);
   const { identity } = await ok(site.visitor.get('/config'));
+  requireLoopback(identity.endpoint);
   return createSignInClient(identity.clientId, (request) =>
-    fetch(identity.endpoint, { method: 'POST', ...request }),
+    fetch(identity.endpoint, { method: 'POST', redirect: 'error', ...request }),
   );
 }
 
