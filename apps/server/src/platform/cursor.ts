@@ -1,5 +1,5 @@
-import { PAGE_SIZE, type Page } from '@swapshelf/contracts/fields';
-import type * as z from 'zod';
+import { id, PAGE_SIZE, timestamp, type Page } from '@swapshelf/contracts/fields';
+import * as z from 'zod';
 import { Problem } from './problem.ts';
 
 export const encodeCursor = (position: unknown) =>
@@ -14,6 +14,14 @@ export function decodeCursor<Schema extends z.ZodType>(schema: Schema, cursor: s
     throw new Problem(400, 'common.invalid.cursor', { field: 'cursor' });
   }
 }
+
+// PostgreSQL has no year 0, which the ISO form allows.
+const keyset = z.object({ at: timestamp.startsWith('2'), id });
+
+/** Where a list that is ordered by date, then id, left off. */
+export type Keyset = z.infer<typeof keyset>;
+
+export const decodeKeyset = (cursor: string | undefined) => decodeCursor(keyset, cursor);
 
 /** One row more than a page shows whether another page follows. */
 export const PAGE_LOOKAHEAD = PAGE_SIZE + 1;

@@ -1,10 +1,8 @@
 import type { AdStatus } from '@swapshelf/contracts/ad-lifecycle';
 import type { Ad, MyAdTab } from '@swapshelf/contracts/ads';
 import { distanceKm, roundPosition, type Position } from '@swapshelf/contracts/distance';
-import { id, timestamp } from '@swapshelf/contracts/fields';
-import * as z from 'zod';
 import type { Db } from '../../platform/db/database.ts';
-import { decodeCursor, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
+import { decodeKeyset, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
 import type { Viewer } from '../../platform/http/api.ts';
 import type { AccountsService } from '../accounts/accounts.service.ts';
 import type { CatalogueService } from '../catalogue/catalogue.service.ts';
@@ -27,9 +25,6 @@ const statusesOfTab: Record<MyAdTab, AdStatus[]> = {
   review: ['held', 'hidden'],
 };
 
-// PostgreSQL has no year 0, which the ISO form allows.
-const sellerCursor = z.object({ createdAt: timestamp.startsWith('2'), id });
-
 /** What each reader may see of ads. */
 export function createAdReading(ledger: AdLedger, { db, accounts, catalogue }: AdReadingNeeds) {
   async function mayOpen(ad: AdRecord, viewer: Viewer | undefined) {
@@ -43,9 +38,10 @@ export function createAdReading(ledger: AdLedger, { db, accounts, catalogue }: A
   }
 
   async function pageOfSeller(sellerId: string, statuses: AdStatus[], cursor?: string) {
-    const after = decodeCursor(sellerCursor, cursor);
+    const position = decodeKeyset(cursor);
+    const after = position && { createdAt: position.at, id: position.id };
     const rows = await cardsOfSeller(db, sellerId, statuses, { after, limit: PAGE_LOOKAHEAD });
-    return toPage(rows, ({ card }) => ({ createdAt: card.createdAt, id: card.id }));
+    return toPage(rows, ({ card }) => ({ at: card.createdAt, id: card.id }));
   }
 
   return {

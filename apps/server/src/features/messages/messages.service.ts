@@ -1,13 +1,12 @@
 import type { Thread } from '@swapshelf/contracts/messages';
 import * as z from 'zod';
 import { DAY, HOUR } from '../../adapters/clock.ts';
-import { decodeCursor, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
+import { decodeCursor, decodeKeyset, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { Limit, Limits } from '../../platform/limits.ts';
 import { notFound, Problem } from '../../platform/problem.ts';
 import type { AccountsService } from '../accounts/accounts.service.ts';
 import type { AdsService } from '../ads/ads.service.ts';
-import { decodeKeyset } from '../deals/keyset.ts';
 import { loadContacts } from '../deals/parties.ts';
 import type { OffersService } from '../offers/offers.service.ts';
 import { otherSide } from '../threads/sides.ts';

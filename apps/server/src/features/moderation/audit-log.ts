@@ -1,13 +1,12 @@
 import type { MemberSummary } from '@swapshelf/contracts/accounts';
 import type { AuditEntry } from '@swapshelf/contracts/moderation';
-import { decodeCursor, toPage } from '../../platform/cursor.ts';
+import { decodeKeyset, toPage } from '../../platform/cursor.ts';
 import type { Trx } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { AccountsService } from '../accounts/accounts.service.ts';
 import * as queries from './audit-log.queries.ts';
 import type { Target } from './moderation.tables.ts';
-import { position } from './position.ts';
 
 interface Deed {
   action: AuditEntry['action'];
@@ -33,7 +32,7 @@ export function createAuditLog({ db, clock }: Platform, accounts: AccountsServic
       }),
 
     async list(cursor?: string) {
-      const rows = await queries.pageOfEntries(db, decodeCursor(position, cursor));
+      const rows = await queries.pageOfEntries(db, decodeKeyset(cursor));
       const members = await accounts.summaries(
         db,
         rows.flatMap((row) => [row.moderator_id, row.subject_id ?? row.moderator_id]),

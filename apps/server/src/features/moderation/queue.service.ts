@@ -1,5 +1,5 @@
 import type { CaseStatus, QueueItem } from '@swapshelf/contracts/moderation';
-import { decodeCursor, toPage } from '../../platform/cursor.ts';
+import { decodeKeyset, toPage } from '../../platform/cursor.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { AccountsService } from '../accounts/accounts.service.ts';
@@ -7,7 +7,6 @@ import type { AdsService } from '../ads/ads.service.ts';
 import { possibleActions } from './case-rules.ts';
 import * as queries from './cases.queries.ts';
 import type { Case } from './moderation.tables.ts';
-import { position } from './position.ts';
 
 export type QueueService = ReturnType<typeof createQueueService>;
 
@@ -58,7 +57,7 @@ export function createQueueService(
   return {
     describe,
     async list(status: CaseStatus, cursor?: string) {
-      const rows = await queries.pageOfCases(platform.db, status, decodeCursor(position, cursor));
+      const rows = await queries.pageOfCases(platform.db, status, decodeKeyset(cursor));
       const page = toPage(rows, ({ changed_at: at, id }) => ({ at, id }));
       return { ...page, items: await describe(platform.db, page.items) };
     },

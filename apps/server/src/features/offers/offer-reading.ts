@@ -1,9 +1,8 @@
 import { offerStatusAt } from '@swapshelf/contracts/offer-lifecycle';
 import type { Clock } from '../../adapters/clock.ts';
-import { PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
+import { decodeKeyset, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
 import type { Db } from '../../platform/db/database.ts';
 import { notFound } from '../../platform/problem.ts';
-import { decodeKeyset } from '../deals/keyset.ts';
 import { sidesOf } from '../threads/sides.ts';
 import { loadOfferViews, viewOffer } from './offer-view.ts';
 import * as queries from './offers.queries.ts';

@@ -1,11 +1,10 @@
 import type { Clock } from '../../adapters/clock.ts';
-import { PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
+import { decodeKeyset, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
 import type { Db } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
 import { notFound, Problem } from '../../platform/problem.ts';
 import { partnersOf } from '../deals/deal-view.ts';
 import type { DealsService } from '../deals/deals.service.ts';
-import { decodeKeyset } from '../deals/keyset.ts';
 import { loadContacts } from '../deals/parties.ts';
 import * as queries from './ratings.queries.ts';
 
