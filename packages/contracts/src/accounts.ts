@@ -59,6 +59,7 @@ export const profileChanges = z
     timeZone: line(64, 1).refine(isTimeZone, 'accounts.errors.timeZone'),
     emailAlerts: z.boolean(),
     acceptTerms: z.boolean(),
+    contactEmail: email.nullable().describe('Only the present one: `/me/contact-email` changes it'),
   })
   .partial();
 export type ProfileChanges = z.infer<typeof profileChanges>;

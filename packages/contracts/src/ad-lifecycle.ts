@@ -24,6 +24,7 @@ export const adLifecycle = {
   hide: { actor: 'moderator', from: ['active', 'paused', 'held'], to: 'hidden' },
   restore: { actor: 'moderator', from: ['hidden', 'held'], to: 'previous' },
   hold: { actor: 'system', from: ['active', 'paused'], to: 'held' },
+  handOver: { actor: 'system', from: ['active', 'paused', 'held'], to: 'sold' },
   expire: { actor: 'system', from: ['active'], to: 'paused' },
 } as const satisfies Record<string, AdTransition>;
 

@@ -81,5 +81,6 @@ export const endReasons = [
   'offered_ad_gone',
   // A block reads the same as a closed account, so that it is not announced.
   'member_unavailable',
+  'unconfirmed',
 ] as const;
 export type EndReason = (typeof endReasons)[number];

@@ -65,6 +65,7 @@ export function describeSignInFailure(error: unknown) {
   if (refusedAs(error, 'LimitExceeded', 'TooManyRequests', 'TooManyFailedAttempts'))
     return 'accounts.errors.tooManyCodes';
   if (refusedAs(error, 'CodeDeliveryFailure')) return 'accounts.errors.undeliverable';
+  if (refusedAs(error, 'AddressBlocked')) return 'accounts.errors.addressBlocked';
   return 'accounts.errors.signInUnavailable';
 }
 

@@ -1,12 +1,6 @@
-import { email } from '@swapshelf/contracts/fields';
 import { OperatorError } from '../platform/operator-error.ts';
+import { readAddress } from './read-address.ts';
 import type { SiteCommand } from './site-command.ts';
-
-function readAddress(typed = '') {
-  const address = email.safeParse(typed).data;
-  if (!address) throw new OperatorError(`"${typed}" is not an e-mail address.`);
-  return address;
-}
 
 export const moderatorCommands: SiteCommand[] = [
   {

@@ -1,6 +1,7 @@
 import { backupCommand } from './backup.ts';
 import { catalogueCommands } from './catalogue.ts';
 import { doctorCommand } from './doctor.ts';
+import { memberCommands } from './member.ts';
 import { moderatorCommands } from './moderator.ts';
 import { placesCommands } from './places.ts';
 import { reindexCommands } from './reindex.ts';
@@ -10,6 +11,7 @@ export const siteCommands: SiteCommand[] = [
   ...catalogueCommands,
   ...placesCommands,
   ...moderatorCommands,
+  ...memberCommands,
   ...reindexCommands,
   doctorCommand,
   backupCommand,

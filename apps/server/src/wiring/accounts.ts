@@ -15,10 +15,10 @@ import {
 import { siteConfigRoutes } from '../features/accounts/site-config.routes.ts';
 import { sitePagesRoutes } from '../features/accounts/site-pages.routes.ts';
 import { createCodeMail, type CodeMail } from '../features/sign-in/code-mail.ts';
-import { createDigests, type Digests } from '../features/sign-in/one-time-codes.ts';
 import { createSignInTokens } from '../features/sign-in/sign-in-tokens.ts';
 import { signInRoutes } from '../features/sign-in/sign-in.routes.ts';
 import { createSignInService } from '../features/sign-in/sign-in.service.ts';
+import { createDigests, type Digests } from '../platform/digests.ts';
 import { loadSecret } from '../platform/secrets.ts';
 import { readSettings } from '../platform/settings.ts';
 import type { WithCatalogue } from './catalogue.ts';
@@ -52,9 +52,9 @@ async function wireSignIn(site: WithCatalogue, codeMail: CodeMail, digests: Dige
 }
 
 export async function wireAccounts(site: WithCatalogue) {
-  const { api, jobs, mail, places } = site;
+  const { api, jobs, mail, mailBlocks, places } = site;
   const digests = createDigests(await loadSecret(site.db, 'one-time-codes'));
-  const codeMail = createCodeMail(site, mail);
+  const codeMail = createCodeMail(site, { mail, mailBlocks });
   const { signIn, provider } = await wireSignIn(site, codeMail, digests);
 
   const accounts = createAccountsService(site);
@@ -76,5 +76,5 @@ export async function wireAccounts(site: WithCatalogue) {
     await rights.enqueueDuePurges();
   });
 
-  return { ...site, accounts };
+  return { ...site, accounts, rights };
 }

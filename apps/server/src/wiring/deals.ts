@@ -7,6 +7,7 @@ import {
 } from '../features/deals/deals.queries.ts';
 import { registerDealRoutes } from '../features/deals/deals.routes.ts';
 import { createDealsService } from '../features/deals/deals.service.ts';
+import { ringDeadlineJobs } from '../features/deals/ring-deadline.ts';
 import { registerLiveRoutes } from '../features/live/live.routes.ts';
 import { createLiveService } from '../features/live/live.service.ts';
 import { createMessageNotices } from '../features/messages/message-notices.ts';
@@ -46,6 +47,7 @@ export function wireDeals(site: WithSearch) {
   registerMessageRoutes(api, messages);
   registerRatingRoutes(api, ratings);
   site.jobs.schedule('offers.expire', '*/10 * * * *', transitions.expireLapsed);
+  ringDeadlineJobs(site, deals);
   site.stopping.add(live.stop);
 
   ads.hooks.locking.add((trx, { adIds }) => adsSharingOpenDeals(trx, adIds));

@@ -39,6 +39,13 @@ export const deals = {
     body: 'Your deal with {{name}} is completed. A rating helps the next member.',
     button: 'Rate {{name}}',
   },
+  ringReminder: {
+    subject: 'Has your swap of {{title}} taken place?',
+    body: 'If the games have changed hands, please confirm it. If not, you can call the swap off.',
+    otherwise:
+      'In {{days}} days the swap is closed: as completed if at least half of its members have confirmed, and otherwise as called off.',
+    button: 'Open the swap',
+  },
   unread: {
     subject_one: 'You have an unread message',
     subject_other: 'You have {{count}} unread messages',

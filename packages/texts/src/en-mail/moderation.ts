@@ -21,7 +21,7 @@ export const moderation = {
   },
   suspended: {
     subject: 'Your Swapshelf account is suspended',
-    body: 'A moderator has suspended your account. You cannot sign in, and your ads are not listed. This is the reason:',
+    body: 'A moderator has suspended your account. You cannot use it, and your ads are not listed. You can still ask us for a copy of your data, or to delete the account. This is the reason:',
   },
   reinstated: {
     subject: 'Your Swapshelf account is open again',

@@ -20,11 +20,18 @@ interface Registration {
   emailAlerts?: boolean;
 }
 
-export function requireActive<Member extends Pick<MemberRow, 'status'>>(member?: Member) {
-  if (member?.status === 'active') return member;
-  throw member?.status === 'suspended'
-    ? new Problem(403, 'accounts.errors.suspended')
-    : new Problem(401, 'accounts.errors.deleted');
+type WithStatus = Pick<MemberRow, 'status'>;
+
+/** For the rights that a suspension leaves a member. */
+export function requireExisting<Member extends WithStatus>(member?: Member) {
+  if (!member || member.status === 'deleted') throw new Problem(401, 'accounts.errors.deleted');
+  return member;
+}
+
+export function requireActive<Member extends WithStatus>(found?: Member) {
+  const member = requireExisting(found);
+  if (member.status === 'suspended') throw new Problem(403, 'accounts.errors.suspended');
+  return member;
 }
 
 export type AccountsService = ReturnType<typeof createAccountsService>;
@@ -44,13 +51,19 @@ export function createAccountsService({ clock }: Platform) {
   const isBlocked = async (db: Db, one: string, other: string) =>
     (await queries.findBlockBetween(db, one, other)) !== undefined;
 
+  /** Call it first in a transaction: a racing deletion or decision then waits for the write. */
+  const hold = async (db: Db, memberId: string) =>
+    requireActive(await queries.holdMember(db, memberId));
+
   return {
     hooks,
     isBlocked,
 
-    /** Call it first in a transaction: a racing deletion or suspension then waits for the write. */
+    hold,
+
+    /** Holds the member too. */
     async requireTerms(db: Db, memberId: string) {
-      const member = requireActive(await queries.holdMember(db, memberId));
+      const member = await hold(db, memberId);
       if (!member.terms_accepted_at) throw new Problem(403, 'accounts.errors.termsRequired');
     },
 
@@ -61,11 +74,6 @@ export function createAccountsService({ clock }: Platform) {
     /** Everybody whom this member has blocked or is blocked by. */
     blockedWith: async (db: Db, memberId: string) =>
       (await queries.findBlockedWith(db, memberId)).map(({ id }) => id),
-
-    async contactAddress(db: Db, memberId: string) {
-      const member = await queries.findMember(db, memberId);
-      return !member || member.status === 'deleted' ? null : (member.contact_email ?? member.email);
-    },
 
     async placeOf(db: Db, memberId: string): Promise<Place | null> {
       const member = await queries.findMember(db, memberId);

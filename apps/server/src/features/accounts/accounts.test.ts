@@ -27,6 +27,14 @@ describe('the profile', () => {
     expect(first.displayName).toMatch(/^Player \d{4}$/);
   });
 
+  test('can be sent back as it was read, but not with another contact address', async () => {
+    const member = await signUp(site);
+    const me = await ok(member.get('/me'));
+    expect(await ok(member.patch('/me', me))).toEqual(me);
+    const refusal = await member.patch('/me', { contactEmail: newAddress() });
+    expect(refusal.body.errors).toMatchObject([{ field: 'contactEmail' }]);
+  });
+
   test('a change leaves the other fields alone', async () => {
     const member = await signUp(site, { displayName: 'Ann', postcode: '01067' });
     const changes = { emailAlerts: true, locale: 'de', timeZone: 'Europe/Lisbon' };

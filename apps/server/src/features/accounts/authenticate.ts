@@ -1,4 +1,6 @@
 import { randomInt } from 'node:crypto';
+import { exportMe } from '@swapshelf/contracts/accounts';
+import type { Endpoint } from '@swapshelf/contracts/endpoint';
 import { KeysUnavailable, type IdentityProvider } from '../../adapters/identity/identity.ts';
 import { createTokenVerifier, type Identity } from '../../adapters/identity/verify-token.ts';
 import { preparedReads } from '../../platform/db/prepared-reads.ts';
@@ -7,7 +9,7 @@ import { newId } from '../../platform/ids.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { Problem } from '../../platform/problem.ts';
 import * as queries from './accounts.queries.ts';
-import { requireActive } from './accounts.service.ts';
+import { requireActive, requireExisting } from './accounts.service.ts';
 
 /**
  * Turns a bearer token into a member. The signature's verdict is remembered, but the member's
@@ -43,13 +45,15 @@ export function createAuthenticator(
     });
   }
 
-  return async (token: string): Promise<Viewer> => {
+  return async (token: string, endpoint: Endpoint): Promise<Viewer> => {
     const identity = await verify(token).catch(refuseWhileKeysAreAway);
     if (!identity) throw new Problem(401, 'common.errors.signInRequired');
     const known = await queries.findStanding(prepared, provider.id, identity.subject);
     // Whoever enters a new code after deleting their account starts a new one.
     const isNew = !known || (known.deleted_at !== null && identity.signedInAt > known.deleted_at);
-    const { id, moderator } = requireActive(isNew ? await join(identity) : known);
+    // A suspension does not take away the right to a copy of one's data.
+    const admit = endpoint === exportMe ? requireExisting : requireActive;
+    const { id, moderator } = admit(isNew ? await join(identity) : known);
     return { id, role: moderator || identity.inModeratorGroup ? 'moderator' : 'member' };
   };
 }

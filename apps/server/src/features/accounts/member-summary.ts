@@ -7,3 +7,6 @@ export const toMemberSummary = (
   member.status === 'deleted'
     ? { id: member.id, displayName: null, town: null }
     : { id: member.id, displayName: member.display_name, town: member.town };
+
+export const contactAddressOf = (member: Pick<MemberRow, 'email' | 'contact_email'>) =>
+  member.contact_email ?? member.email;

@@ -2,20 +2,17 @@ import type { Me, ProfileChanges } from '@swapshelf/contracts/accounts';
 import type { Locale } from '@swapshelf/contracts/fields';
 import { DAY, MINUTE } from '../../adapters/clock.ts';
 import type { Trx } from '../../platform/db/database.ts';
+import type { Digests } from '../../platform/digests.ts';
 import type { Viewer } from '../../platform/http/api.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { Problem } from '../../platform/problem.ts';
 import type { PlacesService } from '../places/places.service.ts';
 import type { CodeMail } from '../sign-in/code-mail.ts';
-import {
-  CODE_ATTEMPTS,
-  CODE_MINUTES,
-  randomCode,
-  type Digests,
-} from '../sign-in/one-time-codes.ts';
+import { CODE_ATTEMPTS, CODE_MINUTES, randomCode } from '../sign-in/one-time-codes.ts';
 import * as queries from './accounts.queries.ts';
-import { requireActive } from './accounts.service.ts';
+import { requireActive, requireExisting } from './accounts.service.ts';
 import { NO_PLACE, type MemberRow } from './accounts.tables.ts';
+import { contactAddressOf } from './member-summary.ts';
 
 const CONTACT_CODES = {
   name: 'contact-codes',
@@ -27,7 +24,7 @@ const CONTACT_CODES = {
 const toMe = (member: MemberRow, { role }: Viewer): Me => ({
   id: member.id,
   email: member.email,
-  contactEmail: member.contact_email ?? member.email,
+  contactEmail: contactAddressOf(member),
   displayName: member.display_name,
   needsName: member.needs_name,
   country: member.country,
@@ -72,17 +69,25 @@ export function createProfileService(
 
   return {
     get: async (viewer: Viewer) =>
-      toMe(requireActive(await queries.findMember(db, viewer.id)), viewer),
+      toMe(requireExisting(await queries.findMember(db, viewer.id)), viewer),
 
     update: (viewer: Viewer, changes: ProfileChanges) =>
-      change(viewer, async (member, trx) => ({
-        ...(await newPlace(trx, member, changes)),
-        ...(changes.displayName && { display_name: changes.displayName, needs_name: false }),
-        ...(changes.acceptTerms && { terms_accepted_at: member.terms_accepted_at ?? clock.now() }),
-        locale: changes.locale,
-        time_zone: changes.timeZone,
-        email_alerts: changes.emailAlerts,
-      })),
+      change(viewer, async (member, trx) => {
+        const { contactEmail } = changes;
+        if (contactEmail && contactEmail !== contactAddressOf(member)) {
+          throw new Problem(422, 'accounts.errors.contactNeedsCode', { field: 'contactEmail' });
+        }
+        return {
+          ...(await newPlace(trx, member, changes)),
+          ...(changes.displayName && { display_name: changes.displayName, needs_name: false }),
+          ...(changes.acceptTerms && {
+            terms_accepted_at: member.terms_accepted_at ?? clock.now(),
+          }),
+          locale: changes.locale,
+          time_zone: changes.timeZone,
+          email_alerts: changes.emailAlerts,
+        };
+      }),
 
     async requestContactAddress({ id }: Viewer, email: string, locale: Locale) {
       await limits.consume(CONTACT_CODES, id);

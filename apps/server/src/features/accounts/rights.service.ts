@@ -6,7 +6,7 @@ import { defineJob } from '../../platform/jobs/job.ts';
 import type { Platform } from '../../platform/platform.ts';
 import type { SignInService } from '../sign-in/sign-in.service.ts';
 import * as queries from './accounts.queries.ts';
-import { requireActive, type AccountsService } from './accounts.service.ts';
+import { requireExisting, type AccountsService } from './accounts.service.ts';
 import { NO_PLACE } from './accounts.tables.ts';
 import type { ProfileService } from './profile.service.ts';
 
@@ -57,9 +57,11 @@ export function createRightsService(
       };
     },
 
+    idOf: async (email: string) => (await queries.findByEmail(db, email))?.id,
+
     deleteAccount: (memberId: string) =>
       db.transaction().execute(async (trx) => {
-        const { email } = requireActive(await queries.lockMember(trx, memberId));
+        const { email } = requireExisting(await queries.lockMember(trx, memberId));
         // The addresses stay until the purge, which looks for them in mail and jobs.
         await queries.updateMember(trx, memberId, {
           status: 'deleted',
@@ -77,7 +79,7 @@ export function createRightsService(
 
     deleteProviderUser,
 
-    /** Goes by the table and not by a delayed job, which a restored backup would not have. */
+    /** Goes by the table and not by a delayed job, so that a purge that failed is tried again. */
     async enqueueDuePurges() {
       const deletedBefore = new Date(clock.now().getTime() - PURGE_AFTER_MS);
       const due = await queries.findDueForPurge(db, deletedBefore);

@@ -35,7 +35,7 @@ export async function sitePagesRoutes({ server, config, checks }: Platform, fold
         files.get(`${page}.${locale}.html`) ??
         files.get(`${page}.html`) ??
         paragraph(t('mail.accounts.pages.missing'));
-      const footer = markup`<a href="/">${t('mail.accounts.pages.back')}</a>`;
+      const footer = markup`<a href="/" style="display:inline-block;padding:12px 0;color:inherit;font-size:16px;font-weight:700">${t('mail.accounts.pages.back')}</a>`;
       const title = t(`accounts.pages.${page}`);
       return reply.type(HTML_TYPE).send(frame({ locale, title, body, footer }));
     });

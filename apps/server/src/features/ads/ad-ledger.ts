@@ -23,7 +23,7 @@ export interface AdChange {
   /** Null for a new ad, which starts out active or held. */
   before: AdRecord | null;
   after: AdRecord;
-  reason: AdAction | 'publish' | 'reserve' | 'release' | 'merge' | 'purge';
+  reason: Exclude<AdAction, 'handOver'> | 'publish' | 'reserve' | 'release' | 'merge' | 'purge';
   soldTo?: SoldTo;
 }
 
@@ -48,6 +48,8 @@ function effectsOf(action: AdAction, ad: AdRecord, now: Date): Partial<AdRecord>
       };
     case 'expire':
       return { expired: true };
+    case 'handOver':
+      return { reserved: false, expired: false, restoresTo: null, moderationReason: null };
     case 'sold':
     case 'delete':
       return { reserved: false, expired: false };
@@ -151,7 +153,12 @@ export function createAdLedger({ clock, photos }: { clock: Clock; photos: Photos
       requireAllowed(action, ad);
       if (action === 'delete') await replacePhotos(trx, ad, []);
       const transition = transitionOf(action, ad, clock.now());
-      return write(trx, ad, { ...transition, ...changes }, { reason: action, soldTo });
+      return write(
+        trx,
+        ad,
+        { ...transition, ...changes },
+        { reason: action === 'handOver' ? 'sold' : action, soldTo },
+      );
     },
   };
 }

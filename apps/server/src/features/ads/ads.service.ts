@@ -40,14 +40,13 @@ export function createAdsService(ledger: AdLedger, needs: AdReadingNeeds & AdWri
 
     actAsOwner: (sellerId: string, adId: string, action: OwnerAction, soldTo?: SoldTo) =>
       inTransaction(async (trx) => {
-        // This also waits for a suspension under way, which must not be left with an active ad.
-        if (action === 'resume' || action === 'renew') await accounts.requireTerms(trx, sellerId);
+        await accounts.hold(trx, sellerId);
         await ledger.move(trx, await ledger.lockOwn(trx, sellerId, adId), action, { soldTo });
       }),
 
     actOnSeveral: (sellerId: string, adIds: string[], action: BulkAction) =>
       inTransaction(async (trx) => {
-        if (action === 'renew') await accounts.requireTerms(trx, sellerId);
+        await accounts.hold(trx, sellerId);
         const locked = await ledger.lock(trx, adIds);
         const able = locked.filter((ad) => ad.sellerId === sellerId && adAllows(action, ad.status));
         for (const ad of able) await ledger.move(trx, ad, action);
@@ -69,8 +68,11 @@ export function createAdsService(ledger: AdLedger, needs: AdReadingNeeds & AdWri
       return ledger.write(trx, ad, { reserved }, { reason: reserved ? 'reserve' : 'release' });
     },
 
-    markSold: async (trx: Trx, adId: string, soldTo: SoldTo = {}) =>
-      ledger.move(trx, await ledger.lockOne(trx, adId), 'sold', { soldTo }),
+    /** For a completed deal, which an edit that awaits review must not hold up. */
+    async markSold(trx: Trx, adId: string, soldTo: SoldTo) {
+      const ad = await ledger.lockOne(trx, adId);
+      return ledger.move(trx, ad, 'handOver', { soldTo });
+    },
 
     hide: async (trx: Trx, adId: string, moderationReason: string) =>
       ledger.move(trx, await ledger.lockOne(trx, adId), 'hide', { moderationReason }),

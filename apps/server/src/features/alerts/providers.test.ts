@@ -1,7 +1,8 @@
+import { describeSignInFailure } from '@swapshelf/contracts/sign-in';
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 import { ok } from '../../../test/client.ts';
 import { mailgunWebhook, startMailgun } from '../../../test/mailgun-server.ts';
-import { signUp } from '../../../test/members.ts';
+import { signIn, signUp } from '../../../test/members.ts';
 import { startPushService } from '../../../test/push-server.ts';
 import { useSite } from '../../../test/site.ts';
 import { wishedGame } from '../../../test/wishes.ts';
@@ -209,6 +210,21 @@ describe('Mailgun’s webhooks', () => {
     await ok(wisher.delete('/me/mail/block'));
     expect(mailgun.unblocked).toContain(`bounces/${wisher.email}`);
     expect(await serviceMailArrives()).toBe(true);
+  });
+
+  it('make sign-in say why no code can come, until the operator lifts the block', async () => {
+    const { wisher, seller, message } = await alerted();
+    await post(webhookFor(message, { event: 'complained' }));
+    const refusal = await signIn(site, wisher.email).catch((error) => error);
+    expect(describeSignInFailure(refusal)).toBe('accounts.errors.addressBlocked');
+    const contact = await seller.post('/me/contact-email', { email: wisher.email });
+    expect(contact.body.errors).toMatchObject([
+      { field: 'email', message: expect.stringContaining('marked as spam') },
+    ]);
+
+    await site.command('member unblock-mail', [wisher.email]);
+    expect(mailgun.unblocked).toContain(`complaints/${wisher.email}`);
+    expect(await stateOf(await signIn(site, wisher.email))).toEqual({ emailAlerts: false });
   });
 
   it('turn alerts off after a complaint', async () => {

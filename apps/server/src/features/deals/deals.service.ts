@@ -63,7 +63,10 @@ const memberIdsOf = (deal: DealRecord) => deal.parties.map((party) => party.memb
  * ads the one thing that racing requests queue for, whichever side they come from.
  */
 export function createDealsService({ db, clock, ads, live }: Dependencies) {
-  const hooks = { ended: createHook<[Trx, DealEnded]>() };
+  const hooks = {
+    opened: createHook<[Trx, { dealId: string; kind: DealKind }]>(),
+    ended: createHook<[Trx, DealEnded]>(),
+  };
 
   async function open(trx: Trx, { id = newId(), kind, legs, confirmerId }: NewDeal) {
     const adIds = legs.flatMap((leg) => ('adId' in leg ? leg.adId : []));
@@ -109,6 +112,7 @@ export function createDealsService({ db, clock, ads, live }: Dependencies) {
       })),
     });
     for (const adId of adIds) await ads.setReserved(trx, adId, true);
+    await hooks.opened.run(trx, { dealId: id, kind });
     await live.notify(trx, memberIds);
     return id;
   }
@@ -194,6 +198,15 @@ export function createDealsService({ db, clock, ads, live }: Dependencies) {
     /** For a party who marked their ad sold to this deal. */
     async handedOver(trx: Trx, dealId: string, memberId: string) {
       await recordHandover(trx, await lock(trx, dealId), memberId);
+    },
+
+    /** Ends a deal whose time is up: completed if at least half have confirmed, else called off. */
+    async conclude(trx: Trx, dealId: string) {
+      const deal = await lock(trx, dealId);
+      const confirmed = deal.parties.filter((party) => party.confirmation === 'given');
+      if (2 * confirmed.length >= deal.parties.length)
+        await end(trx, deal, 'completed', { by: null });
+      else await end(trx, deal, 'cancelled', { by: null, reason: 'unconfirmed' });
     },
 
     async confirm(memberId: string, dealId: string) {

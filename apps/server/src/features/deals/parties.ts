@@ -1,6 +1,6 @@
 import type { Party } from '@swapshelf/contracts/deals';
 import type { Db } from '../../platform/db/database.ts';
-import { toMemberSummary } from '../accounts/member-summary.ts';
+import { contactAddressOf, toMemberSummary } from '../accounts/member-summary.ts';
 import { findMembers } from './summaries.queries.ts';
 
 interface Contact {
@@ -19,7 +19,7 @@ export async function loadContacts(db: Db, memberIds: string[]) {
     return {
       party: { id, displayName: member ? toMemberSummary(member).displayName : null },
       isActive,
-      address: isActive ? (member.contact_email ?? member.email) : null,
+      address: isActive ? contactAddressOf(member) : null,
     };
   };
 }

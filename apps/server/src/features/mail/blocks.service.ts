@@ -1,11 +1,12 @@
 import type { MailStatus } from '@swapshelf/contracts/notifications';
 import { DAY } from '../../adapters/clock.ts';
-import type { Mailer } from '../../adapters/mail/mailer.ts';
+import type { BlockCause, Mailer } from '../../adapters/mail/mailer.ts';
 import type { SignedEvent } from '../../adapters/mail/mailgun-webhook.ts';
 import type { Db, Trx } from '../../platform/db/database.ts';
 import { createHook } from '../../platform/hooks.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { Problem } from '../../platform/problem.ts';
+import { findAddressBlock } from './blocks.queries.ts';
 import * as queries from './mail.queries.ts';
 import type { Outbox } from './outbox.ts';
 
@@ -18,6 +19,12 @@ const unblockLimit = {
   windowMs: DAY,
   code: 'notifications.errors.unblockLimit',
 };
+
+export class AddressBlocked extends Problem {
+  constructor() {
+    super(422, 'accounts.errors.addressBlocked', { field: 'email' });
+  }
+}
 
 export type MailBlocks = ReturnType<typeof createMailBlocks>;
 
@@ -39,6 +46,14 @@ export function createMailBlocks(
     const mailIds = [event.mailId];
     await outbox.finish(trx, mailIds, 'sent');
     if (event.fate === 'lost') await outbox.hooks.settled.run(trx, { mailIds, status: 'failed' });
+  }
+
+  async function unblock({ address, cause }: { address: string; cause: BlockCause }) {
+    await mailer.unblock?.(address, cause).catch((err: unknown) => {
+      log.warn({ err }, 'An address could not be unblocked');
+      throw new Problem(503, 'notifications.errors.unblockFailed');
+    });
+    await queries.deleteBlock(db, address);
   }
 
   return {
@@ -68,11 +83,19 @@ export function createMailBlocks(
       if (!block) return;
       // Each further bounce costs the site some of its standing with mail providers.
       await limits.consume(unblockLimit, memberId);
-      await mailer.unblock?.(block.address, block.cause).catch((err: unknown) => {
-        log.warn({ err }, 'An address could not be unblocked');
-        throw new Problem(503, 'notifications.errors.unblockFailed');
-      });
-      await queries.deleteBlock(db, block.address);
+      await unblock(block);
+    },
+
+    /** For the operator. Returns whether the address was blocked. */
+    async liftAddress(address: string) {
+      const block = await findAddressBlock(db, address);
+      if (block) await unblock(block);
+      return block !== undefined;
+    },
+
+    /** The provider accepts mail to a blocked address and drops it, so whoever waits is told. */
+    async requireDeliverable(address: string) {
+      if (await findAddressBlock(db, address)) throw new AddressBlocked();
     },
   };
 }

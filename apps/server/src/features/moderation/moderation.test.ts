@@ -2,12 +2,20 @@ import * as fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { publishAd } from '../../../test/ads.ts';
 import { createClient, ok } from '../../../test/client.ts';
-import { agreeSale, askAbout, readOffer } from '../../../test/deals.ts';
+import {
+  agreeSale,
+  answerOffer,
+  askAbout,
+  proposeSwap,
+  publishOpenAd,
+  readOffer,
+} from '../../../test/deals.ts';
 import { inbox } from '../../../test/mail.ts';
 import { newAddress, signIn, signUp } from '../../../test/members.ts';
 import { caseAbout, decide } from '../../../test/moderation.ts';
 import { uploadPhoto } from '../../../test/photos.ts';
 import { useSite } from '../../../test/site.ts';
+import { onPostgres } from '../../../test/stores.ts';
 import { DAY } from '../../adapters/clock.ts';
 import { findListed, toPattern } from './word-patterns.ts';
 
@@ -177,6 +185,25 @@ describe('suspension', () => {
     await ok(seller.post(`/ads/${bystander.id}/resume`));
   });
 
+  test('leaves the member their export, and erasure through the operator', async () => {
+    const seller = await signUp(site);
+    const { ad, item } = await reportedAd(seller);
+    await ok(decide(moderator, item, 'suspend', 'Repeated fraud'));
+
+    const data = await ok(seller.get('/me/export'));
+    expect(data).toMatchObject({
+      profile: { email: seller.email },
+      ads: [{ id: ad.id }],
+      moderationDecisions: [{ reason: 'Repeated fraud' }],
+    });
+    const { lines } = await site.command('member export', [seller.email]);
+    expect(JSON.parse(lines[0])).toEqual(data);
+
+    await site.command('member erase', [seller.email]);
+    expect((await seller.get('/me/export')).body.code).toBe('accounts.errors.deleted');
+    await expect(site.command('member erase', [seller.email])).rejects.toThrow('No member');
+  });
+
   test('is not for a moderator to inflict on themselves', async () => {
     await ok(report(await signUp(site), `/members/${moderator.id}`));
     const item = await caseAbout(moderator, moderator.id);
@@ -218,6 +245,32 @@ describe('every route', () => {
 
 describe('the word list', () => {
   beforeAll(() => ok(moderator.post('/moderation/words', { words: ['Raubkopie', 'repro*'] })));
+
+  test('does not keep a swap from completing when it holds the buyer’s ad', async () => {
+    const [seller, buyer] = [await signUp(site), await signUp(site)];
+    const [ad, own] = [await publishOpenAd(seller), await publishAd(buyer)];
+    const offer = await answerOffer(seller, await proposeSwap(buyer, ad, own), 'accept');
+    await ok(buyer.patch(`/ads/${own.id}`, { description: 'Not a repro' }));
+    expect(await caseAbout(moderator, own.id)).toBeDefined();
+
+    await ok(seller.post(`/ads/${ad.id}/sold`, { offerId: offer.id }));
+    expect((await ok(buyer.get(`/ads/${own.id}`))).status).toBe('sold');
+    expect(await caseAbout(moderator, own.id)).toBeUndefined();
+  });
+
+  test.runIf(onPostgres)('a decision and the deletion of a held ad do not deadlock', async () => {
+    const seller = await signUp(site);
+    for (let round = 0; round < 12; round++) {
+      const ad = await publishAd(seller, { description: 'A repro' });
+      const item = await caseAbout(moderator, ad.id);
+      const replies = await Promise.all([
+        decide(moderator, item, 'hide'),
+        seller.delete(`/ads/${ad.id}`),
+      ]);
+      expect(replies.map(({ body }) => body.code)).not.toContain('common.errors.conflict');
+      expect(replies[1].status).toBe(204);
+    }
+  });
 
   test('holds an ad, without an alert, until a moderator approves it', async () => {
     const [seller, wisher] = [await signUp(site), await signUp(site, { emailAlerts: true })];

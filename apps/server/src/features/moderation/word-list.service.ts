@@ -55,11 +55,14 @@ export function createWordListService(
     screen: async (trx: Trx, { ad }: { ad: AdRecord }) =>
       (await wordsIn(trx, ad)).length > 0 ? HELD : undefined,
 
-    /** Keeps a held ad, as it now reads, in the queue until it is decided or deleted. */
+    /** Keeps a held ad, as it now reads, in the queue until it is decided or gone. */
     async followHeldAd(trx: Trx, { before, after, reason }: AdChange) {
       if (after.status === 'held' && (reason === 'publish' || reason === 'edit')) {
         await reports.addToQueue(trx, await adAsTarget(trx, after), await wordsIn(trx, after));
-      } else if (before?.status === 'held' && after.status === 'deleted') {
+      } else if (
+        before?.status === 'held' &&
+        (after.status === 'deleted' || after.status === 'sold')
+      ) {
         await deleteUnreportedCase(trx, after.id);
       }
     },

@@ -62,6 +62,7 @@ function plainLetter(kind: 'declined' | 'cancelled' | 'completed', occasion: Occ
     paragraphs: [
       t(offer.reason ? `offers.reason.${offer.reason}` : `mail.deals.${kind}.body`, values),
     ],
+    ads: rowsOf(occasion),
     button: threadButton(occasion, kind),
   };
 }

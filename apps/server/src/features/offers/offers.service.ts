@@ -58,7 +58,7 @@ function requireOpenToOffers(ad: AdRecord | undefined): asserts ad is AdRecord {
   throw new Problem(409, `offers.errors.${ad?.status === 'paused' ? 'adPaused' : 'adGone'}`);
 }
 
-/** Locks are taken in one order everywhere: ads by id, then offers, then the thread. */
+/** Locks are taken in one order everywhere: the member, ads by id, then offers, then the thread. */
 export function createOffersService(dependencies: Dependencies) {
   const { db, clock, limits, accounts, catalogue, ads, deals, threads, transitions, offerMail } =
     dependencies;
@@ -116,8 +116,8 @@ export function createOffersService(dependencies: Dependencies) {
   }
 
   /** Words for another member need the terms; a bare offer does not. */
-  async function requireTermsFor(trx: Trx, authorId: string, message: string) {
-    if (message) await accounts.requireTerms(trx, authorId);
+  async function holdAuthor(trx: Trx, authorId: string, message: string) {
+    await (message ? accounts.requireTerms(trx, authorId) : accounts.hold(trx, authorId));
   }
 
   async function freePendingSlot(trx: Trx, adId: string, buyerId: string) {
@@ -150,7 +150,7 @@ export function createOffersService(dependencies: Dependencies) {
 
     async create(buyer: Author, adId: string, sent: OfferInput) {
       const offer = await db.transaction().execute(async (trx) => {
-        await requireTermsFor(trx, buyer.id, sent.message);
+        await holdAuthor(trx, buyer.id, sent.message);
         const input = await withOfferedRelease(trx, sent);
         const locked = await ads.lock(trx, [adId, input.offeredAdId ?? adId]);
         const ad = locked.find(({ id }) => id === adId);
@@ -170,7 +170,7 @@ export function createOffersService(dependencies: Dependencies) {
 
     async counter({ id: authorId, locale }: Author, offerId: string, input: CounterInput) {
       const offer = await db.transaction().execute(async (trx) => {
-        await requireTermsFor(trx, authorId, input.message);
+        await holdAuthor(trx, authorId, input.message);
         const { offer: parent, ad } = await lockForAction(trx, authorId, offerId, 'counter');
         await threads.requireReachable(trx, authorId, otherSide(parent, authorId));
         requireOpenToOffers(ad);

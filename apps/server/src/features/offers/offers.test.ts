@@ -183,6 +183,7 @@ describe('a deal', () => {
       /called off/.test(subject),
     );
     expect(letter.text).toContain(`/ads/${ad.id}/offers`);
+    expect(letter.text).toContain(`${ad.title}\nSwitch · Good\n`);
     expect((await answerOffer(seller, waiting, 'accept')).status).toBe('accepted');
   });
 

@@ -4,7 +4,7 @@ import { SignJWT, type JWK, type JWTPayload } from 'jose';
 import { DAY, MINUTE, type Clock } from '../../adapters/clock.ts';
 import { CLIENT_ID, ISSUER } from '../../adapters/identity/built-in.ts';
 import type { Db } from '../../platform/db/database.ts';
-import type { Digests } from './one-time-codes.ts';
+import type { Digests } from '../../platform/digests.ts';
 import * as queries from './sign-in.queries.ts';
 import type { DeviceSession, User } from './sign-in.tables.ts';
 

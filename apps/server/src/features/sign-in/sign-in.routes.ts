@@ -11,6 +11,7 @@ import { ENDPOINT, publicKeySet } from '../../adapters/identity/built-in.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { Problem } from '../../platform/problem.ts';
 import { preferredLocale } from '../../platform/translate.ts';
+import { AddressBlocked } from '../mail/blocks.service.ts';
 import { MailNotSent } from '../mail/mail.service.ts';
 import type { CodeMail } from './code-mail.ts';
 import { signInOperations } from './sign-in-operations.ts';
@@ -20,6 +21,8 @@ const MAX_BODY_BYTES = 16 * 1024;
 
 function cognitoType(error: FastifyError) {
   if (error instanceof ProviderRefusal) return error.type;
+  // A type of our own, since Cognito has none for it.
+  if (error instanceof AddressBlocked) return 'AddressBlockedException';
   if (error instanceof MailNotSent) return 'CodeDeliveryFailureException';
   if (error instanceof Problem && error.status === 429) return 'LimitExceededException';
   return (error.statusCode ?? 500) < 500 ? 'SerializationException' : undefined;

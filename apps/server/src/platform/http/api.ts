@@ -7,7 +7,7 @@ import * as z from 'zod';
 import { Problem } from '../problem.ts';
 import type { Signals } from '../signals.ts';
 import { preferredLocale } from '../translate.ts';
-import { acceptBytes } from './bodies.ts';
+import { acceptBytes, readAsMeant } from './bodies.ts';
 import { createUploadBudget } from './upload-budget.ts';
 
 export interface Viewer {
@@ -56,17 +56,23 @@ declare module 'fastify' {
   }
 }
 
+/** Throws a 401 or 403 `Problem` for a token that it refuses at this endpoint. */
+type Authenticate = (token: string, endpoint: Endpoint) => Promise<Viewer>;
+
 export type Api = ReturnType<typeof createApi>;
 
 export function createApi(server: FastifyInstance, signals: Signals) {
   const endpoints: Endpoint[] = [];
-  let authenticate: ((token: string) => Promise<Viewer>) | undefined;
+  let authenticate: Authenticate | undefined;
   const admitUpload = createUploadBudget();
   server.decorateRequest('viewer', undefined);
 
-  async function identify(request: FastifyRequest, access: Endpoint['access']) {
+  async function identify(request: FastifyRequest, endpoint: Endpoint) {
+    const { access } = endpoint;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (token) request.viewer = await authenticate?.(token).catch(visitorIfUnverifiable(access));
+    if (token) {
+      request.viewer = await authenticate?.(token, endpoint).catch(visitorIfUnverifiable(access));
+    }
     if (access === 'public') return;
     if (!request.viewer) throw new Problem(401, 'common.errors.signInRequired');
     if (access === 'moderator' && request.viewer.role !== 'moderator') {
@@ -80,7 +86,7 @@ export function createApi(server: FastifyInstance, signals: Signals) {
     { longLived, unlimited }: RouteOptions = {},
   ) {
     endpoints.push(endpoint);
-    const { method, path, access, upload, download, response } = endpoint;
+    const { method, path, upload, download, response } = endpoint;
     const status = endpoint.status ?? (response || download ? 200 : 204);
 
     async function handler(request: FastifyRequest, reply: FastifyReply) {
@@ -109,9 +115,8 @@ export function createApi(server: FastifyInstance, signals: Signals) {
         bodyLimit: upload?.maxBytes,
         config: { longLived, ...(unlimited && { rateLimit: false }) },
         // Before the body is read, so that a visitor cannot upload anything.
-        preParsing: [(request) => identify(request, access), ...(upload ? [admitUpload] : [])],
-        // No body at all means the same as `{}`.
-        preValidation: endpoint.body ? async (request) => void (request.body ??= {}) : undefined,
+        preParsing: [(request) => identify(request, endpoint), ...(upload ? [admitUpload] : [])],
+        preValidation: endpoint.body && readAsMeant(endpoint),
         handler,
       });
     });
@@ -120,8 +125,7 @@ export function createApi(server: FastifyInstance, signals: Signals) {
   return {
     endpoints: endpoints as readonly Endpoint[],
     route,
-    /** `verify` throws a 401 or 403 `Problem` for a token that it refuses. */
-    authenticateWith(verify: (token: string) => Promise<Viewer>) {
+    authenticateWith(verify: Authenticate) {
       authenticate = verify;
     },
   };

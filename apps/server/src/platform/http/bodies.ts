@@ -1,4 +1,6 @@
-import type { FastifyInstance } from 'fastify';
+import type { Endpoint } from '@swapshelf/contracts/endpoint';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import * as z from 'zod';
 import { Problem } from '../problem.ts';
 
 export const MAX_JSON_BYTES = 256 * 1024;
@@ -32,4 +34,20 @@ export function acceptBytes(scope: FastifyInstance) {
   scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
     done(null, bytes),
   );
+}
+
+/**
+ * No body at all means `{}`. In a POST, null for a field that has no use for it means "left out",
+ * as typed clients write it. A PATCH refuses it, since there it asks for something to be emptied.
+ */
+export function readAsMeant({ method, body }: Endpoint) {
+  const fields = method === 'POST' && body instanceof z.ZodObject ? body.shape : {};
+  const neverNull = Object.entries<z.ZodType>(fields)
+    .filter(([, field]) => !field.safeParse(null).success)
+    .map(([name]) => name);
+
+  return async (request: FastifyRequest) => {
+    const sent = (request.body ??= {}) as Record<string, unknown>;
+    for (const name of neverNull) if (sent[name] === null) sent[name] = undefined;
+  };
 }

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { publishAd } from '../../../test/ads.ts';
 import { signUp } from '../../../test/members.ts';
 import { startSite, useSite } from '../../../test/site.ts';
 import { onPostgres } from '../../../test/stores.ts';
@@ -42,6 +43,25 @@ describe('requests', () => {
     expect(body.errors).toMatchObject([
       { field: 'displayName', code: 'common.invalid.characters' },
     ]);
+  });
+
+  test('null leaves an optional field out of a POST, and is refused where it empties nothing', async () => {
+    const [seller, buyer] = [await signUp(site), await signUp(site)];
+    const ad = await publishAd(seller, { photos: null, exchangeMode: null, codEnabled: null });
+    expect(ad).toMatchObject({ photos: [], exchangeMode: 'off', codEnabled: false });
+
+    const offer = (type) =>
+      buyer.post(`/ads/${ad.id}/offers`, { type, handover: null, message: null });
+    expect((await offer(null)).body.errors).toMatchObject([{ field: 'type' }]);
+    expect((await offer('buy')).body).toMatchObject({ handover: 'in_person', message: '' });
+    const edit = await seller.patch(`/ads/${ad.id}`, { priceMode: null });
+    expect(edit.body.errors).toMatchObject([{ field: 'priceMode' }]);
+  });
+
+  test('an id of any form that names nothing is not found', async () => {
+    const member = await signUp(site);
+    expect((await member.get('/ads/42')).status).toBe(404);
+    expect((await member.post('/offers/nope/accept')).status).toBe(404);
   });
 
   test('an address over 16 kB is refused', async () => {

@@ -40,9 +40,12 @@ export async function createServer({ config, db, clock, log, socket }: ServerOpt
     ...(socket && { serverFactory: () => socket }),
   });
 
-  server.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+  server.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
     const { data, error } = schema.safeParse(input);
-    return error ? { error } : { value: data };
+    if (!error) return { value: data };
+    // To a caller ids have no form, so one that we never gave out is just unknown.
+    const isUnknownId = httpPart === 'params' && error.issues[0]?.path[0] === 'id';
+    return { error: isUnknownId ? notFound() : error };
   });
   // Parsing drops every field that the contract does not name, so a whole row cannot leak.
   server.setSerializerCompiler<z.ZodType>(({ schema }) => (answer) => {
