@@ -97,7 +97,7 @@ export const accounts = {
     blocked: '{{name}} is blocked',
     unblocked: '{{name}} is no longer blocked',
     empty: 'Nobody is blocked',
-    emptyHint: 'You can block a member from their page.',
+    emptyHint: 'You can block a member from their page or from a conversation.',
   },
   deletion: {
     title: 'Delete account',

@@ -14,6 +14,12 @@ export const messages = {
   unread_one: '{{count}} unread',
   unread_other: '{{count}} unread',
   viewMember: 'View the page of {{name}}',
+  more: 'More about {{name}}',
+  block: 'Block {{name}}',
+  pane: {
+    title: 'No conversation is open',
+    body: 'Choose an offer or a message to read and answer it here.',
+  },
   outbox: {
     sending: 'Sending…',
     waiting: 'Will be sent when you are online',

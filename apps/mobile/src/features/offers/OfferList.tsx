@@ -6,15 +6,13 @@ import { View } from 'react-native';
 import { useOffers } from '../../api/offers';
 import { CopyCover } from '../../components/deal/CopyRow';
 import { useTradeWords } from '../../components/deal/use-trade-words';
-import { go } from '../../navigation/go';
 import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
-import { Panel } from '../../ui/Panel';
 import { Row, Stack } from '../../ui/Stack';
 import { space } from '../../ui/theme';
 import { OfferBody } from './OfferBody';
+import { ThreadCard } from './ThreadCard';
 
 interface Props {
   filter: Parameters<typeof useOffers>[0];
@@ -38,24 +36,23 @@ function OfferCard({ offer }: { offer: Offer }) {
   const { copy, threadId } = offer;
   return (
     <View role="article" aria-label={`${copy.title}, ${words.name(offer.otherParty)}`}>
-      <Panel divided>
-        <ListRow
-          title={copy.title}
-          subtitle={words.copy(copy)}
-          leading={<CopyCover copy={copy} />}
-          trailing={
-            <Row gap="xs">
-              {offer.unread && <Badge tone="ticket" label={t('offers.new')} />}
-              <Icon icon={ChevronRight} size={20} color="muted" />
-            </Row>
-          }
-          href={`/threads/${threadId}`}
-          onPress={() => go('Thread', { id: threadId })}
-        />
-        <Stack gap="sm" style={{ paddingVertical: space.md }}>
-          <OfferBody offer={offer} />
-        </Stack>
-      </Panel>
+      <ThreadCard
+        threadId={threadId}
+        title={copy.title}
+        subtitle={words.copy(copy)}
+        leading={<CopyCover copy={copy} />}
+        trailing={
+          <Row gap="xs">
+            {offer.unread && <Badge tone="ticket" label={t('offers.new')} />}
+            <Icon icon={ChevronRight} size={20} color="muted" />
+          </Row>
+        }
+        details={
+          <Stack gap="sm" style={{ paddingVertical: space.md }}>
+            <OfferBody offer={offer} />
+          </Stack>
+        }
+      />
     </View>
   );
 }

@@ -9,11 +9,10 @@ import { useFormat } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import { CountBadge } from '../../ui/Badge';
 import { EmptyState } from '../../ui/EmptyState';
-import { ListRow } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
-import { Panel } from '../../ui/Panel';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { ThreadCard } from './ThreadCard';
 
 export function ThreadList() {
   const { t } = useTranslation();
@@ -48,30 +47,27 @@ function ThreadRow({ thread }: { thread: ThreadSummary }) {
   }
 
   return (
-    <Panel divided>
-      <ListRow
-        title={words.name(thread.otherParty)}
-        subtitle={thread.copy.title}
-        leading={<CopyCover copy={thread.copy} width={48} />}
-        trailing={
-          <Stack gap="xs" align="flex-end">
-            <Text variant="caption" color="muted">
-              {last && format.age(last.createdAt)}
-            </Text>
-            {unreadCount > 0 && (
-              <View accessible role="img" aria-label={t('messages.unread', { count: unreadCount })}>
-                <CountBadge count={unreadCount} />
-              </View>
-            )}
-          </Stack>
-        }
-        href={`/threads/${id}`}
-        onPress={() => go('Thread', { id })}
-      >
-        <Text variant={unreadCount > 0 ? 'label' : 'small'} numberOfLines={1}>
-          {preview()}
-        </Text>
-      </ListRow>
-    </Panel>
+    <ThreadCard
+      threadId={id}
+      title={words.name(thread.otherParty)}
+      subtitle={thread.copy.title}
+      leading={<CopyCover copy={thread.copy} width={48} />}
+      trailing={
+        <Stack gap="xs" align="flex-end">
+          <Text variant="caption" color="muted">
+            {last && format.age(last.createdAt)}
+          </Text>
+          {unreadCount > 0 && (
+            <View accessible role="img" aria-label={t('messages.unread', { count: unreadCount })}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
+        </Stack>
+      }
+    >
+      <Text variant={unreadCount > 0 ? 'label' : 'small'} numberOfLines={1}>
+        {preview()}
+      </Text>
+    </ThreadCard>
   );
 }

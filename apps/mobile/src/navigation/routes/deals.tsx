@@ -11,7 +11,8 @@ import type { Routes } from '../screens';
 
 declare module '../screens' {
   interface Screens {
-    Offers: { tab?: 'received' | 'sent' | 'messages' } | undefined;
+    /** `thread` is the one that a wide window shows beside the list. */
+    Offers: { tab?: 'received' | 'sent' | 'messages'; thread?: string } | undefined;
     WaitingOffers: { adId: string };
     OfferSheet: {
       adId: string;
