@@ -14,6 +14,14 @@ const reasons = {
   location: 'Swapshelf uses your approximate location to show how far away each ad is.',
 };
 
+const germanReasons = {
+  NSCameraUsageDescription:
+    'Swapshelf nutzt die Kamera, um deine Spiele zu fotografieren und ihre Barcodes zu scannen.',
+  NSPhotoLibraryUsageDescription: 'Swapshelf nutzt die Fotos, die du für deine Anzeigen auswählst.',
+  NSLocationWhenInUseUsageDescription:
+    'Swapshelf nutzt deinen ungefähren Standort, um die Entfernung zu jeder Anzeige zu zeigen.',
+};
+
 function required(name: string, purpose: string) {
   const value = env[name];
   if (!value) throw new Error(`${name} must be set ${purpose}. See docs/phones.md.`);
@@ -47,6 +55,7 @@ const config: ExpoConfig = {
   scheme: 'swapshelf',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: { de: { ios: germanReasons } },
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,

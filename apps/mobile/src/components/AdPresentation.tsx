@@ -6,6 +6,7 @@ import { Badge } from '../ui/Badge';
 import { Panel } from '../ui/Panel';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { useIsCramped } from '../ui/theme';
 import { dotted, useAdLabels } from './ad-labels';
 import { AdTerms } from './ad-presentation/AdTerms';
 import { Gallery } from './ad-presentation/Gallery';
@@ -34,13 +35,16 @@ export function AdPresentation({
   belowGame,
 }: Props) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const pictures = [
     ...ad.photos.map(({ url }, index) => ({
       url,
+      caption: t('adDetail.gallery.photoCaption'),
       label: t('adDetail.gallery.photo', { position: index + 1 }),
     })),
     ...ad.game.screenshotUrls.map((url, index) => ({
       url,
+      caption: t('adDetail.gallery.screenshotCaption'),
       label: t('adDetail.gallery.screenshot', { position: index + 1 }),
     })),
   ];
@@ -52,7 +56,7 @@ export function AdPresentation({
   );
   const offer = (
     <>
-      <Summary ad={ad} withCover={hasPictures} />
+      <Summary ad={ad} withCover={hasPictures && !isCramped} />
       {belowSummary}
       {!!ad.description && (
         <Panel title={t('adDetail.sellerSays')}>

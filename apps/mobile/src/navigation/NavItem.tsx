@@ -28,6 +28,9 @@ const icons = {
   Swaps: Repeat2,
 };
 
+/** On a zoomed page five labels no longer fit, and icons say more than stumps of words. */
+const LABELS_FROM = 320;
+
 const useNoBadge = () => undefined;
 
 interface Props {
@@ -45,7 +48,8 @@ export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }:
   const total = useBadge();
   const label = t(`ui.nav.${name}`);
   const isTicket = name === 'Sell';
-  const hasIcon = useWindowDimensions().width >= columnWidth.wide || !inline || isTicket;
+  const { width } = useWindowDimensions();
+  const hasIcon = width >= columnWidth.wide || !inline || isTicket;
   const ink = isTicket ? 'onTicket' : isCurrent ? 'ticket' : 'onSignMuted';
   return (
     <Touchable
@@ -62,15 +66,17 @@ export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }:
       ]}
     >
       {hasIcon && <Icon icon={icons[name]} color={ink} />}
-      <Text
-        variant="sign"
-        color={ink}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={!inline && styles.small}
-      >
-        {label}
-      </Text>
+      {width >= LABELS_FROM && (
+        <Text
+          variant="sign"
+          color={ink}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={!inline && styles.small}
+        >
+          {label}
+        </Text>
+      )}
       <View style={[styles.count, inline && styles.inlineCount]}>
         {/* Keeps the name and the number apart for whatever reads them as one text. */}
         {!!total && <Text style={styles.gap}> </Text>}
@@ -83,7 +89,6 @@ export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }:
 const useStyles = makeStyles((colors) => ({
   item: {
     minHeight: MIN_TARGET,
-    minWidth: MIN_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 3,

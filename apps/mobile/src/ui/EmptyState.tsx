@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconShape } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { makeStyles, radius, space } from './theme';
+import { makeStyles, radius, space, useIsCramped } from './theme';
 
 interface Props {
   icon: IconShape;
@@ -17,15 +17,18 @@ interface Props {
 /** An almost empty shelf, and what to do about it. */
 export function EmptyState({ icon, title, message, action, children }: Props) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
-    <Stack align="center" style={styles.state}>
-      <View aria-hidden style={styles.shelf}>
-        <View style={styles.spine} />
-        <View style={styles.gameCase}>
-          <Icon icon={icon} size={34} color="ticket" />
+    <Stack align="center" style={[styles.state, isCramped && styles.tight]}>
+      {!isCramped && (
+        <View aria-hidden style={styles.shelf}>
+          <View style={styles.spine} />
+          <View style={styles.gameCase}>
+            <Icon icon={icon} size={34} color="ticket" />
+          </View>
+          <View style={[styles.spine, styles.leaning]} />
         </View>
-        <View style={[styles.spine, styles.leaning]} />
-      </View>
+      )}
       <Text variant="heading" center>
         {title}
       </Text>
@@ -42,6 +45,7 @@ export function EmptyState({ icon, title, message, action, children }: Props) {
 
 const useStyles = makeStyles((colors) => ({
   state: { alignSelf: 'center', maxWidth: 420, width: '100%', paddingVertical: space.xxl },
+  tight: { paddingVertical: space.sm },
   shelf: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -59,7 +59,7 @@ const useStyles = makeStyles((colors) => ({
   sign: { backgroundColor: colors.sign, borderBottomWidth: 4, borderColor: colors.ticket },
   plain: { paddingTop: space.md },
   column: { width: '100%', alignSelf: 'center' },
-  bar: { minHeight: 54, padding: space.xs },
+  bar: { minHeight: 54, padding: space.xs, alignContent: 'center' },
   title: { flexGrow: 1, flexShrink: 1 },
   withoutBack: { paddingLeft: space.lg },
 }));

@@ -51,7 +51,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           {...{ 'aria-invalid': !!error, 'aria-describedby': error || hint ? noteId : undefined }}
-          {...(compact && Platform.OS === 'web' && { rows: Math.min(5, value.split('\n').length) })}
+          {...(compact && Platform.OS === 'web' && { rows: 1 })}
           placeholderTextColor={colors.muted}
           {...input}
           onFocus={(event) => {
@@ -109,7 +109,13 @@ const useStyles = makeStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top' },
-  compact: { minHeight: MIN_TARGET, maxHeight: 140, paddingVertical: 10 },
+  multiline: {
+    minHeight: 104,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+    // A phone's text box grows with its text by itself.
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
+  },
+  compact: { minHeight: MIN_TARGET, maxHeight: 140, paddingVertical: 11, lineHeight: 22 },
   unit: { paddingRight: space.md, flexShrink: 0 },
 }));

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   sign: '#10249A',
@@ -69,19 +69,26 @@ export const signFamily = Platform.OS === 'web' ? `${SIGN_FONT}, sans-serif` : S
 export const columnWidth = { narrow: 720, wide: 1240 };
 
 const WIDE_FROM = 1000;
+const CRAMPED_BELOW = 300;
 
-function watchScheme(onChange: () => void) {
-  const listener = Appearance.addChangeListener(onChange);
-  return () => listener.remove();
-}
+const schemeOf = (name: unknown) => (name === 'dark' ? 'dark' : 'light');
 
-/** react-native-web's `useColorScheme` subscribes anew at each render, and so can miss a change. */
-export const useScheme = () =>
-  useSyncExternalStore(watchScheme, () =>
-    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
-  );
+/**
+ * Asks the device once and then only listens. Chromium drops the change event if the new value
+ * has been read before it, which would leave half a screen in the old colours.
+ */
+export const useScheme = create<keyof typeof palettes>((set) => {
+  Appearance.addChangeListener(({ colorScheme }) => set(schemeOf(colorScheme)));
+  return schemeOf(Appearance.getColorScheme());
+});
 export const useColors = () => palettes[useScheme()];
 export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
+
+/** True where large text or a zoomed page leaves no room for things side by side. */
+export function useIsCramped() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < CRAMPED_BELOW;
+}
 
 /** Declares styles that depend on the colours, and returns the hook that picks light or dark. */
 export function makeStyles<const Styles extends Parameters<typeof StyleSheet.create>[0]>(

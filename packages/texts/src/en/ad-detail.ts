@@ -37,6 +37,9 @@ export const adDetail = {
   gallery: {
     photo: 'Seller’s photo {{position, number}}',
     screenshot: 'Screenshot {{position, number}}',
+    photoCaption: 'Seller’s photo',
+    screenshotCaption: 'Screenshot',
+    failed: 'This picture could not be loaded',
     enlarge: 'Enlarge: {{name}}',
     position: '{{position, number}} of {{total, number}}',
     previous: 'Previous picture',

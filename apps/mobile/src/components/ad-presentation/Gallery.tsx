@@ -1,7 +1,11 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
 import { Picture } from '../../ui/Picture';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { makeStyles, radius } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { GalleryControls, type GalleryPicture } from './GalleryControls';
@@ -23,10 +27,7 @@ export function Gallery({ pictures }: { pictures: GalleryPicture[] }) {
 
   return (
     <View style={styles.gallery}>
-      <View
-        style={styles.stage}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
+      <View style={styles.stage} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <ScrollView
           ref={strip}
           horizontal
@@ -45,9 +46,7 @@ export function Gallery({ pictures }: { pictures: GalleryPicture[] }) {
               style={{ width, height: width / STAGE_RATIO }}
             >
               {/* Only the neighbours are fetched ahead of a swipe. */}
-              {Math.abs(position - index) <= 1 && (
-                <Picture url={url} label={label} fit="contain" style={StyleSheet.absoluteFill} />
-              )}
+              {Math.abs(position - index) <= 1 && <Slide key={url} url={url} label={label} />}
             </Touchable>
           ))}
         </ScrollView>
@@ -62,6 +61,30 @@ export function Gallery({ pictures }: { pictures: GalleryPicture[] }) {
         />
       )}
     </View>
+  );
+}
+
+function Slide({ url, label }: Pick<GalleryPicture, 'url' | 'label'>) {
+  const { t } = useTranslation();
+  const [hasFailed, setFailed] = useState(false);
+  if (hasFailed) {
+    return (
+      <Stack grow align="center" justify="center">
+        <Icon icon={ImageOff} size={32} color="onSignMuted" />
+        <Text variant="small" color="onSignMuted" center>
+          {t('adDetail.gallery.failed')}
+        </Text>
+      </Stack>
+    );
+  }
+  return (
+    <Picture
+      url={url}
+      label={label}
+      fit="contain"
+      style={StyleSheet.absoluteFill}
+      onError={() => setFailed(true)}
+    />
   );
 }
 

@@ -8,7 +8,9 @@ import { dotted } from '../ad-labels';
 
 export interface GalleryPicture {
   url: string;
+  /** Spoken, with its number. */
   label: string;
+  caption: string;
 }
 
 interface Props {
@@ -34,7 +36,7 @@ export function GalleryControls({ pictures, index, onStep }: Props) {
       )}
       <Text variant="small" color="onSign" aria-live="polite" center>
         {dotted(
-          pictures[index]?.label,
+          pictures[index]?.caption,
           !isAlone && t('adDetail.gallery.position', { position: index + 1, total }),
         )}
       </Text>

@@ -52,7 +52,7 @@ test('photos come before screenshots, and a long description unfolds', async () 
       description: `${'Long. '.repeat(60)}The end.`,
     },
   });
-  expect(screen.getByText('Seller’s photo 1 · 1 of 2')).toBeOnTheScreen();
+  expect(screen.getByText('Seller’s photo · 1 of 2')).toBeOnTheScreen();
   await press('Next picture');
   await press('Enlarge: Screenshot 1');
   await press('Zoom in');

@@ -4,10 +4,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useAdDetail } from '../../api/ad-detail';
 import { hasStatus } from '../../api/api-error';
+import { useMemberPage } from '../../api/member-page';
 import { useAdLabels } from '../../components/ad-labels';
 import { AdBuyerActions } from '../../components/AdBuyerActions';
 import { AdOwnerActions } from '../../components/AdOwnerActions';
 import { AdPresentation } from '../../components/AdPresentation';
+import { Reputation } from '../../components/deal/Reputation';
 import { ReportButton } from '../../components/ReportButton';
 import { ShareButton } from '../../components/ShareButton';
 import { WantList } from '../../components/WantList';
@@ -95,6 +97,7 @@ function Seller({ ad }: { ad: Ad }) {
   const { t } = useTranslation();
   const { date } = useFormat();
   const { id, displayName } = ad.seller;
+  const member = useMemberPage(id).data;
   return (
     <Panel title={t('adDetail.seller')} divided>
       <ListRow
@@ -107,6 +110,7 @@ function Seller({ ad }: { ad: Ad }) {
         <Text variant="small" color="muted">
           {t('adDetail.posted', { date: date(ad.createdAt) })}
         </Text>
+        {member && <Reputation member={member} variant="small" />}
       </ListRow>
     </Panel>
   );

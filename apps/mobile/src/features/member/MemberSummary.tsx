@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../api/session';
 import { dotted } from '../../components/ad-labels';
 import { BlockButton } from '../../components/BlockButton';
-import { Stars } from '../../components/deal/Stars';
+import { Reputation } from '../../components/deal/Reputation';
 import { ReportButton } from '../../components/ReportButton';
 import { useFormat } from '../../i18n/format';
 import { Panel } from '../../ui/Panel';
@@ -13,18 +13,11 @@ import { Text } from '../../ui/Text';
 export function MemberSummary({ member }: { member: MemberPage }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, displayName, town, memberSince, averageStars, ratingCount } = member;
+  const { id, displayName, town, memberSince } = member;
   const isMe = useSession((session) => session.memberId === id);
   return (
     <Panel>
-      <Row wrap>
-        {averageStars !== null && <Stars value={averageStars} />}
-        <Text variant="strong">
-          {averageStars === null
-            ? t('members.unrated')
-            : t('members.summary', { average: averageStars, count: ratingCount })}
-        </Text>
-      </Row>
+      <Reputation member={member} variant="strong" />
       <Text color="muted">
         {dotted(town, t('members.since', { date: format.date(memberSince) }))}
       </Text>

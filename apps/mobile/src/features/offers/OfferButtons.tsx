@@ -5,6 +5,7 @@ import { declineWithUndo } from '../../api/held-declines';
 import { useAnswerOffer } from '../../api/offers';
 import { confirmCallOff } from '../../components/deal/confirm-call-off';
 import { go } from '../../navigation/go';
+import { buzzSuccess } from '../../platform/haptics';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -33,8 +34,10 @@ export function OfferButtons({ offer }: { offer: Offer }) {
     if (action === 'cancel' && !(await confirmCallOff())) return;
     // The query client has already shown a failure.
     const answered = await answer.mutateAsync(action).catch(() => undefined);
-    if (answered?.dealId && action === 'accept') go('Deal', { id: answered.dealId });
-    else if (answered && action !== 'accept') toast(t(`offers.actions.done.${action}`));
+    if (!answered) return;
+    if (action !== 'accept') return toast(t(`offers.actions.done.${action}`));
+    buzzSuccess();
+    if (answered.dealId) go('Deal', { id: answered.dealId });
   }
 
   const showsDeal = dealId !== null && dealStatus !== 'cancelled';

@@ -9,6 +9,7 @@ import { removeDraft, updateDraft } from '../../../components/ad-drafts/drafts';
 import { firstOpenStep, stepOf, steps, type Step } from '../../../components/ad-drafts/steps';
 import { errorMessage } from '../../../i18n/errors';
 import { translateCode } from '../../../i18n/i18n';
+import { buzzSuccess } from '../../../platform/haptics';
 import { useOnline } from '../../../platform/use-online';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
@@ -46,6 +47,7 @@ export function PreviewStep({ draft, ad, errors }: Props) {
       return publishDraft(draft);
     },
     onSuccess({ status }) {
+      buzzSuccess();
       const isHeld = status === 'held';
       toast(t(`wizard.preview.${isHeld ? 'held' : draft.editId ? 'saved' : 'published'}`));
       if (draft.editId) leaveWizard();
