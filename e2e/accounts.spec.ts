@@ -9,12 +9,15 @@ import { lastCode, newAddress, signUp } from '../apps/server/test/members.ts';
 import { signedIn, signInThroughScreen } from './support/members.ts';
 import { enterPlace } from './support/picker.ts';
 import { startSite } from './support/site.ts';
-import { expect, expectAccessible, test } from './support/test.ts';
+import { expect, expectAccessible, test as base } from './support/test.ts';
+
+/** These tests move the clock. A fixture of their own keeps other files off their site. */
+const test = base.extend({ site: [({ site }, provide) => provide(site), { scope: 'worker' }] });
 
 const button = (page, name) => page.getByRole('button', { name });
 const field = (page, name) => page.getByRole('textbox', { name });
 
-test('acceptance 1: Sell asks a visitor to sign in, and then goes on', async ({ page, site }) => {
+test('check 1: Sell asks a visitor to sign in, and then goes on', async ({ page, site }) => {
   const email = newAddress();
   await page.goto('/');
   await page.getByRole('link', { name: 'Sell' }).click();
@@ -75,6 +78,7 @@ test('the same app signs up and in at a Cognito user pool', async ({ page, newPa
     await page.goto(`${site.url}/moderation`);
     const email = await signInThroughScreen(page, site, { displayName: 'Mira' });
     await expect(page.getByText('Only moderators can do this')).toBeVisible();
+    await expectAccessible(page, 'moderators-only');
 
     cognito.users.get(email).groups = ['moderators'];
     const second = await newPage();

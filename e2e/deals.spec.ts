@@ -134,6 +134,8 @@ test('two browsers swap with a top-up, which closes both ads', async ({
   await button(buying, 'Send offer').click();
   await expect(text(buying, /Choose the condition/)).toBeVisible();
   await button(buying, 'Offer one of your ads').click();
+  await button(buying, /Elden Ring/).waitFor();
+  await expectAccessible(buying, 'own-ads-sheet');
   await button(buying, /Elden Ring/).click();
   await buying.getByRole('radio', { name: 'I pay' }).click();
   await field(buying, 'Top-up amount').fill('5');
@@ -161,7 +163,7 @@ test('two browsers swap with a top-up, which closes both ads', async ({
   expect((await ok(buyer.get(`/ads/${own.id}`))).status).toBe('sold');
 });
 
-test('12: marking an ad sold declines its two pending offers, and it leaves Browse', async ({
+test('check 12: marking an ad sold declines its two pending offers, and it leaves Browse', async ({
   page,
   site,
 }) => {
@@ -242,7 +244,7 @@ test('a message written offline is sent once, even when the reply to it is lost'
   expect(items.map(({ body }) => body)).toEqual(['Written in a tunnel', 'Hello']);
 });
 
-test('10: a pending offer older than seven days shows as expired', async ({ page }) => {
+test('check 10: a pending offer older than seven days shows as expired', async ({ page }) => {
   // A site of its own, since the other tests' clock must stay the browser's.
   const site = await startSite();
   try {

@@ -44,7 +44,7 @@ async function wishAndBeAlertedOnce(page, site, mailsTo, look) {
   return { wisher, ad, mail: aboutTheAd[0] };
 }
 
-test('8: a wish gets one e-mail, which leads to the ad and can end the alerts', async ({
+test('check 8: a wish gets one e-mail, which leads to the ad and can end the alerts', async ({
   page,
   site,
 }) => {
@@ -73,7 +73,7 @@ test('8: a wish gets one e-mail, which leads to the ad and can end the alerts', 
   expect((await ok(wisher.get('/me'))).emailAlerts).toBe(false);
 });
 
-test('8: the same through Mailgun, and Account tells of a bounce', async ({ page }) => {
+test('check 8: the same through Mailgun, and Account tells of a bounce', async ({ page }) => {
   await using cleanUp = new AsyncDisposableStack();
   const mailgun = cleanUp.adopt(await startMailgun(), (running) => running.close());
   const started = await startSite({ env: mailgun.env, flags: { devInbox: false } });

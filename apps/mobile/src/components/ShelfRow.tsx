@@ -1,17 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Plank } from '../ui/Plank';
-import { space } from '../ui/theme';
+import { space, useIsCramped } from '../ui/theme';
 import { COVER_RATIO } from './Cover';
 
 const FOUR_COLUMNS_FROM = 600;
 
-/** Two or four columns, so that eight cards always fill their rows before a banner. */
+/** One, two or four columns, so that eight cards always fill their rows before a banner. */
 export function useShelfLayout(expectedWidth?: number) {
   const windowWidth = useWindowDimensions().width;
   const [measured, setMeasured] = useState<number>();
   const width = measured ?? expectedWidth ?? windowWidth;
-  const columns = width < FOUR_COLUMNS_FROM ? 2 : 4;
+  const fewest = useIsCramped() ? 1 : 2;
+  const columns = width < FOUR_COLUMNS_FROM ? fewest : 4;
   return {
     width,
     columns,

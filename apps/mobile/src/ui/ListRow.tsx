@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { space } from './theme';
+import { space, useIsCramped } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
   subtitle?: string;
   icon?: IconShape;
-  /** A cover, for example. */
+  /** A cover, for example. It gives way when the text needs the room. */
   leading?: ReactNode;
   /** Takes the chevron's place. Not for controls when the row itself can be pressed. */
   trailing?: ReactNode;
@@ -33,10 +33,12 @@ export function ListRow({
   onPress,
   href,
 }: Props) {
+  const isCramped = useIsCramped();
+  const picture = icon ? <Icon icon={icon} color={danger ? 'danger' : 'accent'} /> : leading;
   const content = (
     <>
-      {icon ? <Icon icon={icon} color={danger ? 'danger' : 'accent'} /> : leading}
-      <Stack gap="none" grow>
+      {!isCramped && picture}
+      <Stack gap="none" grow style={isCramped && !!trailing && styles.ownLine}>
         <Text variant="strong" color={danger ? 'danger' : 'text'}>
           {title}
         </Text>
@@ -59,7 +61,9 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  ownLine: { minWidth: '60%' },
   row: {
+    flexWrap: 'wrap',
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenFocus } from '../platform/screen-focus';
 import { Header } from './Header';
 import { PullToRefresh } from './PullToRefresh';
-import { columnWidth, makeStyles, space, useIsWide } from './theme';
+import { columnWidth, makeStyles, space, useIsCramped, useIsWide } from './theme';
 
 /** True for a tab's screen: nothing lies behind it, and the tab bar clears the home indicator. */
 export const InTab = createContext(false);
@@ -46,6 +46,8 @@ export function Screen({
   const navigation = useNavigation();
   const isTab = use(InTab);
   const isWide = useIsWide();
+  // With large text, bars that stay in view would leave no room between them.
+  const barsScroll = useIsCramped() && scroll;
   const { bottom, left, right } = useSafeAreaInsets();
   const maxWidth = columnWidth[width];
   const column = [styles.column, { maxWidth }];
@@ -60,7 +62,7 @@ export function Screen({
       style={[
         styles.screen,
         { paddingLeft: left, paddingRight: right, paddingBottom: isTab && !isWide ? 0 : bottom },
-        !!footer && styles.belowFooter,
+        !!footer && !barsScroll && styles.belowFooter,
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -72,7 +74,7 @@ export function Screen({
         >
           {props.headerContent}
         </Header>
-        {!!top && <View style={column}>{top}</View>}
+        {!!top && !barsScroll && <View style={column}>{top}</View>}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -82,12 +84,14 @@ export function Screen({
             refreshControl={props.onRefresh && <PullToRefresh onRefresh={props.onRefresh} />}
             contentContainerStyle={[column, styles.content]}
           >
+            {barsScroll && top}
             {children}
+            {barsScroll && footer}
           </ScrollView>
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {!!footer && (
+        {!!footer && !barsScroll && (
           <View style={styles.footer}>
             <View style={[column, styles.footerContent]}>{footer}</View>
           </View>

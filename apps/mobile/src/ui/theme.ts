@@ -69,7 +69,7 @@ export const signFamily = Platform.OS === 'web' ? `${SIGN_FONT}, sans-serif` : S
 export const columnWidth = { narrow: 720, wide: 1240 };
 
 const WIDE_FROM = 1000;
-const CRAMPED_BELOW = 300;
+const CRAMPED_BELOW = 260;
 
 const schemeOf = (name: unknown) => (name === 'dark' ? 'dark' : 'light');
 

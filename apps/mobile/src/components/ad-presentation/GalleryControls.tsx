@@ -10,7 +10,8 @@ export interface GalleryPicture {
   url: string;
   /** Spoken, with its number. */
   label: string;
-  caption: string;
+  /** Shown, where it differs. */
+  caption?: string;
 }
 
 interface Props {
@@ -36,7 +37,7 @@ export function GalleryControls({ pictures, index, onStep }: Props) {
       )}
       <Text variant="small" color="onSign" aria-live="polite" center>
         {dotted(
-          pictures[index]?.caption,
+          pictures[index]?.caption ?? pictures[index]?.label,
           !isAlone && t('adDetail.gallery.position', { position: index + 1, total }),
         )}
       </Text>

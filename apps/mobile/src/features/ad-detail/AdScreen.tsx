@@ -72,6 +72,8 @@ export function AdScreen({ params: { id } }: ScreenProps<'Ad'>) {
           />
         )}
       </QueryState>
+      {/* Outside the columns, so that turning a tablet does not close a half-written report. */}
+      {ad && !ad.isOwn && <ReportButton target={{ type: 'ad', id }} />}
     </Screen>
   );
 }
@@ -120,16 +122,13 @@ function MoreAboutGame({ ad }: { ad: Ad }) {
   const { t } = useTranslation();
   const { gameId, platformId } = ad;
   return (
-    <>
-      <Panel divided>
-        <ListRow
-          icon={ChartLine}
-          title={t('adDetail.gamePage')}
-          href={`/games/${gameId}?platform=${platformId}`}
-          onPress={() => go('Game', { id: gameId, platform: platformId })}
-        />
-      </Panel>
-      {!ad.isOwn && <ReportButton target={{ type: 'ad', id: ad.id }} />}
-    </>
+    <Panel divided>
+      <ListRow
+        icon={ChartLine}
+        title={t('adDetail.gamePage')}
+        href={`/games/${gameId}?platform=${platformId}`}
+        onPress={() => go('Game', { id: gameId, platform: platformId })}
+      />
+    </Panel>
   );
 }

@@ -78,7 +78,7 @@ export function FormStep({ draft, step, errors }: Props) {
 
   return (
     <StepScreen draft={draft} step={step} footer={footer} scrollRef={scroller}>
-      <Panel form={form} />
+      <Panel form={form} onNext={() => leaveFor(next)} />
     </StepScreen>
   );
 }

@@ -3,20 +3,22 @@ import { View } from 'react-native';
 import { steps, type Step } from '../../components/ad-drafts/steps';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { makeStyles, MIN_TARGET, space } from '../../ui/theme';
+import { makeStyles, MIN_TARGET, space, useIsCramped, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 /** Shows how far the ad has come. Each step's mark leads to that step. */
 export function StepBar({ current, onOpen }: { current: Step; onOpen: (step: Step) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isWide = useIsWide();
+  const isCramped = useIsCramped();
   const reached = steps.indexOf(current);
   return (
     <Row
       role="group"
       aria-label={t('wizard.progress', { step: reached + 1, steps: steps.length })}
       gap="none"
-      style={styles.bar}
+      style={!isCramped && styles.bar}
     >
       {steps.map((step, index) => (
         <Touchable
@@ -24,7 +26,7 @@ export function StepBar({ current, onOpen }: { current: Step; onOpen: (step: Ste
           aria-label={t('wizard.stepLabel', { step: index + 1, name: t(`wizard.steps.${step}`) })}
           {...(step === current && { 'aria-current': 'step' })}
           onPress={() => onOpen(step)}
-          style={styles.target}
+          style={[styles.target, isWide && styles.named]}
         >
           <View
             style={[
@@ -38,7 +40,7 @@ export function StepBar({ current, onOpen }: { current: Step; onOpen: (step: Ste
             color={step === current ? 'onAccent' : index < reached ? 'accent' : 'muted'}
             maxFontSizeMultiplier={1.3}
           >
-            {index + 1}
+            {isWide ? t(`wizard.steps.${step}`) : index + 1}
           </Text>
         </Touchable>
       ))}
@@ -48,7 +50,15 @@ export function StepBar({ current, onOpen }: { current: Step; onOpen: (step: Ste
 
 const useStyles = makeStyles((colors) => ({
   bar: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  target: { flex: 1, height: MIN_TARGET, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minHeight: MIN_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  named: { flexBasis: 'auto', paddingHorizontal: space.sm },
   mark: {
     position: 'absolute',
     top: space.sm,

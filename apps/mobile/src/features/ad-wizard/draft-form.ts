@@ -32,4 +32,6 @@ export function draftForm(draft: Draft, errors: FieldError[], change: (to: Draft
 
 export interface StepProps {
   form: ReturnType<typeof draftForm>;
+  /** What the Next button does, for the Enter key in a step's last field. */
+  onNext?: () => void;
 }

@@ -82,6 +82,7 @@ export function OfferForm(props: OfferFormProps) {
         <MoneyField
           label={t('offers.sheet.amount')}
           hint={amountHint()}
+          autoFocus={draft.amount === ''}
           value={draft.amount}
           error={errors.amountCents}
           onChangeText={(amount) => onChange({ amount })}

@@ -6,7 +6,7 @@ import { Notice } from '../../../ui/Notice';
 import { RadioGroup } from '../../../ui/RadioGroup';
 import type { StepProps } from '../draft-form';
 
-export function PriceStep({ form: { draft, fields, set, amount } }: StepProps) {
+export function PriceStep({ form: { draft, fields, set, amount }, onNext }: StepProps) {
   const { t } = useTranslation();
   const { priceMode, exchangeMode, gameId, platformId } = fields;
 
@@ -31,6 +31,7 @@ export function PriceStep({ form: { draft, fields, set, amount } }: StepProps) {
         <MoneyField
           label={t(priceMode === 'fixed' ? 'wizard.price.price' : 'wizard.price.askingPrice')}
           autoFocus={priceMode === 'fixed' && draft.amounts.priceCents === ''}
+          onSubmitEditing={priceMode === 'fixed' ? onNext : undefined}
           {...amount('priceCents')}
         />
       )}
@@ -38,6 +39,7 @@ export function PriceStep({ form: { draft, fields, set, amount } }: StepProps) {
         <MoneyField
           label={t('wizard.price.minOffer')}
           hint={t('wizard.price.minOfferHint')}
+          onSubmitEditing={onNext}
           {...amount('minOfferCents')}
         />
       )}
