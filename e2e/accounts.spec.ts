@@ -116,6 +116,8 @@ test('a member keeps their profile, contact address and blocks', async ({ page, 
 
   await page.goto(`/members/${pest.id}`);
   await button(page, 'Block').click();
+  await page.getByRole('dialog').waitFor();
+  await expectAccessible(page, 'question');
   await page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
   await expect(page.getByText('Pest is blocked')).toBeVisible();
   await page.goto('/account/blocked');

@@ -132,6 +132,7 @@ export const texts: Texts = {
       swap: 'Tausch',
       exchange: 'Tausch',
       distance: '{{km, number}} km',
+      nearby: 'unter 1 km',
       delivery: '+ {{amount}} Versand',
       freeDelivery: 'Versand gratis',
     },
@@ -204,6 +205,9 @@ export const texts: Texts = {
     gallery: {
       photo: 'Foto {{position, number}} des Verkäufers',
       screenshot: 'Screenshot {{position, number}}',
+      photoCaption: 'Foto des Exemplars',
+      screenshotCaption: 'Screenshot',
+      failed: 'Dieses Bild konnte nicht geladen werden',
       enlarge: 'Vergrößern: {{name}}',
       position: '{{position, number}} von {{total, number}}',
       previous: 'Vorheriges Bild',
@@ -236,6 +240,9 @@ export const texts: Texts = {
       codeFormat: 'Gib die 6 oder 8 Ziffern aus der E-Mail ein',
       addressUnverified: 'Bestätige deine E-Mail-Adresse, bevor du dich anmeldest',
       suspended: 'Dieses Konto ist gesperrt. Den Grund haben wir dir per E-Mail geschickt',
+      addressBlocked:
+        'An diese Adresse senden wir nichts mehr, weil eine frühere E-Mail unzustellbar war oder als Spam markiert wurde. Schreib uns, damit wir sie wieder freigeben',
+      contactNeedsCode: 'Eine neue Kontaktadresse muss mit einem Code bestätigt werden',
       deleted: 'Dieses Konto wurde gelöscht',
       termsRequired: 'Akzeptiere zuerst die Nutzungsbedingungen',
       blocked: 'Du kannst dieses Mitglied nicht kontaktieren',
@@ -1083,6 +1090,7 @@ export const texts: Texts = {
       ad_changed: 'Spiel, Plattform oder Zustand der Anzeige wurden geändert.',
       offered_ad_gone: 'Das zum Tausch angebotene Spiel ist nicht mehr verfügbar.',
       member_unavailable: 'Ihr könnt nicht mehr miteinander handeln.',
+      unconfirmed: 'Die meisten haben die Übergabe nicht rechtzeitig bestätigt.',
     },
     actions: {
       accept: 'Annehmen',
@@ -1235,6 +1243,12 @@ export const texts: Texts = {
     unread_one: '{{count}} ungelesen',
     unread_other: '{{count}} ungelesen',
     viewMember: 'Profil von {{name}} ansehen',
+    more: 'Mehr zu {{name}}',
+    block: '{{name}} blockieren',
+    pane: {
+      title: 'Kein Chat geöffnet',
+      body: 'Wähle ein Angebot oder eine Nachricht, um hier zu lesen und zu antworten.',
+    },
     outbox: {
       sending: 'Wird gesendet …',
       waiting: 'Wird gesendet, sobald du online bist',

@@ -4,12 +4,19 @@ import { call } from './client';
 import { useOrigin } from './origin';
 import { useSession } from './session';
 
+interface Viewer {
+  origin?: ReturnType<typeof useOrigin>;
+  memberId: string | null;
+}
+
+export const adDetailKey = (id: string, viewer: Viewer) => ['ads', 'detail', id, viewer];
+
 /** An ad as this viewer sees it, with its distance. */
 export function useAdDetail(id: string) {
   const origin = useOrigin();
   const memberId = useSession((session) => session.memberId);
   return useQuery({
-    queryKey: ['ads', 'detail', id, { origin, memberId }],
+    queryKey: adDetailKey(id, { origin, memberId }),
     queryFn: ({ signal }) => call(getAd, { params: { id }, query: origin, signal }),
     placeholderData: (previous) => (previous?.id === id ? previous : undefined),
     staleTime: 0,

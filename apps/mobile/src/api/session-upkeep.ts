@@ -25,10 +25,11 @@ function useReportLocale() {
   const { data: me, isFetchedAfterMount } = useMe();
   const { mutate } = useUpdateMe({ silent: true });
   const report = useEffectEvent(() => {
+    if (!me) return;
     const timeZone = getCalendars()[0]?.timeZone ?? undefined;
     // One at a time, so that a time zone the server does not know cannot hold up the language.
-    if (me && me.locale !== language) mutate({ locale: language });
-    if (me && timeZone && me.timeZone !== timeZone) mutate({ timeZone });
+    if (me.locale !== language) mutate({ locale: language });
+    if (timeZone && me.timeZone !== timeZone) mutate({ timeZone });
   });
   // Not on every change of the profile: two devices would take turns overwriting it.
   useEffect(() => report(), [me?.id, isFetchedAfterMount, language]);

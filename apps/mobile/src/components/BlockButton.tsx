@@ -28,9 +28,11 @@ export function UnblockButton({ memberId, name }: Props) {
   );
 }
 
-/** `block` asks first, and says what a block does. */
-export function useBlock({ memberId, name }: Props) {
+/** Blocks or unblocks. Draws nothing for a visitor or for the member themselves. */
+export function BlockButton({ memberId, name }: Props) {
   const { t } = useTranslation();
+  const ownId = useSession((session) => session.memberId);
+  const isBlocked = useIsBlocked(memberId);
   const { mutate, isPending } = useSetBlocked(memberId, () =>
     toast(t('accounts.blocks.blocked', { name })),
   );
@@ -44,16 +46,6 @@ export function useBlock({ memberId, name }: Props) {
     });
     if (isSure) mutate(true);
   }
-
-  return { block, isPending };
-}
-
-/** Blocks or unblocks. Draws nothing for a visitor or for the member themselves. */
-export function BlockButton({ memberId, name }: Props) {
-  const { t } = useTranslation();
-  const ownId = useSession((session) => session.memberId);
-  const isBlocked = useIsBlocked(memberId);
-  const { block, isPending } = useBlock({ memberId, name });
 
   if (!ownId || ownId === memberId) return null;
   if (isBlocked) return <UnblockButton memberId={memberId} name={name} />;

@@ -24,7 +24,10 @@ export function useAdLabels() {
     copy: ({ platformId, condition }: Pick<AdCard, 'platformId' | 'condition'>) =>
       dotted(platforms[platformId].shortName, t(`ads.condition.${condition}`)),
     place: ({ town, distanceKm: km }: Pick<AdCard, 'town' | 'distanceKm'>) =>
-      dotted(town, km !== null && t('browse.card.distance', { km })),
+      dotted(
+        town,
+        km !== null && t(km === 0 ? 'browse.card.nearby' : 'browse.card.distance', { km }),
+      ),
     delivery({
       codEnabled,
       deliveryCostCents: cost,

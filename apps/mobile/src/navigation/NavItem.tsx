@@ -61,6 +61,7 @@ export function NavItem({ name, isCurrent, inline, onPress = () => open(name) }:
       style={[
         styles.item,
         inline ? styles.inline : styles.stacked,
+        width >= LABELS_FROM && styles.labelled,
         isCurrent && styles.current,
         isTicket && styles.ticket,
       ]}
@@ -96,6 +97,7 @@ const useStyles = makeStyles((colors) => ({
   },
   stacked: { flexGrow: 1, flexShrink: 1, paddingTop: space.xs, paddingHorizontal: space.xs },
   inline: { flexDirection: 'row', gap: 6, paddingHorizontal: space.sm },
+  labelled: { minWidth: MIN_TARGET },
   current: { borderColor: colors.ticket },
   ticket: {
     backgroundColor: colors.ticket,

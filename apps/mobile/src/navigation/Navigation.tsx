@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Overlays } from '../ui/Overlays';
 import { useColors, useIsWide, useScheme } from '../ui/theme';
@@ -22,7 +22,8 @@ export function Navigation() {
   const isWide = useIsWide();
   const animation = useReducedMotion() ? 'none' : 'default';
   const [current, setCurrent] = useState<string>();
-  const noteCurrent = () => setCurrent(navigationRef.getCurrentRoute()?.name);
+  const noteCurrent = () =>
+    startTransition(() => setCurrent(navigationRef.getCurrentRoute()?.name));
 
   function formatTitle(options?: { title?: string }) {
     const { title } = options ?? {};

@@ -6,11 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, IconButtonInk } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { makeStyles, space, useIsWide } from './theme';
+import { makeStyles, space, useIsCramped, useIsWide } from './theme';
 
 /** Actions move to a line of their own rather than leave the title less than this. */
 const TITLE_ROOM = 124;
 const TITLE_SCALE = 1.4;
+/** A cramped header has a smaller title, which needs that much less room. */
+const CRAMPED_SCALE = 0.75;
 
 interface Props {
   title: string;
@@ -25,7 +27,8 @@ export function Header({ title, maxWidth, onBack, actions, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
-  const { fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
+  const titleRoom = TITLE_ROOM * Math.min(useWindowDimensions().fontScale, TITLE_SCALE);
   const { top } = useSafeAreaInsets();
   return (
     <View style={isWide ? styles.plain : [styles.sign, { paddingTop: top }]}>
@@ -34,10 +37,10 @@ export function Header({ title, maxWidth, onBack, actions, children }: Props) {
           <Row wrap gap="none" style={[styles.bar, !onBack && styles.withoutBack]}>
             {onBack && <IconButton icon={ArrowLeft} label={t('ui.back')} onPress={onBack} />}
             <View
-              style={[styles.title, { flexBasis: TITLE_ROOM * Math.min(fontScale, TITLE_SCALE) }]}
+              style={[styles.title, { flexBasis: titleRoom * (isCramped ? CRAMPED_SCALE : 1) }]}
             >
               <Text
-                variant="title"
+                variant={isCramped ? 'heading' : 'title'}
                 level={1}
                 color={isWide ? 'text' : 'onSign'}
                 numberOfLines={2}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusReturn } from '../platform/focus-return';
 import { IconButton, IconButtonInk } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -32,6 +33,7 @@ export function SheetFrame({
   const styles = useStyles();
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
+  useFocusReturn();
   // On the web a modal takes the keyboard's focus only once its animation is over.
   const isStill = useReducedMotion() || Platform.OS === 'web';
   return (

@@ -6,7 +6,7 @@ import { Icon, type IconShape } from './Icon';
 import { IconButtonInk } from './IconButton';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { makeStyles, MIN_TARGET, radius, space, useColors } from './theme';
+import { makeStyles, MIN_TARGET, radius, space, useColors, useIsCramped } from './theme';
 
 export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, 'style'> {
   label: string;
@@ -34,6 +34,7 @@ export function TextField({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const isCramped = useIsCramped();
   const noteId = useId();
   const [isFocused, setFocused] = useState(false);
   const { value = '', maxLength = Infinity, multiline } = input;
@@ -42,7 +43,7 @@ export function TextField({
     <Stack gap="xs">
       {!hideLabel && <Text variant="label">{label}</Text>}
       <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
-        {icon && (
+        {icon && !isCramped && (
           <View style={styles.icon}>
             <Icon icon={icon} size={20} color="muted" />
           </View>

@@ -59,6 +59,7 @@ const dark: Colors = {
 };
 
 export const palettes = { light, dark };
+type Scheme = keyof typeof palettes;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { sm: 4, lg: 10, round: 999 };
@@ -77,7 +78,7 @@ const schemeOf = (name: unknown) => (name === 'dark' ? 'dark' : 'light');
  * Asks the device once and then only listens. Chromium drops the change event if the new value
  * has been read before it, which would leave half a screen in the old colours.
  */
-export const useScheme = create<keyof typeof palettes>((set) => {
+export const useScheme = create<Scheme>((set) => {
   Appearance.addChangeListener(({ colorScheme }) => set(schemeOf(colorScheme)));
   return schemeOf(Appearance.getColorScheme());
 });
@@ -94,12 +95,11 @@ export function useIsCramped() {
 export function makeStyles<const Styles extends Parameters<typeof StyleSheet.create>[0]>(
   describe: (colors: Colors) => Styles,
 ) {
-  const sheets = {
-    light: StyleSheet.create(describe(light)),
-    dark: StyleSheet.create(describe(dark)),
-  };
+  const sheets: Partial<Record<Scheme, Readonly<Styles>>> = {};
+  const sheetFor = (scheme: Scheme) =>
+    (sheets[scheme] ??= StyleSheet.create(describe(palettes[scheme])));
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheetFor(useScheme());
   };
 }
 

@@ -8,6 +8,9 @@ export const accounts = {
     codeFormat: 'Enter the 6 or 8 digits from the e-mail',
     addressUnverified: 'Confirm your e-mail address before you sign in',
     suspended: 'This account is suspended. We have e-mailed you the reason',
+    addressBlocked:
+      'Mail to this address is stopped, because an earlier one bounced or was marked as spam. Contact us to have it turned on again',
+    contactNeedsCode: 'A new contact address must be confirmed with a code',
     deleted: 'This account has been deleted',
     termsRequired: 'Accept the terms of use first',
     blocked: 'You cannot contact this member',

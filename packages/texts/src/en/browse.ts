@@ -26,6 +26,7 @@ export const browse = {
     swap: 'Swap',
     exchange: 'Exchange',
     distance: '{{km, number}} km',
+    nearby: 'under 1 km',
     delivery: '+ {{amount}} delivery',
     freeDelivery: 'Free delivery',
   },

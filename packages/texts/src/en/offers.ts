@@ -110,6 +110,7 @@ export const offers = {
     ad_changed: 'The ad’s game, platform or condition changed.',
     offered_ad_gone: 'The game offered in exchange is no longer available.',
     member_unavailable: 'These members can no longer trade with each other.',
+    unconfirmed: 'Most members did not confirm the handover in time.',
   },
   actions: {
     accept: 'Accept',

@@ -5,8 +5,7 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsBlocked } from '../../api/blocks';
-import { useBlock } from '../../components/BlockButton';
+import { useIsBlocked, useSetBlocked } from '../../api/blocks';
 import { go } from '../../navigation/go';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
@@ -36,7 +35,8 @@ function MemberMenu({ id, name }: { id: string; name: string }) {
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
   const isBlocked = useIsBlocked(id);
-  const { block } = useBlock({ memberId: id, name });
+  // The thread then says who is blocked, beside a button that undoes it.
+  const blocking = useSetBlocked(id, close);
 
   function openPage() {
     close();
@@ -58,7 +58,8 @@ function MemberMenu({ id, name }: { id: string; name: string }) {
               danger
               icon={Ban}
               title={t('messages.block', { name })}
-              onPress={() => void block().then(close)}
+              subtitle={t('accounts.blocks.effect')}
+              onPress={() => blocking.mutate(true)}
             />
           )}
         </Panel>
