@@ -205,7 +205,7 @@ export const texts: Texts = {
     gallery: {
       photo: 'Foto {{position, number}} des Verkäufers',
       screenshot: 'Screenshot {{position, number}}',
-      photoCaption: 'Foto des Exemplars',
+      photoCaption: 'Foto des Verkäufers',
       screenshotCaption: 'Screenshot',
       failed: 'Dieses Bild konnte nicht geladen werden',
       enlarge: 'Vergrößern: {{name}}',

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Plank, PLANK_HEIGHT } from '../../ui/Plank';
-import { makeStyles, radius, space } from '../../ui/theme';
+import { makeStyles, radius, space, useIsCramped } from '../../ui/theme';
 import { Cover, COVER_RATIO } from '../Cover';
 import { PriceSticker } from '../PriceSticker';
 import type { PresentedAd } from './presented-ad';
@@ -8,7 +8,8 @@ import type { PresentedAd } from './presented-ad';
 /** The case alone on a shelf, for an ad without pictures. */
 export function Showcase({ ad, large }: { ad: PresentedAd; large?: boolean }) {
   const styles = useStyles();
-  const width = large ? 270 : 168;
+  const small = useIsCramped() ? 96 : 168;
+  const width = large ? 270 : small;
   return (
     <View style={styles.stage}>
       <Plank top={space.xl + width / COVER_RATIO} />

@@ -8,6 +8,9 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 
+/** The buttons move below rather than leave the address less than this. */
+const ADDRESS_ROOM = 120;
+
 export function ContactRow({ name, address }: { name: string; address: string }) {
   const { t } = useTranslation();
 
@@ -20,8 +23,8 @@ export function ContactRow({ name, address }: { name: string; address: string })
     Linking.openURL(`mailto:${encodeURIComponent(address).replace('%40', '@')}`).catch(copy);
 
   return (
-    <Row gap="none">
-      <Stack gap="none" grow>
+    <Row wrap gap="none">
+      <Stack gap="none" grow style={{ minWidth: ADDRESS_ROOM }}>
         <Text variant="small" color="muted">
           {t('offers.deal.contact', { name })}
         </Text>
