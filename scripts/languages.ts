@@ -2,7 +2,14 @@ import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { format, resolveConfig } from 'prettier';
+import { en } from '../packages/texts/src/en.ts';
+import type { Texts } from '../packages/texts/src/shape.ts';
 import { root } from './run.ts';
+
+interface Language {
+  name: string;
+  texts: Texts;
+}
 
 const textsFolder = join(root, 'packages/texts/src');
 const notice = '// Written by `npm run build` from the language files in packages/texts/src.';
@@ -11,10 +18,10 @@ async function findTranslations() {
   const files = globSync('[a-z][a-z].ts', { cwd: textsFolder, exclude: ['en.ts'] }).sort();
   return Promise.all(
     files.map(async (file) => {
-      const { name } = (await import(pathToFileURL(join(textsFolder, file)).href)) as {
-        name: string;
-      };
-      return { code: basename(file, '.ts'), name };
+      const { name, texts } = (await import(
+        pathToFileURL(join(textsFolder, file)).href
+      )) as Language;
+      return { code: basename(file, '.ts'), name, texts };
     }),
   );
 }
@@ -22,8 +29,11 @@ async function findTranslations() {
 /** Metro, Vite, Jest and esbuild share no way to import a folder, so its lists are written out. */
 export async function languageLists() {
   const translations = await findTranslations();
-  const languages = [{ code: 'en', name: 'English' }, ...translations];
+  const languages = [{ code: 'en', name: 'English', texts: en }, ...translations];
   const lists = {
+    'apps/mobile/permission-reasons.json': JSON.stringify(
+      Object.fromEntries(languages.map(({ code, texts }) => [code, texts.ui.permissions])),
+    ),
     'packages/contracts/src/locales.ts': `${notice}
       export const locales = ${JSON.stringify(languages.map(({ code }) => code))} as const;`,
     'packages/texts/src/languages.ts': `${notice}

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import reasonsByLanguage from './permission-reasons.json';
 
 const { env } = process;
 const BLUE = '#10249A';
@@ -8,11 +9,15 @@ const site = env.EXPO_PUBLIC_SERVER_URL ? new URL(env.EXPO_PUBLIC_SERVER_URL) : 
 const linkedHost = site?.protocol === 'https:' ? site.hostname : undefined;
 const linkedPaths = ['ads', 'games', 'members', 'offers', 'threads', 'wishlist', 'swaps', 'my-ads'];
 
-const reasons = {
-  camera: 'Swapshelf uses the camera to photograph the games you list and to scan their barcodes.',
-  photos: 'Swapshelf uses the photos that you choose for your ads.',
-  location: 'Swapshelf uses your approximate location to show how far away each ad is.',
-};
+const reasons = reasonsByLanguage.en;
+const translatedReasons = Object.entries(reasonsByLanguage).map(([language, translated]) => {
+  const ios = {
+    NSCameraUsageDescription: translated.camera,
+    NSPhotoLibraryUsageDescription: translated.photos,
+    NSLocationWhenInUseUsageDescription: translated.location,
+  };
+  return [language, { ios }] as const;
+});
 
 const germanReasons = {
   NSCameraUsageDescription:
@@ -93,6 +98,7 @@ const config: ExpoConfig = {
         ]
       : undefined,
   },
+  locales: Object.fromEntries(translatedReasons),
   web: { bundler: 'metro', output: 'single' },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 260, backgroundColor: BLUE }],
@@ -121,7 +127,7 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification.png', color: BLUE }],
-    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    ['expo-localization', { supportedLocales: Object.keys(reasonsByLanguage) }],
     ...bannerPlugins(),
   ],
   extra: env.EAS_PROJECT_ID ? { eas: { projectId: env.EAS_PROJECT_ID } } : undefined,

@@ -98,6 +98,13 @@ export const texts: Texts = {
       day_other: 'vor {{count, number}} Tagen',
     },
     language: { label: 'Sprache', device: 'Wie das Gerät' },
+    permissions: {
+      camera:
+        'Swapshelf nutzt die Kamera, um deine Spiele zu fotografieren und ihre Barcodes zu scannen.',
+      photos: 'Swapshelf nutzt die Fotos, die du für deine Anzeigen auswählst.',
+      location:
+        'Swapshelf nutzt deinen ungefähren Standort, um die Entfernung zu jeder Anzeige zu zeigen.',
+    },
     linkCopied: 'Link kopiert',
     banner: { label: 'Werbung', privacy: 'Datenschutz bei Werbung' },
   },
@@ -258,7 +265,7 @@ export const texts: Texts = {
       title: 'Anmelden',
       heading: 'Anmelden oder registrieren',
       intro:
-        'Verkaufe, tausche und erfahre, wenn jemand deine Wunschspiele anbietet. Ganz ohne Passwort: Wir schicken dir einen Code per E-Mail.',
+        'Verkaufe, tausche und finde deine Wunschspiele. Ohne Passwort: Du bekommst einen Code per E-Mail.',
       email: 'E-Mail-Adresse',
       send: 'Code senden',
       codeHeading: 'Schau in dein Postfach',
@@ -774,8 +781,6 @@ export const texts: Texts = {
       handoverRequired: 'Biete mindestens eine Art der Übergabe an',
       deliveryRequired: 'Gib die Versandkosten an',
       deliveryRange: 'Die Versandkosten müssen zwischen 0 € und 50 € liegen',
-      unknownGame: 'Dieses Spiel ist nicht im Katalog',
-      wrongPlatform: 'Dieses Spiel ist für diese Plattform nicht erschienen',
       placeRequired: 'Gib deinen Ort an, damit Leute in der Nähe deine Anzeige finden',
       notFound: 'Diese Anzeige gibt es nicht, oder sie ist nicht mehr online',
       notYours: 'Du kannst nur deine eigenen Anzeigen ändern',
@@ -1296,7 +1301,7 @@ export const texts: Texts = {
     terms: {
       anyPlatform: 'Jede Plattform',
       upTo: 'bis {{amount}}',
-      within: 'im Umkreis von {{km, number}} km',
+      within: 'Umkreis {{km, number}} km',
     },
     matches: {
       none: 'Noch keine Anzeigen',
@@ -1415,7 +1420,7 @@ export const texts: Texts = {
     listed: 'Zur Anzeige',
     listedNamed: 'Zur Anzeige: {{title}}',
     listWithDetails: 'Mit Fotos inserieren',
-    select: 'Mehrere inserieren',
+    select: 'Auswählen',
     listSelected_one: '{{count, number}} Spiel inserieren',
     listSelected_other: '{{count, number}} Spiele inserieren',
     selectHint: 'Wähle bis zu {{limit, number}} Spiele, um sie auf einmal zu inserieren.',
@@ -1450,7 +1455,7 @@ export const texts: Texts = {
       tabs: {
         open: 'Unklar {{rows, number}}',
         ready: 'Bereit {{rows, number}}',
-        leftOut: 'Raus {{rows, number}}',
+        leftOut: 'Ignoriert {{rows, number}}',
       },
       summary_one:
         '{{count, number}} Zeile gelesen. Gespeichert wird erst, wenn du die Spiele hinzufügst.',
@@ -1534,12 +1539,12 @@ export const texts: Texts = {
     title: 'Tauschen',
     tabs: { matches: 'Treffer', open: 'Laufend', past: 'Beendet' },
     direct: 'Direkter Tausch',
-    ringOf: '{{members, number}}er-Ringtausch',
+    ringOf: '{{members, number}}er-Ring',
     km: '{{km, number}} km',
     nearby: 'In der Nähe',
     you: 'Du',
     youGive: 'Du gibst',
-    youGet: 'Du bekommst',
+    youGet: 'Für dich',
     to: 'an {{name}}',
     from: 'von {{name}}',
     giveTo: 'Das gibst du {{name}}',

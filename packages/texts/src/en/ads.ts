@@ -95,8 +95,6 @@ export const ads = {
     handoverRequired: 'Offer at least one way to hand the game over',
     deliveryRequired: 'Delivery cost required',
     deliveryRange: 'The delivery cost must be between 0 € and 50 €',
-    unknownGame: 'This game is not in the catalogue',
-    wrongPlatform: 'This game was not released on that platform',
     placeRequired: 'Tell us where you are, so that buyers nearby find your ad',
     notFound: 'This ad does not exist, or is no longer listed',
     notYours: 'Only the seller can change this ad',

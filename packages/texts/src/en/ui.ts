@@ -52,6 +52,12 @@ export const ui = {
     label: 'Language',
     device: 'Same as this device',
   },
+  permissions: {
+    camera:
+      'Swapshelf uses the camera to photograph the games you list and to scan their barcodes.',
+    photos: 'Swapshelf uses the photos that you choose for your ads.',
+    location: 'Swapshelf uses your approximate location to show how far away each ad is.',
+  },
   linkCopied: 'Link copied',
   banner: { label: 'Advertisement', privacy: 'Advertising privacy choices' },
 };

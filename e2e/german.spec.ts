@@ -1,0 +1,183 @@
+import { ok } from '../apps/server/test/client.ts';
+import { addGame } from '../apps/server/test/games.ts';
+import { inbox } from '../apps/server/test/mail.ts';
+import { lastCode, newAddress, signUp } from '../apps/server/test/members.ts';
+import { plainJpeg } from '../apps/server/test/photos.ts';
+import { expectNothingCutOff } from './support/layout.ts';
+import { actAs } from './support/members.ts';
+import { expect, test } from './support/test.ts';
+import { expectWordsWhole } from './support/words.ts';
+
+const smallGermanPhone = { locale: 'de-DE', viewport: { width: 360, height: 640 } };
+test.use(smallGermanPhone);
+
+function controlsOn(page) {
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  const text = (content) => page.getByText(content).filter({ visible: true }).first();
+  return {
+    button,
+    text,
+    tab: (name) => page.getByRole('link', { name: new RegExp(`^${name}(, \\d+ neu)?$`) }).click(),
+    field: (name) => page.getByRole('textbox', { name }),
+    choose: (name) => page.getByRole('radio', { name }).click(),
+    /** Waits for the screen that says `content`, and checks all of it. */
+    async sees(content) {
+      await expect(text(content)).toBeVisible();
+      await expectNothingCutOff(page);
+      await expectWordsWhole(page);
+      if (process.env.SCREENSHOTS) {
+        const name = content.replace(/\P{L}+/gu, '-');
+        await page.screenshot({ path: `${process.env.SCREENSHOTS}/german-${name}.png` });
+      }
+    },
+  };
+}
+
+async function join(page, site, { email, name }) {
+  const { button, field, sees } = controlsOn(page);
+  await sees('Anmelden oder registrieren');
+  await field('E-Mail-Adresse').fill(email);
+  await button('Code senden').click();
+  await sees('Schau in dein Postfach');
+  await field('Code').fill(await lastCode(site, email));
+  await field('Code').press('Enter');
+  await sees('Willkommen bei Swapshelf');
+  await field('Profilname').fill(name);
+  await button('Akzeptieren und weiter').click();
+}
+
+async function list(page, title) {
+  const { button, choose, field, sees } = controlsOn(page);
+  const next = () => button('Weiter').click();
+  await sees('Was willst du verkaufen oder tauschen?');
+  await button('Spiel wählen').click();
+  await field('Spieltitel').fill(title);
+  await sees('Dein Spiel ist nicht dabei?');
+  await page.getByRole('button').filter({ hasText: title, visible: true }).first().click();
+  await sees('Wie ist der Zustand?');
+  await choose('Nur Disc oder Modul');
+  await next();
+  await field('Preis').fill('1.250');
+  await next();
+  await sees('Dieser Betrag ist nicht eindeutig');
+  await field('Preis').fill('1.249,50');
+  await next();
+  await choose('Jedes Spiel');
+  await sees('Würdest du tauschen?');
+  await next();
+  await page.getByRole('switch', { name: 'Nachnahme' }).click();
+  await field('PLZ oder Ort').fill('80331');
+  await expect(field('PLZ oder Ort')).toHaveAccessibleDescription(/^80331/);
+  await next();
+  await sees('Gib die Versandkosten an');
+  await field('Versandkosten').fill('4,5');
+  await next();
+  const chooser = page.waitForEvent('filechooser');
+  await button('Fotos wählen').click();
+  await (
+    await chooser
+  ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg() });
+  await sees('Hochgeladen');
+  await next();
+  await sees('Passt alles?');
+  await button('Veröffentlichen').click();
+  await sees('Online bis');
+}
+
+test('a game is listed and bought in German at 360 px with nothing cut off', async ({
+  page: selling,
+  newPage,
+  site,
+}) => {
+  const { title } = await addGame(site, {
+    title: 'Nebelritter',
+    platforms: ['ps5'],
+    description: 'Ein Ritter sucht den Heimweg.',
+    coverUrl: undefined,
+    screenshotUrls: [],
+    videoUrls: [],
+  });
+  const buying = await newPage(smallGermanPhone);
+  const [seller, buyer] = [controlsOn(selling), controlsOn(buying)];
+  const [sellerAddress, buyerAddress] = [newAddress(), newAddress()];
+
+  await selling.goto('/sell');
+  await join(selling, site, { email: sellerAddress, name: 'Sina' });
+  await list(selling, title);
+
+  await buying.goto(site.url);
+  await buying.getByPlaceholder('Spiele suchen').fill(title);
+  await expect(buying.getByRole('link', { name: /Nebelritter/ })).toBeVisible();
+  await expect(buying.getByRole('link', { name: /Versand/ })).toHaveCount(1);
+  await buyer.sees('+ 4,50 € Versand');
+  await buying.getByRole('link', { name: /Nebelritter/ }).click();
+  await buyer.sees('Nachnahme, 4,50 € Versand');
+  await expect(buyer.text(/Inseriert am \d{1,2}\. \p{L}+\.? \d{4}/u)).toBeVisible();
+  await buyer.button('Für 1.249,50 € kaufen').click();
+  await join(buying, site, { email: buyerAddress, name: 'Ben' });
+  await buyer.choose(/Nachnahme/);
+  await buyer.sees('Du zahlst 1.254 €');
+  await buyer.button('Angebot senden').click();
+  await buyer.sees('Noch 7 Tage');
+
+  await selling.goto('/offers');
+  await seller.sees('Angebot von Ben');
+  await seller.button('Annehmen').click();
+  await seller.sees('Der Deal steht');
+  await buyer.sees('Angenommen');
+
+  const subjectsOf = (address) => async () =>
+    (await inbox(site, address)).map(({ subject }) => subject);
+  await expect.poll(subjectsOf(sellerAddress)).toContain('Ben möchte Nebelritter kaufen');
+  await expect
+    .poll(subjectsOf(buyerAddress))
+    .toContain('Sina hat dein Angebot für Nebelritter angenommen');
+});
+
+test('the language follows the device until Account changes it', async ({ page, site }) => {
+  const { choose, tab, text } = controlsOn(page);
+  const member = await actAs(page, site, await signUp(site));
+  async function expectLanguage(code, word) {
+    await expect(text(word)).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute('lang', code);
+    await expect.poll(async () => (await ok(member.get('/me'))).locale).toBe(code);
+  }
+
+  await page.goto('/');
+  await tab('Konto');
+  await expectLanguage('de', 'Abmelden');
+  await choose('English');
+  await expectLanguage('en', 'Sign out');
+  await page.reload();
+  await expectLanguage('en', 'Sign out');
+  await choose('Same as this device');
+  await expectLanguage('de', 'Abmelden');
+});
+
+test('a device in a language that we lack gets English, and no translation', async ({
+  newPage,
+  site,
+}) => {
+  const page = await newPage({ locale: 'mt-MT' });
+  const fetched = [];
+  page.on('request', (request) => fetched.push(request.url()));
+  await page.goto(`${site.url}/account`);
+  await expect(page.getByText('Your games, your deals')).toBeVisible();
+  const translations = () => fetched.filter((url) => url.includes('/static/de-'));
+  expect(translations()).toEqual([]);
+
+  await controlsOn(page).choose('Deutsch');
+  await expect(page.getByText('Deine Spiele, deine Deals')).toBeVisible();
+  expect(translations()).toHaveLength(1);
+});
+
+test('the check for whole words finds each kind of fault', async ({ page }) => {
+  await page.setContent(`<body style="font: 16px sans-serif">
+    <p style="width: 60px; overflow: hidden; text-overflow: ellipsis">Wunschliste</p>
+    <p style="width: 60px; height: 20px; overflow: hidden">eins zwei drei vier</p>
+    <p style="width: 60px; overflow-wrap: break-word">Gegenangebot</p>
+    <p role="button" style="width: 60px">Veröffentlichen</p>`);
+  await expect(expectWordsWhole(page)).rejects.toThrow(
+    /at the side.*above or below.*breaks inside.*overflows/s,
+  );
+});
