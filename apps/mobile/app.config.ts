@@ -19,14 +19,6 @@ const translatedReasons = Object.entries(reasonsByLanguage).map(([language, tran
   return [language, { ios }] as const;
 });
 
-const germanReasons = {
-  NSCameraUsageDescription:
-    'Swapshelf nutzt die Kamera, um deine Spiele zu fotografieren und ihre Barcodes zu scannen.',
-  NSPhotoLibraryUsageDescription: 'Swapshelf nutzt die Fotos, die du für deine Anzeigen auswählst.',
-  NSLocationWhenInUseUsageDescription:
-    'Swapshelf nutzt deinen ungefähren Standort, um die Entfernung zu jeder Anzeige zu zeigen.',
-};
-
 function required(name: string, purpose: string) {
   const value = env[name];
   if (!value) throw new Error(`${name} must be set ${purpose}. See docs/phones.md.`);
@@ -60,7 +52,6 @@ const config: ExpoConfig = {
   scheme: 'swapshelf',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  locales: { de: { ios: germanReasons } },
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,

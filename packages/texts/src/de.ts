@@ -1764,7 +1764,7 @@ export const mail: MailTexts = {
     },
     suspended: {
       subject: 'Dein Swapshelf-Konto ist gesperrt',
-      body: 'Die Moderation hat dein Konto gesperrt. Du kannst dich nicht anmelden, und deine Anzeigen sind nicht online. Der Grund:',
+      body: 'Die Moderation hat dein Konto gesperrt. Du kannst es nicht nutzen, und deine Anzeigen sind nicht online. Eine Kopie deiner Daten oder die Löschung des Kontos kannst du weiterhin bei uns anfordern. Der Grund:',
     },
     reinstated: {
       subject: 'Dein Swapshelf-Konto ist wieder frei',
@@ -1853,6 +1853,13 @@ export const mail: MailTexts = {
       subject: 'Wie war dein Deal für {{title}}?',
       body: 'Dein Deal mit {{name}} ist abgeschlossen. Deine Bewertung hilft dem nächsten Mitglied.',
       button: '{{name}} bewerten',
+    },
+    ringReminder: {
+      subject: 'Hat dein Tausch von {{title}} stattgefunden?',
+      body: 'Wenn die Spiele übergeben sind, bestätige das bitte. Wenn nicht, kannst du den Tausch absagen.',
+      otherwise:
+        'In {{days}} Tagen endet der Tausch. Hat bis dahin mindestens die Hälfte der Beteiligten bestätigt, gilt er als abgeschlossen, sonst als abgesagt.',
+      button: 'Tausch öffnen',
     },
     unread: {
       subject_one: 'Du hast eine ungelesene Nachricht',
