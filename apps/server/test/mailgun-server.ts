@@ -97,7 +97,7 @@ export async function startMailgun() {
         .findLast(Boolean),
     close() {
       server.closeAllConnections();
-      return new Promise((resolve) => server.close(resolve));
+      return new Promise<void>((resolve) => server.close(() => resolve()));
     },
   });
 }

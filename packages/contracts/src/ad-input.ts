@@ -55,7 +55,9 @@ export const adChanges = z
     inPerson: z.boolean(),
     codEnabled: z.boolean(),
     deliveryCostCents: amount(0, MAX_DELIVERY_CENTS, 'ads.errors.deliveryRange'),
-    country: country.nullable().describe('With `postcode` or `town`: a place of the ad’s own'),
+    country: country
+      .nullable()
+      .describe('With `postcode` or `town`: a place of the ad’s own. Null is the seller’s'),
     postcode: line(20).nullable(),
     town: line(MAX_TOWN_LENGTH).nullable().describe('Only a label unless `country` is sent'),
     description: text(MAX_DESCRIPTION_LENGTH).nullable(),

@@ -83,6 +83,8 @@ export const offerSchema = z.object({
   contactEmail: z.string().nullable(),
   dealId: id.nullable(),
   dealStatus: z.enum(dealStatuses).nullable(),
+  /** The ad's present price. Null once the ad has gone, or if it names none. */
+  askingPriceCents: z.int().nullable(),
   adReserved: z.boolean(),
   /** Whether the offer's thread holds something that the reader has not seen. */
   unread: z.boolean(),

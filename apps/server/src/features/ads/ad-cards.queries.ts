@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { AdStatus } from '@swapshelf/contracts/ad-lifecycle';
 import type { AdCard, AdStanding } from '@swapshelf/contracts/ads';
+import type { Keyset } from '../../platform/cursor.ts';
 import type { Db } from '../../platform/db/database.ts';
 import { photoUrls } from '../photos/photo-urls.ts';
 import type { AdRecord } from './ads.tables.ts';
@@ -101,7 +102,7 @@ export async function cardsOfSeller(
   db: Db,
   sellerId: string,
   statuses: readonly AdStatus[],
-  page: { after?: { createdAt: string; id: string }; limit: number },
+  page: { after?: Keyset; limit: number },
 ): Promise<{ card: AdCard; standing: AdStanding }[]> {
   const { after, limit } = page;
   let query = selectCards(db)
@@ -110,7 +111,7 @@ export async function cardsOfSeller(
     .where('status', 'in', statuses);
   if (after) {
     query = query.where(
-      sql<boolean>`(ads.created_at, ads.id) < (${after.createdAt}::timestamptz, ${after.id}::uuid)`,
+      sql<boolean>`(ads.created_at, ads.id) < (${after.at}::timestamptz, ${after.id}::uuid)`,
     );
   }
   const rows = await query

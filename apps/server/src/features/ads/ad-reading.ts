@@ -9,6 +9,7 @@ import type { CatalogueService } from '../catalogue/catalogue.service.ts';
 import { toPhoto } from '../photos/photo-urls.ts';
 import { cardsByIds, cardsOfSeller, toStanding } from './ad-cards.queries.ts';
 import { adNotFound, type AdLedger } from './ad-ledger.ts';
+import { isAt } from './ad-place.ts';
 import { countByStatus, findAd, latestAdOf, photosOfAd } from './ads.queries.ts';
 import type { AdRecord } from './ads.tables.ts';
 
@@ -38,8 +39,7 @@ export function createAdReading(ledger: AdLedger, { db, accounts, catalogue }: A
   }
 
   async function pageOfSeller(sellerId: string, statuses: AdStatus[], cursor?: string) {
-    const position = decodeKeyset(cursor);
-    const after = position && { createdAt: position.at, id: position.id };
+    const after = decodeKeyset(cursor);
     const rows = await cardsOfSeller(db, sellerId, statuses, { after, limit: PAGE_LOOKAHEAD });
     return toPage(rows, ({ card }) => ({ at: card.createdAt, id: card.id }));
   }
@@ -109,7 +109,7 @@ export function createAdReading(ledger: AdLedger, { db, accounts, catalogue }: A
       if (!ad) return null;
       const { inPerson, codEnabled, deliveryCostCents } = ad;
       // A town's label would be wrong after a move, or if that ad had a place of its own.
-      const wasAtHome = home !== null && distanceKm(roundPosition(home), ad) === 0;
+      const wasAtHome = home !== null && isAt(ad, home);
       return { inPerson, codEnabled, deliveryCostCents, town: wasAtHome ? ad.town : null };
     },
 

@@ -1,5 +1,4 @@
 import { adInput, settleTerms, type AdChanges, type AdInput } from '@swapshelf/contracts/ad-input';
-import { roundPosition } from '@swapshelf/contracts/distance';
 import { DAY, type Clock } from '../../adapters/clock.ts';
 import type { Trx } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
@@ -9,6 +8,7 @@ import type { AccountsService } from '../accounts/accounts.service.ts';
 import type { CatalogueService } from '../catalogue/catalogue.service.ts';
 import type { PlacesService } from '../places/places.service.ts';
 import { expiryFrom, requireAllowed, transitionOf, type AdLedger } from './ad-ledger.ts';
+import { isAt, toAdPlace } from './ad-place.ts';
 import { countByStatus, findIdByKey, insertAd } from './ads.queries.ts';
 import type { AdPlace, AdRecord } from './ads.tables.ts';
 
@@ -23,12 +23,6 @@ export interface AdWritingNeeds {
 
 const differ = (a: AdRecord, b: AdRecord, fields: (keyof AdRecord)[]) =>
   fields.some((field) => a[field] !== b[field]);
-
-const toAdPlace = (place: AdPlace): AdPlace => ({
-  country: place.country,
-  town: place.town,
-  ...roundPosition(place),
-});
 
 /** Publishing and editing: what an ad says, as opposed to the state that it is in. */
 export function createAdWriting(ledger: AdLedger, needs: AdWritingNeeds) {
@@ -50,6 +44,13 @@ export function createAdWriting(ledger: AdLedger, needs: AdWritingNeeds) {
     }
     if (!usual) throw new Problem(422, 'ads.errors.placeRequired', { field: 'country' });
     return { ...toAdPlace(usual), town: town || usual.town };
+  }
+
+  /** An edited ad stays where it is, unless emptying its country or its label sends it home. */
+  async function usualPlaceOf(trx: Trx, ad: AdRecord, { country, town }: AdChanges) {
+    const dropsLabel = town === null || town === '';
+    const home = country === null || dropsLabel ? await accounts.placeOf(trx, ad.sellerId) : null;
+    return home && (country === null || isAt(ad, home)) ? home : ad;
   }
 
   /** Checks the games that are new to the ad, and swaps a merged game's id for its successor's. */
@@ -133,7 +134,7 @@ export function createAdWriting(ledger: AdLedger, needs: AdWritingNeeds) {
           platformId: merged.platformId,
           condition: merged.condition,
           ...settleTerms(merged),
-          ...(await placeFor(trx, changes, before)),
+          ...(await placeFor(trx, changes, await usualPlaceOf(trx, before, changes))),
         },
         before,
       );

@@ -52,12 +52,15 @@ const selectAds = (db: Db) => db.selectFrom('ads').select(asRecord).$castTo<AdRe
 
 export const findAd = (db: Db, id: string) => selectAds(db).where('id', '=', id).executeTakeFirst();
 
-/** Always in id order, so that two transactions never wait for each other's ads. */
+/**
+ * Always in id order, so that two transactions never wait for each other's ads. The weaker lock
+ * lets others insert rows that refer to the ad, which its holder may be about to wait for.
+ */
 export const lockAds = (db: Db, ids: string[]) =>
   selectAds(db)
     .where('id', '=', sql<string>`any(${ids}::uuid[])`)
     .orderBy('id')
-    .forUpdate()
+    .forNoKeyUpdate()
     .execute();
 
 export async function findIdByKey(db: Db, sellerId: string, idempotencyKey: string) {

@@ -129,6 +129,16 @@ describe('publishing', () => {
     expect((await ok(cat.post('/ads', { ...body, photos: [] }, key))).id).not.toBe(ads[0].id);
   });
 
+  it('drops an erased label, and goes home when its own place is emptied', async () => {
+    const townAfter = async (place, changes) =>
+      (await ok(ann.patch(`/ads/${(await publish(ann, place)).id}`, changes))).town;
+    const dresden = { country: 'DE', postcode: '01067' };
+    expect(await townAfter({ town: 'Elm Street 3' }, { town: '' })).toBe('Berlin');
+    expect(await townAfter({ town: 'Elm Street 3' }, { town: null })).toBe('Berlin');
+    expect(await townAfter(dresden, { town: null })).toBe('Dresden');
+    expect(await townAfter(dresden, { country: null })).toBe('Berlin');
+  });
+
   it('remembers the handover, but not the town of an ad that was elsewhere', async () => {
     const ben = await signUp(site);
     const usual = async () => (await ok(ben.get('/me/handover'))).handover;

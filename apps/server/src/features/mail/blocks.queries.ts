@@ -1,4 +1,62 @@
+import { sql } from 'kysely';
+import type { BlockCause } from '../../adapters/mail/mailer.ts';
 import type { Db } from '../../platform/db/database.ts';
+
+export const findMemberByAddress = (db: Db, address: string) =>
+  db
+    .selectFrom('members')
+    .select('id')
+    .where('email', '=', address)
+    .where('status', '<>', 'deleted')
+    .executeTakeFirst();
+
+export async function bouncedAmong(db: Db, addresses: string[]) {
+  const rows = await db
+    .selectFrom('mail_blocks')
+    .select('address')
+    .where('address', '=', sql<string>`any(${addresses})`)
+    .where('cause', '=', 'bounce')
+    .execute();
+  return new Set(rows.map(({ address }) => address));
+}
 
 export const findAddressBlock = (db: Db, address: string) =>
   db.selectFrom('mail_blocks').selectAll().where('address', '=', address).executeTakeFirst();
+
+export const findBlock = (db: Db, memberId: string) =>
+  db
+    .selectFrom('mail_blocks')
+    .innerJoin('members', 'members.email', 'mail_blocks.address')
+    .selectAll('mail_blocks')
+    .where('members.id', '=', memberId)
+    .executeTakeFirst();
+
+/** A bounce outranks the other causes, since it also stops service mail. */
+export async function saveBlock(db: Db, address: string, cause: BlockCause, now: Date) {
+  await db
+    .insertInto('mail_blocks')
+    .values({ address, cause, created_at: now })
+    .onConflict((conflict) =>
+      conflict.column('address').doUpdateSet({ cause }).where('mail_blocks.cause', '<>', 'bounce'),
+    )
+    .execute();
+}
+
+export async function deleteBlock(db: Db, address: string) {
+  await db.deleteFrom('mail_blocks').where('address', '=', address).execute();
+}
+
+/** False when the token has been seen before. */
+export async function spendWebhookToken(db: Db, token: string, signedAt: Date) {
+  const row = await db
+    .insertInto('mail_webhook_tokens')
+    .values({ token, signed_at: signedAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('token')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function deleteWebhookTokens(db: Db, signedBefore: Date) {
+  await db.deleteFrom('mail_webhook_tokens').where('signed_at', '<', signedBefore).execute();
+}

@@ -6,8 +6,7 @@ import type { Db, Trx } from '../../platform/db/database.ts';
 import { createHook } from '../../platform/hooks.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { Problem } from '../../platform/problem.ts';
-import { findAddressBlock } from './blocks.queries.ts';
-import * as queries from './mail.queries.ts';
+import * as queries from './blocks.queries.ts';
 import type { Outbox } from './outbox.ts';
 
 /** Far beyond Mailgun's last retry. Older webhooks are refused, so their tokens can be forgotten. */
@@ -88,14 +87,14 @@ export function createMailBlocks(
 
     /** For the operator. Returns whether the address was blocked. */
     async liftAddress(address: string) {
-      const block = await findAddressBlock(db, address);
+      const block = await queries.findAddressBlock(db, address);
       if (block) await unblock(block);
       return block !== undefined;
     },
 
     /** The provider accepts mail to a blocked address and drops it, so whoever waits is told. */
     async requireDeliverable(address: string) {
-      if (await findAddressBlock(db, address)) throw new AddressBlocked();
+      if (await queries.findAddressBlock(db, address)) throw new AddressBlocked();
     },
   };
 }

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import type { BlockCause } from '../../adapters/mail/mailer.ts';
 import type { Db } from '../../platform/db/database.ts';
 
 /** Deleted members have no address to write to. */
@@ -10,62 +9,6 @@ export const findRecipient = (db: Db, memberId: string) =>
     .where('id', '=', memberId)
     .where('status', '<>', 'deleted')
     .executeTakeFirst();
-
-export const findMemberByAddress = (db: Db, address: string) =>
-  db
-    .selectFrom('members')
-    .select('id')
-    .where('email', '=', address)
-    .where('status', '<>', 'deleted')
-    .executeTakeFirst();
-
-export async function bouncedAmong(db: Db, addresses: string[]) {
-  const rows = await db
-    .selectFrom('mail_blocks')
-    .select('address')
-    .where('address', '=', sql<string>`any(${addresses})`)
-    .where('cause', '=', 'bounce')
-    .execute();
-  return new Set(rows.map(({ address }) => address));
-}
-
-export const findBlock = (db: Db, memberId: string) =>
-  db
-    .selectFrom('mail_blocks')
-    .innerJoin('members', 'members.email', 'mail_blocks.address')
-    .selectAll('mail_blocks')
-    .where('members.id', '=', memberId)
-    .executeTakeFirst();
-
-/** A bounce outranks the other causes, since it also stops service mail. */
-export async function saveBlock(db: Db, address: string, cause: BlockCause, now: Date) {
-  await db
-    .insertInto('mail_blocks')
-    .values({ address, cause, created_at: now })
-    .onConflict((conflict) =>
-      conflict.column('address').doUpdateSet({ cause }).where('mail_blocks.cause', '<>', 'bounce'),
-    )
-    .execute();
-}
-
-export async function deleteBlock(db: Db, address: string) {
-  await db.deleteFrom('mail_blocks').where('address', '=', address).execute();
-}
-
-/** False when the token has been seen before. */
-export async function spendWebhookToken(db: Db, token: string, signedAt: Date) {
-  const row = await db
-    .insertInto('mail_webhook_tokens')
-    .values({ token, signed_at: signedAt })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('token')
-    .executeTakeFirst();
-  return row !== undefined;
-}
-
-export async function deleteWebhookTokens(db: Db, signedBefore: Date) {
-  await db.deleteFrom('mail_webhook_tokens').where('signed_at', '<', signedBefore).execute();
-}
 
 export async function deleteWaitingMails(trx: Db, memberId: string) {
   await trx.deleteFrom('mail_outbox').where('member_id', '=', memberId).execute();

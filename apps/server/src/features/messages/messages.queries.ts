@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import type { Keyset } from '../../platform/cursor.ts';
 import type { Db } from '../../platform/db/database.ts';
-import type { Keyset } from '../deals/keyset.ts';
 
 const COUNTED_THREADS = 100;
 

@@ -1,11 +1,11 @@
 import { sql, type Insertable } from 'kysely';
-import { PAGE_LOOKAHEAD } from '../../platform/cursor.ts';
+import { PAGE_LOOKAHEAD, type Keyset } from '../../platform/cursor.ts';
 import type { Db, Tables } from '../../platform/db/database.ts';
 
 export const insertEntry = (db: Db, entry: Insertable<Tables['moderation_log']>) =>
   db.insertInto('moderation_log').values(entry).execute();
 
-export const pageOfEntries = (db: Db, after?: { at: string; id: string }) =>
+export const pageOfEntries = (db: Db, after?: Keyset) =>
   db
     .selectFrom('moderation_log')
     .selectAll()

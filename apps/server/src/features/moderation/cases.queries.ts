@@ -1,6 +1,6 @@
 import type { CaseStatus, Evidence } from '@swapshelf/contracts/moderation';
 import { sql, type Insertable } from 'kysely';
-import { PAGE_LOOKAHEAD } from '../../platform/cursor.ts';
+import { PAGE_LOOKAHEAD, type Keyset } from '../../platform/cursor.ts';
 import type { Db, Tables } from '../../platform/db/database.ts';
 import { jsonb } from '../../platform/db/json-rows.ts';
 import { newId } from '../../platform/ids.ts';
@@ -58,7 +58,7 @@ export const deleteUnreportedCase = (db: Db, targetId: string) =>
     .where(sql<boolean>`not exists (select from reports where case_id = moderation_cases.id)`)
     .execute();
 
-export function pageOfCases(db: Db, status: CaseStatus, after?: { at: string; id: string }) {
+export function pageOfCases(db: Db, status: CaseStatus, after?: Keyset) {
   const [direction, beyond] =
     status === 'open' ? (['asc', '>'] as const) : (['desc', '<'] as const);
   return db

@@ -79,6 +79,7 @@ export async function loadOfferViews(db: Db, offers: OfferRow[], readerId: strin
       contactEmail: offer.status === 'accepted' ? other.address : null,
       dealId: offer.deal_id,
       dealStatus: context?.deal_status ?? null,
+      askingPriceCents: context?.asking_price_cents ?? null,
       adReserved: context?.reserved ?? false,
       unread: context?.unread ?? false,
     };

@@ -1,8 +1,8 @@
 import type { OfferStatus } from '@swapshelf/contracts/offer-lifecycle';
 import type { TradeRole } from '@swapshelf/contracts/offers';
 import { sql } from 'kysely';
+import type { Keyset } from '../../platform/cursor.ts';
 import type { Db } from '../../platform/db/database.ts';
-import type { Keyset } from '../deals/keyset.ts';
 import type { OfferRow } from './offers.tables.ts';
 
 const offers = (db: Db) => db.selectFrom('offers').selectAll();
@@ -141,6 +141,11 @@ export const offerContexts = (db: Db, offerIds: string[], readerId: string) =>
         .whereRef('id', '=', 'offers.deal_id')
         .as('deal_status'),
       selectFrom('ads').select('reserved').whereRef('id', '=', 'offers.ad_id').as('reserved'),
+      selectFrom('ads')
+        .select('price_cents')
+        .whereRef('id', '=', 'offers.ad_id')
+        .where('status', 'in', ['active', 'paused', 'sold'])
+        .as('asking_price_cents'),
       selectFrom('messages')
         .select('body')
         .whereRef('offer_id', '=', 'offers.id')

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createClient, ok } from '../../../test/client.ts';
 import {
@@ -41,6 +42,15 @@ describe.runIf(onPostgres)('racing requests on PostgreSQL', () => {
     });
   const act = (member, offer, action) => () => member.post(`/offers/${offer.id}/${action}`);
   const readAd = (ad) => site.ads.find(site.db, ad.id);
+
+  inRounds('a buyer who asks and offers at once gets one thread', async (round, ad) => {
+    const offer = () => buyer.post(`/ads/${ad.id}/offers`, { type: 'price', amountCents: 2000 });
+    const ask = (_, at) => () => setTimeout(2 * at).then(() => buyer.post(`/ads/${ad.id}/thread`));
+    const statuses = await race(round, [offer, ...Array.from({ length: 6 }, ask)]);
+    expect(statuses.filter((status) => status >= 300)).toEqual([]);
+    const threads = site.db.selectFrom('threads').select('id').where('ad_id', '=', ad.id);
+    expect(await threads.execute()).toHaveLength(1);
+  });
 
   inRounds('two accepts on one ad leave one accepted offer', async (round, ad) => {
     const offers = [await proposePrice(buyer, ad), await proposePrice(rival, ad)];

@@ -48,6 +48,14 @@ describe('making an offer', () => {
     });
   });
 
+  test('an offer shows the ad’s present price for as long as the ad is there', async () => {
+    const ad = await publishOpenAd(seller, { priceCents: 3000 });
+    const offer = await proposePrice(buyer, ad);
+    expect(offer.askingPriceCents).toBe(3000);
+    await ok(seller.delete(`/ads/${ad.id}`));
+    expect((await readOffer(buyer, offer)).askingPriceCents).toBeNull();
+  });
+
   test('a price below the minimum is refused with that figure, also in a counter', async () => {
     const ad = await publishOpenAd(seller, { minOfferCents: 1500 });
     const low = await offerOn(ad, { type: 'price', amountCents: 1499 });

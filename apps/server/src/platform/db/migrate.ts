@@ -4,7 +4,7 @@ import { OperatorError } from '../operator-error.ts';
 import { resourcePath } from '../resources.ts';
 import { lockUntilCommit, type Db, type Trx } from './database.ts';
 
-export const knownMigrations = async () => (await readdir(resourcePath('migrations'))).sort();
+const knownMigrations = async () => (await readdir(resourcePath('migrations'))).sort();
 
 export async function appliedMigrations(db: Db) {
   const { rows } = await sql<{ name: string }>`select name from migrations`.execute(db);

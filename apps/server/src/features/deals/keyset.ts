@@ -1,1 +1,0 @@
-export type { Keyset } from '../../platform/cursor.ts';
