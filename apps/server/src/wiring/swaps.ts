@@ -86,7 +86,7 @@ function wireRings(site: WithCuration) {
 
   // Closing an account takes its ads away, and that ends its proposals.
   accounts.hooks.blocked.add((trx, { blockerId, blockedId }) =>
-    endings.separate(trx, [blockerId, blockedId]),
+    proposals.separate(trx, blockerId, blockedId),
   );
   accounts.hooks.purging.add(async (trx, { memberId }) => {
     await deleteSettings(trx, memberId);

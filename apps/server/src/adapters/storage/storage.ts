@@ -45,5 +45,9 @@ const MEDIA_TYPES = new Map([
   ['webm', 'video/webm'],
 ]);
 
-export const mediaTypeOf = (key: string) =>
-  MEDIA_TYPES.get(key.split('.').at(-1) ?? '') ?? 'application/octet-stream';
+const knownTypeOf = (key: string) => MEDIA_TYPES.get(key.split('.').at(-1) ?? '');
+
+export const mediaTypeOf = (key: string) => knownTypeOf(key) ?? 'application/octet-stream';
+
+/** Pictures and videos. The store also keeps files that are not for the public. */
+export const isMediaKey = (key: string) => isStorageKey(key) && knownTypeOf(key) !== undefined;

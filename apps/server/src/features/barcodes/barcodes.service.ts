@@ -1,6 +1,7 @@
 import type { BarcodeQuestion } from '@swapshelf/contracts/barcodes';
 import type { PlatformId } from '@swapshelf/contracts/platforms';
 import * as z from 'zod';
+import { DAY } from '../../adapters/clock.ts';
 import { decodeCursor, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
 import { lockUntilCommit, type Trx } from '../../platform/db/database.ts';
 import type { Platform } from '../../platform/platform.ts';
@@ -11,7 +12,7 @@ const MEMBERS_WHO_MUST_AGREE = 2;
 const VOTES_A_DAY = {
   name: 'barcode-votes',
   max: 1000,
-  windowMs: 86_400_000,
+  windowMs: DAY,
   code: 'shelf.barcodes.errors.tooMany',
 };
 

@@ -1,7 +1,7 @@
 import { uploadPhoto } from '@swapshelf/contracts/photos';
 import type { FastifyInstance } from 'fastify';
 import parseRange from 'range-parser';
-import { isStorageKey, mediaTypeOf, type Storage } from '../../adapters/storage/storage.ts';
+import { isMediaKey, mediaTypeOf, type Storage } from '../../adapters/storage/storage.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { notFound } from '../../platform/problem.ts';
 import { MEDIA_PATH } from './media.ts';
@@ -21,7 +21,7 @@ export function photoRoutes(api: Api, photos: PhotosService) {
   api.route(uploadPhoto, ({ viewer, body }) => photos.upload(viewer.id, body));
 }
 
-/** Serves every stored file. iOS plays a video only from a host that honours byte ranges. */
+/** Serves stored pictures and videos. iOS plays a video only from a host that honours byte ranges. */
 export function mediaRoutes(server: FastifyInstance, storage: Storage) {
   async function requestedRange(key: string, header: string | undefined) {
     if (!header) return {};
@@ -38,7 +38,7 @@ export function mediaRoutes(server: FastifyInstance, storage: Storage) {
     { compress: false, config: { rateLimit: false } },
     async (request, reply) => {
       const key = request.params['*'];
-      if (!isStorageKey(key)) throw notFound();
+      if (!isMediaKey(key)) throw notFound();
       const { range, beyondSize } = await requestedRange(key, request.headers.range);
       if (beyondSize !== undefined) {
         return reply.code(416).header('content-range', `bytes */${beyondSize}`).send();

@@ -127,6 +127,11 @@ describe('a stored file', () => {
     ]);
   });
 
+  it('is not served unless it is a picture or a video', async () => {
+    await site.storage.put('catalogue-uploads/a', Buffer.from('title,platforms'));
+    expect((await fetch(`${site.url}/media/catalogue-uploads/a`)).status).toBe(404);
+  });
+
   it.each(['clips', 'clips/b.mp4', 'clips/a.mp4/x', '..%2Flock', 'a%00.jpg'])(
     'is not found at %s',
     async (key) => {

@@ -1,5 +1,6 @@
 import type { PlatformId } from '@swapshelf/contracts/platforms';
 import { MAX_IMPORT_ROWS, type ImportRow } from '@swapshelf/contracts/shelf';
+import { HOUR } from '../../adapters/clock.ts';
 import type { Platform } from '../../platform/platform.ts';
 import { Problem } from '../../platform/problem.ts';
 import { inSlices } from '../../platform/slices.ts';
@@ -14,7 +15,7 @@ import { matchEntry, type SearchTitles } from './title-matcher.ts';
 const REVIEWS_AN_HOUR = {
   name: 'shelf-reviews',
   max: 120,
-  windowMs: 3_600_000,
+  windowMs: HOUR,
   code: 'shelf.errors.tooManyImports',
 };
 // A row that matches nothing costs several searches.

@@ -106,13 +106,6 @@ export function createProposalEndings({ db, clock, jobs, mail, live }: Needs) {
       await jobs.enqueueMany(trx, settleProposalJob, entries);
     },
 
-    /** After a block between two members. The reason given does not reveal it. */
-    async separate(trx: Trx, memberIds: string[]) {
-      for (const id of await queries.waitingProposalIds(trx, memberIds)) {
-        await settle(trx, id, 'unavailable');
-      }
-    },
-
     async dealEnded(trx: Trx, { dealId, status, reason }: DealEnded) {
       const proposal = await queries.findProposal(trx, dealId, { lock: true });
       if (proposal?.status !== 'agreed') return;

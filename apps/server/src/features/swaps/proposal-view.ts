@@ -1,7 +1,6 @@
 import type { DissolveReason, SwapProposal } from '@swapshelf/contracts/swaps';
-import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database.ts';
-import type { Proposal } from './proposals.queries.ts';
+import { namesInLegs, type Proposal } from './proposals.queries.ts';
 import { startingAt } from './ring-rules.ts';
 
 /** Why a waiting proposal is over, which holds whether or not a job has noticed yet. */
@@ -9,19 +8,6 @@ export function lapseOf(proposal: Proposal, now: Date): DissolveReason | undefin
   if (proposal.status !== 'proposed') return undefined;
   const lapse = proposal.legs.find((leg) => leg.lapse)?.lapse;
   return lapse ?? (proposal.expires_at <= now ? 'expired' : undefined);
-}
-
-async function namesInLegs(db: Db, proposalIds: string[]) {
-  const rows = await db
-    .selectFrom('swap_legs as leg')
-    .innerJoin('games', 'games.id', 'leg.game_id')
-    .innerJoin('members', 'members.id', 'leg.giver_id')
-    .leftJoin('ads', 'ads.id', 'leg.ad_id')
-    .select(['proposal_id', 'position', 'title', 'cover_url'])
-    .select(['display_name', 'members.status', 'ads.town'])
-    .where('proposal_id', '=', sql<string>`any(${proposalIds}::uuid[])`)
-    .execute();
-  return new Map(rows.map((row) => [`${row.proposal_id} ${row.position}`, row]));
 }
 
 /** Returns a function that shows any of these proposals to one of its members. */

@@ -1,5 +1,6 @@
 import type { DissolveReason } from '@swapshelf/contracts/swaps';
 import { sql } from 'kysely';
+import type { Keyset } from '../../platform/cursor.ts';
 import type { Db } from '../../platform/db/database.ts';
 import type { LegRow, ProposalRow } from './swaps.tables.ts';
 
@@ -44,20 +45,20 @@ export const proposalsOfRing = (db: Db, ringKey: string, memberId: string) =>
 interface ListOptions {
   open: boolean;
   now: Date;
-  before?: { createdAt: Date; id: string };
+  after?: Keyset;
   limit: number;
 }
 
 export async function proposalsOf(db: Db, memberId: string, options: ListOptions) {
-  const { open, now, before, limit } = options;
+  const { open, now, after, limit } = options;
   const isOpen = sql<boolean>`(status = 'agreed' or status = 'proposed' and expires_at > ${now}
     and not exists (select from swap_legs l where l.proposal_id = id and l.lapse is not null))`;
   const rows = await proposals(db)
     .innerJoin('swap_legs', 'proposal_id', 'id')
     .where('giver_id', '=', memberId)
     .where(isOpen, '=', open)
-    .$if(before !== undefined, (query) =>
-      query.where(sql<boolean>`(created_at, id) < (${before?.createdAt}, ${before?.id})`),
+    .$if(after !== undefined, (query) =>
+      query.where(sql<boolean>`(created_at, id) < (${after?.at}, ${after?.id})`),
     )
     .orderBy('created_at', 'desc')
     .orderBy('id', 'desc')
@@ -104,14 +105,14 @@ export async function lapseLegs(db: Db, adId: string, lapse: DissolveReason) {
   return legs.map((leg) => leg.proposal_id);
 }
 
-/** The waiting proposals that all these members are in. */
-export async function waitingProposalIds(db: Db, memberIds: string[]) {
+/** The proposals, waiting or agreed, that all these members are in. */
+export async function liveProposalIds(db: Db, memberIds: string[]) {
   const rows = await db
     .selectFrom('swap_legs')
     .innerJoin('swap_proposals', 'id', 'proposal_id')
     .select('id')
     .where('giver_id', 'in', memberIds)
-    .where('status', '=', 'proposed')
+    .where('status', 'in', ['proposed', 'agreed'])
     .groupBy('id')
     .having(sql`count(*)`, '=', memberIds.length)
     .orderBy('id')
@@ -131,3 +132,16 @@ export async function overdueProposalIds(db: Db, now: Date) {
 
 export const moveLegsToGame = (db: Db, fromId: string, intoId: string) =>
   db.updateTable('swap_legs').set({ game_id: intoId }).where('game_id', '=', fromId).execute();
+
+export async function namesInLegs(db: Db, proposalIds: string[]) {
+  const rows = await db
+    .selectFrom('swap_legs as leg')
+    .innerJoin('games', 'games.id', 'leg.game_id')
+    .innerJoin('members', 'members.id', 'leg.giver_id')
+    .leftJoin('ads', 'ads.id', 'leg.ad_id')
+    .select(['proposal_id', 'position', 'title', 'cover_url'])
+    .select(['display_name', 'members.status', 'ads.town'])
+    .where('proposal_id', '=', sql<string>`any(${proposalIds}::uuid[])`)
+    .execute();
+  return new Map(rows.map((row) => [`${row.proposal_id} ${row.position}`, row]));
+}

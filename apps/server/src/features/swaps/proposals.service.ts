@@ -1,12 +1,11 @@
-import { id as uuid } from '@swapshelf/contracts/fields';
 import {
   PROPOSAL_DAYS,
   proposalActions,
   type ProposalAction,
   type SwapLeg,
 } from '@swapshelf/contracts/swaps';
-import * as z from 'zod';
-import { decodeCursor, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
+import { DAY } from '../../adapters/clock.ts';
+import { decodeKeyset, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
 import type { Db, Trx } from '../../platform/db/database.ts';
 import { createHook } from '../../platform/hooks.ts';
 import { newId } from '../../platform/ids.ts';
@@ -23,15 +22,12 @@ import { lapseOf, proposalViewer } from './proposal-view.ts';
 import * as queries from './proposals.queries.ts';
 import { ringKey } from './ring-rules.ts';
 
-const DAY_MS = 86_400_000;
 const PROPOSALS_A_DAY = {
   name: 'swap-proposals',
   max: 30,
-  windowMs: DAY_MS,
+  windowMs: DAY,
   code: 'swaps.errors.tooMany',
 };
-
-const listCursor = z.object({ createdAt: z.int().min(0).max(1e13), id: uuid });
 
 const noLongerPossible = () => new Problem(409, 'swaps.errors.notPossible', { field: 'adIds' });
 
@@ -128,7 +124,7 @@ export function createProposalsService(needs: Needs) {
       reason: null,
       deal_id: null,
       created_at: now,
-      expires_at: new Date(now.getTime() + PROPOSAL_DAYS * DAY_MS),
+      expires_at: new Date(now.getTime() + PROPOSAL_DAYS * DAY),
       legs: legs.map(toLegRow(id)),
     };
     await queries.insertProposal(trx, proposal);
@@ -141,12 +137,10 @@ export function createProposalsService(needs: Needs) {
     get,
 
     async list(memberId: string, open: boolean, cursor?: string) {
-      const position = decodeCursor(listCursor, cursor);
-      const before = position && { id: position.id, createdAt: new Date(position.createdAt) };
       const now = clock.now();
-      const options = { open, now, before, limit: PAGE_LOOKAHEAD };
+      const options = { open, now, after: decodeKeyset(cursor), limit: PAGE_LOOKAHEAD };
       const rows = await queries.proposalsOf(db, memberId, options);
-      const page = toPage(rows, (row) => ({ createdAt: row.created_at.getTime(), id: row.id }));
+      const page = toPage(rows, ({ created_at: at, id }) => ({ at, id }));
       const view = await proposalViewer(db, page.items, now);
       return { ...page, items: page.items.map((proposal) => view(proposal, memberId)) };
     },
@@ -194,6 +188,17 @@ export function createProposalsService(needs: Needs) {
         else await deals.callOff(trx, id, { by: memberId });
       });
       return get(memberId, id);
+    },
+
+    /** After a block between two members. The reason given does not reveal it. */
+    async separate(trx: Trx, blockerId: string, blockedId: string) {
+      for (const id of await queries.liveProposalIds(trx, [blockerId, blockedId])) {
+        await lockAds(trx, blockerId, id);
+        await endings.settle(trx, id, 'unavailable');
+        // The last acceptance may have come while the block was being made.
+        if ((await find(trx, blockerId, id)).status !== 'agreed') continue;
+        await deals.callOff(trx, id, { by: blockerId, reason: 'member_unavailable' });
+      }
     },
 
     async exported(memberId: string) {

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { publishAd } from '../../../test/ads.ts';
 import { createClient, ok } from '../../../test/client.ts';
@@ -258,6 +259,18 @@ describe('proposals', () => {
 });
 
 describe.runIf(onPostgres)('with two servers on PostgreSQL', () => {
+  test('a block that races the last acceptance leaves no open deal', async () => {
+    for (let round = 0; round < 8; round++) {
+      const { members, proposal } = await proposedRing();
+      await ok(answer(members[1], proposal, 'accept'));
+      await Promise.all([
+        answer(members[2], proposal, 'accept'),
+        setTimeout(5 * round).then(() => block(members[0], members[1])),
+      ]);
+      expect((await read(members[0], proposal)).status).toBe('dissolved');
+    }
+  });
+
   test('two rings and an offer that race for one ad reserve it once, without a deadlock', async () => {
     const other = await startSite({ beside: site });
     const [ann, ben, cem, dan, buyer] = await Promise.all(
