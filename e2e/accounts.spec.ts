@@ -6,6 +6,7 @@ import { startCognito } from '../apps/server/test/cognito-server.ts';
 import { agreeSale } from '../apps/server/test/deals.ts';
 import { inbox } from '../apps/server/test/mail.ts';
 import { lastCode, newAddress, signUp } from '../apps/server/test/members.ts';
+import { caseAbout, decide } from '../apps/server/test/moderation.ts';
 import { signedIn, signInThroughScreen } from './support/members.ts';
 import { enterPlace } from './support/picker.ts';
 import { startSite } from './support/site.ts';
@@ -125,6 +126,20 @@ test('a member keeps their profile, contact address and blocks', async ({ page, 
   await expectAccessible(page, 'blocked-members');
   await button(page, 'Unblock Pest').click();
   await expect(page.getByText('Nobody is blocked')).toBeVisible();
+});
+
+test('a suspended member is told, can take their data, and browses on', async ({ page, site }) => {
+  const member = await signedIn(page, site);
+  const moderator = await signUp(site, { moderator: true });
+  await ok(moderator.post(`/members/${member.id}/reports`, { reason: 'other', note: 'Fraud' }));
+  await ok(decide(moderator, await caseAbout(moderator, member.id), 'suspend', 'Fraud'));
+  await page.goto('/');
+  await page.getByRole('dialog', { name: 'Account suspended' }).waitFor();
+  const download = page.waitForEvent('download');
+  await button(page, 'Download my data').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(member.id);
+  await page.getByRole('link', { name: 'Account' }).click();
+  await expect(button(page, 'Sign in')).toBeVisible();
 });
 
 test('the web page exports and deletes an account without the app', async ({

@@ -305,6 +305,8 @@ export const texts: Texts = {
       alertsHint: 'Höchstens zehn am Tag. Alles Weitere kommt gesammelt am nächsten Morgen.',
       privacy: 'Deine Daten',
       export: 'Meine Daten herunterladen',
+      suspended: 'Konto gesperrt',
+      notNow: 'Jetzt nicht',
       about: 'Info',
       signOut: 'Abmelden',
       signOutQuestion: 'Abmelden?',

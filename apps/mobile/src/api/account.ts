@@ -30,14 +30,13 @@ export const useVerifyContactAddress = () =>
 export const useResetContactAddress = () =>
   useMutation({ mutationFn: () => call(resetContactAddress), onSuccess: rememberMe });
 
-export const useExportData = () =>
-  useMutation({
-    async mutationFn() {
-      const data = await call(exportMe, { timeoutMs });
-      const bytes = new TextEncoder().encode(JSON.stringify(data, null, 2));
-      await saveFile({ name: 'swapshelf-my-data.json', mimeType: 'application/json', bytes });
-    },
-  });
+export async function downloadMyData() {
+  const data = await call(exportMe, { timeoutMs });
+  const bytes = new TextEncoder().encode(JSON.stringify(data, null, 2));
+  await saveFile({ name: 'swapshelf-my-data.json', mimeType: 'application/json', bytes });
+}
+
+export const useExportData = () => useMutation({ mutationFn: downloadMyData });
 
 export const useDeleteAccount = (onDeleted: () => void) =>
   useMutation({

@@ -1,23 +1,11 @@
 import { getCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent } from 'react';
 import { useLanguage } from '../i18n/language';
-import { toast } from '../ui/toast';
-import { ApiError } from './api-error';
+import { leaveClosedAccount } from './closed-account';
 import { useMe, useUpdateMe } from './me';
 import { queryClient } from './query-client';
-import { expireSession, followProvider, restoreSession, setModerator, useSession } from './session';
+import { followProvider, restoreSession, setModerator, useSession } from './session';
 import { useSiteConfig } from './site-config';
-
-const CLOSED_ACCOUNT = ['accounts.errors.suspended', 'accounts.errors.deleted'];
-
-/** A closed account is refused even on public routes, so the app carries on as a visitor's. */
-async function leaveClosedAccount(error: unknown) {
-  if (!(error instanceof ApiError) || !CLOSED_ACCOUNT.includes(error.code)) return;
-  if (useSession.getState().status !== 'signedIn') return;
-  toast(error.message, { tone: 'danger' });
-  await expireSession();
-  await queryClient.invalidateQueries({ refetchType: 'active' });
-}
 
 /** Mail is written in the member's language, and the alert cap's day is their own. */
 function useReportLocale() {

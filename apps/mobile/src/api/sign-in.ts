@@ -11,6 +11,7 @@ import { i18n } from '../i18n/i18n';
 import { absoluteUrl } from '../platform/absolute-url';
 import { isTemporary } from './api-error';
 import { call } from './client';
+import { isSuspension, offerDownload } from './closed-account';
 import { rememberMe } from './me';
 import { queryClient } from './query-client';
 import { expireSession, holdTokens, openSession } from './session';
@@ -58,6 +59,7 @@ async function answerCode({ challenge, code }: { challenge: Challenge; code: str
     answered.add(challenge);
   }
   const me = await call(getMe).catch(async (error: unknown) => {
+    if (isSuspension(error)) await offerDownload(error);
     if (!isTemporary(error)) {
       answered.delete(challenge);
       await expireSession();

@@ -63,6 +63,8 @@ export const accounts = {
     alertsHint: 'At most ten a day. Any more come in one digest the next morning.',
     privacy: 'Your data',
     export: 'Download my data',
+    suspended: 'Account suspended',
+    notNow: 'Not now',
     about: 'About',
     signOut: 'Sign out',
     signOutQuestion: 'Sign out?',

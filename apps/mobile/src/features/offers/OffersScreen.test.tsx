@@ -1,3 +1,4 @@
+import { blockMember, getBlock } from '@swapshelf/contracts/accounts';
 import { completeDeal, getDeal } from '@swapshelf/contracts/deals';
 import {
   getThread,
@@ -9,7 +10,7 @@ import {
 import { listOffers, offerAnswers } from '@swapshelf/contracts/offers';
 import { rateParty } from '@swapshelf/contracts/ratings';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 import { answer, problem } from '../../../test/api';
 import { keyValues } from '../../../test/device';
 import { currentRoute, renderScreen } from '../../../test/render';
@@ -57,6 +58,22 @@ test('the list of messages names a deleted member and counts what is unread', as
   await renderScreen(<OffersScreen params={{ tab: 'messages' }} />, asMember);
   await screen.findByText('Deleted user');
   expect(screen.getByLabelText('2 unread')).toBeTruthy();
+});
+
+test('a tablet shows the thread beside the list, and can block its other member', async () => {
+  const phone = Dimensions.get('window');
+  Dimensions.set({ window: { ...phone, width: 1180 } });
+  answer(listOffers, pageOf(anOffer({ threadId: idOf(30) })));
+  answer(getThread, aThread());
+  answer(listMessages, pageOf(aMessage()));
+  const blocks = answer(blockMember, () => void answer(getBlock, { blocked: true }));
+  await renderScreen(<OffersScreen params={{ thread: idOf(30) }} />, asMember);
+  await screen.findByLabelText('Message');
+  await press('More about Ben');
+  await fireEvent.press(screen.getByText('Block Ben'));
+  await screen.findByRole('button', { name: 'Unblock Ben' });
+  expect(blocks).toMatchObject([{ params: { id: ben.id } }]);
+  await act(() => Dimensions.set({ window: phone }));
 });
 
 describe('a thread', () => {

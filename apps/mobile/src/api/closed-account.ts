@@ -1,0 +1,41 @@
+import { errorMessage } from '../i18n/errors';
+import { i18n } from '../i18n/i18n';
+import { confirm } from '../ui/confirm';
+import { toast } from '../ui/toast';
+import { ApiError } from './api-error';
+import { queryClient } from './query-client';
+import { expireSession, useSession } from './session';
+
+const hasCode = (error: unknown, code: string) => error instanceof ApiError && error.code === code;
+export const isSuspension = (error: unknown) => hasCode(error, 'accounts.errors.suspended');
+
+/** A suspended member's token is good for nothing else, so this is asked before it is dropped. */
+export async function offerDownload(suspension: unknown) {
+  const isWanted = await confirm({
+    title: i18n.t('accounts.account.suspended'),
+    message: errorMessage(suspension),
+    confirmLabel: i18n.t('accounts.account.export'),
+    cancelLabel: i18n.t('accounts.account.notNow'),
+  });
+  if (!isWanted) return;
+  try {
+    await (await import('./account')).downloadMyData();
+  } catch (error) {
+    toast(errorMessage(error), { tone: 'danger' });
+  }
+}
+
+/** Every query on the screen is refused at once, and only the first is acted on. */
+let isLeaving = false;
+
+/** A closed account is refused even on public routes, so the app carries on as a visitor's. */
+export async function leaveClosedAccount(error: unknown) {
+  if (!isSuspension(error) && !hasCode(error, 'accounts.errors.deleted')) return;
+  if (isLeaving || useSession.getState().status !== 'signedIn') return;
+  isLeaving = true;
+  if (isSuspension(error)) await offerDownload(error);
+  else toast(errorMessage(error), { tone: 'danger' });
+  isLeaving = false;
+  await expireSession();
+  await queryClient.invalidateQueries({ refetchType: 'active' });
+}
