@@ -195,3 +195,25 @@ test('a long list mounts few cards, and keeps its place behind an ad', async ({ 
   await button(page, 'Back').click();
   await expect(last).toBeInViewport();
 });
+
+test('the first screen needs neither the script nor the API', async ({ newPage, site }) => {
+  const [seller, game] = await Promise.all([signUp(site), addGame(site)]);
+  const ad = await publishAd(seller, { gameId: game.id });
+  await untilListed(site, game, 1);
+
+  const slow = await newPage();
+  await slow.route('**/static/*.js', (route) => route.abort());
+  await slow.goto('/');
+  await expect(slow.getByRole('link')).not.toHaveCount(0);
+  await expectAccessible(slow, 'browse-first-paint');
+  await slow.goto(`/ads/${ad.id}`);
+  await expect(slow.getByRole('heading', { name: game.title })).toBeVisible();
+  await expectAccessible(slow, 'ad-first-paint');
+
+  const page = await newPage();
+  await page.route('**/api/v1/**', () => undefined);
+  await page.goto('/');
+  await cards(page).first().hover();
+  await page.goto(`/ads/${ad.id}`);
+  await button(page, /^Buy at/).hover();
+});

@@ -14,6 +14,11 @@
     <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
+      @font-face {
+        font-family: first-paint-sign;
+        font-display: swap;
+        src: url('@fontsource/barlow-condensed/files/barlow-condensed-latin-700-italic.woff2');
+      }
       html,
       body,
       #root {
@@ -21,6 +26,9 @@
         margin: 0;
       }
       body {
+        --sign: #10249a;
+        --text: #0a1247;
+        --columns: 2;
         overflow: hidden;
         overscroll-behavior: none;
         background: #eef1fa;
@@ -31,31 +39,117 @@
       }
       /* The sign is up before the script arrives. */
       #root:empty::before {
-        content: 'SWAPSHELF';
-        height: 98px;
-        padding: 15px 16px 0;
+        content: '';
+        height: 54px;
         border-bottom: 4px solid #ffd21f;
-        background: #10249a;
-        color: #fff;
-        font: italic 700 22px sans-serif;
+        background: var(--sign);
       }
-      /* What the server writes into an ad's page, shown until the app replaces it. */
-      .first-paint h1 {
-        margin: 0;
-        padding: 15px 16px;
-        border-bottom: 4px solid #ffd21f;
-        background: #10249a;
-        color: #fff;
-        font: italic 700 22px sans-serif;
+      /* What the server writes for Browse and for an ad, laid out as the app will lay it out. */
+      #first-paint {
+        position: fixed;
+        inset: 0;
+        background: inherit;
+        color: var(--text);
+        font:
+          14px/19px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        header {
+          padding: 11px 16px;
+          border-bottom: 4px solid #ffd21f;
+          background: var(--sign);
+          color: #fff;
+        }
+        .tall::after {
+          content: '';
+          display: block;
+          height: 47px;
+          margin: 13px 0 1px;
+          border-radius: 4px;
+          background: #ffffff22;
+        }
+        h1,
+        h2,
+        article strong {
+          margin: 0;
+          font:
+            28px/32px first-paint-sign,
+            sans-serif;
+          letter-spacing: 0.3px;
+          text-transform: uppercase;
+        }
+        img {
+          display: block;
+          width: 100%;
+          border-radius: 4px;
+        }
+        article {
+          max-width: 688px;
+          margin: auto;
+          padding: 16px;
+        }
+        article img {
+          aspect-ratio: 4 / 3;
+          margin-bottom: 16px;
+          object-fit: contain;
+          background: #040824;
+        }
+        .shelves {
+          display: grid;
+          grid-template-columns: repeat(var(--columns), minmax(0, 1fr));
+          gap: 20px 16px;
+          padding: 76px 16px 0;
+        }
+        .shelves > small {
+          grid-column: 1 / -1;
+          height: 68px;
+          margin-top: -64px;
+        }
+        a {
+          position: relative;
+          display: grid;
+          align-content: start;
+          padding-bottom: 53px;
+          color: inherit;
+          text-decoration: none;
+        }
+        a div {
+          aspect-ratio: 3 / 4;
+          margin-bottom: 20px;
+          border-radius: 4px;
+          background: #8e9fe855;
+        }
+        a::before {
+          content: '';
+          position: absolute;
+          inset: 0 -16px auto;
+          z-index: -1;
+          padding-top: calc(100% * 4 / 3 + 3px);
+          border-bottom: 9px solid var(--sign);
+        }
+        a img {
+          aspect-ratio: inherit;
+          object-fit: cover;
+        }
+        small {
+          font-size: 12px;
+          line-height: 16px;
+        }
       }
-      .first-paint img {
-        display: block;
-        width: calc(100% - 32px);
-        max-width: 688px;
-        aspect-ratio: 4 / 3;
-        margin: 16px auto;
-        object-fit: contain;
-        background: #040824;
+      @media (min-width: 600px) {
+        body {
+          --columns: 4;
+        }
+      }
+      /* A wide window is laid out quite differently. */
+      @media (min-width: 1000px) {
+        #first-paint {
+          display: none;
+        }
       }
       /* Two rings, so that one of them shows on blue, on yellow and on white. */
       :focus-visible:not(input, textarea, main) {
@@ -68,6 +162,8 @@
       }
       @media (prefers-color-scheme: dark) {
         body {
+          --sign: #0f1c6b;
+          --text: #f3f5ff;
           background: #070c2b;
         }
       }

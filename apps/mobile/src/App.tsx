@@ -1,27 +1,36 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
 import { startTransition, useEffect, useState } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Dimensions } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { persistOptions, queryClient } from './api/query-client';
+import { restoreSession } from './api/session';
 import { restoreLanguage } from './i18n/language';
 import { Navigation } from './navigation/Navigation';
 import { AppRoot } from './platform/AppRoot';
 import { watchNetwork } from './platform/network';
 
+/** Without any, the app would be drawn after a measurement, in one task that cannot be paused. */
+const firstMetrics = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export function App() {
-  const [hasLanguage, setHasLanguage] = useState(false);
+  const [isRestored, setRestored] = useState(false);
   useEffect(() => {
+    // Knowing the member first spares them a visitor's screen, and the app a second round of requests.
     // English is built in, so a language that fails to load does not stop the app.
-    void Promise.allSettled([restoreLanguage()]).then(() =>
-      startTransition(() => setHasLanguage(true)),
+    void Promise.allSettled([restoreLanguage(), restoreSession()]).then(() =>
+      startTransition(() => setRestored(true)),
     );
     return watchNetwork();
   }, []);
-  if (!hasLanguage) return null;
+  if (!isRestored) return null;
 
   return (
     <AppRoot>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={firstMetrics}>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <StatusBar style="light" />
           <Navigation />

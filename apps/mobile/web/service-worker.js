@@ -1,9 +1,12 @@
 /* The build puts `release` and `files`, the paths of everything that the app needs, above this. */
 /* global release, files */
 
+/** The page at `/` would hold the ads of the day on which it was kept. */
+const PAGE = '/index.html';
+
 // The whole of one release is kept, so every screen opens offline and none mixes two releases.
 self.addEventListener('install', (event) => {
-  event.waitUntil(caches.open(release).then((cache) => cache.addAll(['/', ...files])));
+  event.waitUntil(caches.open(release).then((cache) => cache.addAll([PAGE, ...files])));
 });
 
 self.addEventListener('activate', (event) => event.waitUntil(dropOlderReleases()));
@@ -22,7 +25,7 @@ self.addEventListener('fetch', (event) => {
   const { origin, pathname } = new URL(request.url);
   if (request.method !== 'GET' || origin !== self.location.origin) return;
   if (request.mode === 'navigate') {
-    event.respondWith(fetch(request).catch(() => kept('/')));
+    event.respondWith(fetch(request).catch(() => kept(PAGE)));
   } else if (files.includes(pathname)) {
     event.respondWith(kept(pathname).then((response) => response ?? fetch(request)));
   }

@@ -32,6 +32,13 @@ interface LastPage {
   page: BrowsePage;
 }
 
+export const browseKey = (query: object, memberId: string | null) => [
+  'ads',
+  'browse',
+  query,
+  memberId,
+];
+
 function useAdsQuery(
   filters: Filters & { gameId?: string },
   onFirstPage?: (page: BrowsePage) => void,
@@ -43,7 +50,7 @@ function useAdsQuery(
     ...origin,
     payWithShelf: memberId ? filters.payWithShelf : undefined,
   };
-  const queryKey = ['ads', 'browse', query, memberId];
+  const queryKey = browseKey(query, memberId);
 
   const result = useInfiniteQuery({
     ...byCursor,

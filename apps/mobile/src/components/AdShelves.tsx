@@ -13,6 +13,7 @@ import { AdCard, type ShelvedAd } from './AdCard';
 import { Banner } from './Banner';
 import { COVER_RATIO } from './Cover';
 import { inRows, ShelfRow, useShelfLayout } from './ShelfRow';
+import { useGradualRows } from './use-gradual-rows';
 
 const CARDS_BETWEEN_BANNERS = 8;
 
@@ -30,6 +31,7 @@ interface Props {
 /** Any number of ads on shelves, of which only those near the viewport are mounted. */
 export function AdShelves({ query, empty, header, banners, listKey, expectedWidth }: Props) {
   const { width, columns, cardWidth, onLayout } = useShelfLayout(expectedWidth);
+  const { rows, isGrowing } = useGradualRows(inRows(itemsOf(query), columns));
   const list = useRef<FlashListRef<ShelvedAd[]>>(null);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToTop(), [listKey]);
@@ -38,11 +40,11 @@ export function AdShelves({ query, empty, header, banners, listKey, expectedWidt
     banners && (index * columns + row.length) % CARDS_BETWEEN_BANNERS === 0;
 
   return (
-    <View onLayout={onLayout} style={styles.fill}>
+    <View aria-busy={isGrowing} onLayout={onLayout} style={styles.fill}>
       <FlashList
         ref={list}
         testID="shelves"
-        data={inRows(itemsOf(query), columns)}
+        data={rows}
         keyExtractor={(row) => row[0]?.id ?? ''}
         getItemType={(row, index) => (isBannerAfter(row, index) ? 'banner' : 'plain')}
         renderItem={({ item: row, index }) => (
@@ -66,12 +68,12 @@ export function AdShelves({ query, empty, header, banners, listKey, expectedWidt
               query={query}
               skeleton={<EmptyShelves columns={columns} cardWidth={cardWidth} />}
             >
-              {() => empty}
+              {() => !isGrowing && empty}
             </QueryState>
           </View>
         }
-        ListFooterComponent={<PagingFooter query={query} />}
-        onEndReached={() => loadMore(query)}
+        ListFooterComponent={isGrowing ? null : <PagingFooter query={query} />}
+        onEndReached={isGrowing ? undefined : () => loadMore(query)}
         onEndReachedThreshold={1.5}
         refreshControl={<PullToRefresh onRefresh={query.refetch} />}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import { appLinkRoutes } from '../features/sharing/app-links.routes.ts';
 import { createPreviews } from '../features/sharing/previews.service.ts';
-import { crawlerRoutes, pageRoutes } from '../features/sharing/sharing.routes.ts';
+import { crawlerRoutes } from '../features/sharing/crawlers.routes.ts';
+import { pageRoutes } from '../features/sharing/pages.routes.ts';
 import { createSitemaps } from '../features/sharing/sitemaps.service.ts';
 import type { WithAds } from './ads.ts';
 

@@ -1,4 +1,4 @@
-import { markup } from '../mail/markup.ts';
+import { markup, type Markup } from '../mail/markup.ts';
 
 /** What link previews and search engines learn about a page without running the app. */
 export interface Preview {
@@ -6,8 +6,6 @@ export interface Preview {
   description: string;
   url: string;
   image: string;
-  /** The picture that the app will show first, so that it can be there before the app is. */
-  firstPicture?: string;
   priceEuros?: string;
   product?: object;
 }
@@ -16,12 +14,17 @@ const property = (name: string, content: string | undefined) =>
   content !== undefined && markup`<meta property="${name}" content="${content}" />`;
 
 /** With `<` escaped, no text inside the JSON can end the script element. */
-const structuredData = (product: object) => {
-  const json = JSON.stringify({ '@context': 'https://schema.org', '@type': 'Product', ...product });
-  return {
-    source: `<script type="application/ld+json">${json.replaceAll('<', '\\u003c')}</script>`,
-  };
+export const jsonBlock = (attributes: Markup, data: object) => {
+  const json = { source: JSON.stringify(data).replaceAll('<', '\\u003c') };
+  return markup`<script ${attributes}>${json}</script>`;
 };
+
+const structuredData = (product: object) =>
+  jsonBlock(markup`type="application/ld+json"`, {
+    '@context': 'https://schema.org',
+    '@type': 'Product',
+    ...product,
+  });
 
 /** Puts a preview in the place of the app page's general title and description. */
 export function withPreview(page: string, preview: Preview) {
@@ -40,12 +43,7 @@ export function withPreview(page: string, preview: Preview) {
     markup`<meta name="twitter:card" content="summary" />`,
     product && structuredData(product),
   ]}`;
-  const picture =
-    preview.firstPicture &&
-    markup`<img src="${preview.firstPicture}" alt="" fetchpriority="high" />`;
-  const body = markup`<div id="root"><main class="first-paint"><h1>${title}</h1>${picture}</main></div>`;
   return page
-    .replace('<div id="root"></div>', () => body.source)
     .replace(/<meta\s+name="description"[^>]*>/, '')
     .replace(/<title>[^<]*<\/title>/, () => head.source);
 }

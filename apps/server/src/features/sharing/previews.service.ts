@@ -1,12 +1,10 @@
 import type { Ad } from '@swapshelf/contracts/ads';
-import { id, type Locale } from '@swapshelf/contracts/fields';
+import type { Locale } from '@swapshelf/contracts/fields';
 import { gameId } from '@swapshelf/contracts/games';
 import { formatCents } from '@swapshelf/contracts/money';
 import { platforms } from '@swapshelf/contracts/platforms';
 import type { Platform } from '../../platform/platform.ts';
-import { Problem } from '../../platform/problem.ts';
 import { translator } from '../../platform/translate.ts';
-import type { AdsService } from '../ads/ads.service.ts';
 import type { CatalogueService } from '../catalogue/catalogue.service.ts';
 import { adRow } from '../mail/ad-row.ts';
 import type { Preview } from './page-head.ts';
@@ -18,20 +16,14 @@ const euros = (cents: number | null) => (cents === null ? undefined : (cents / 1
 
 const summary = (text: string) => [...text.replace(/\s+/g, ' ')].slice(0, SUMMARY_LENGTH).join('');
 
-function unlessGone(error: unknown) {
-  if (error instanceof Problem && error.status === 404) return undefined;
-  throw error;
-}
-
 export type Previews = ReturnType<typeof createPreviews>;
 
 /** Previews show what a visitor may see, whoever asks. Undefined means that it has gone. */
 export function createPreviews({
   db,
   config,
-  ads,
   catalogue,
-}: Platform & { ads: AdsService; catalogue: CatalogueService }) {
+}: Platform & { catalogue: CatalogueService }) {
   const absolute = (path: string) => new URL(path, config.publicUrl).href;
   const picture = (url: string | null | undefined) => absolute(url ?? '/icon-512.png');
 
@@ -52,24 +44,11 @@ export function createPreviews({
       itemCondition: `https://schema.org/${ad.condition === 'new_sealed' ? 'New' : 'Used'}Condition`,
     };
     const product = { name, description, image, offers };
-    const firstPicture = ad.photos[0]?.url ?? ad.game.screenshotUrls[0];
-    return {
-      title: `${name} · ${price}`,
-      description,
-      url,
-      image,
-      firstPicture,
-      priceEuros,
-      product,
-    };
+    return { title: `${name} · ${price}`, description, url, image, priceEuros, product };
   }
 
   return {
-    async ofAd(adId: string, locale: Locale) {
-      if (!id.safeParse(adId).success) return undefined;
-      const ad = await ads.view(adId, undefined).catch(unlessGone);
-      return ad && describeAd(ad, locale);
-    },
+    ofAd: describeAd,
 
     async ofGame(wantedId: string, locale: Locale): Promise<Preview | undefined> {
       const game = gameId.safeParse(wantedId).success && (await catalogue.get(db, wantedId));

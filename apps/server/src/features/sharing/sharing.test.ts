@@ -17,13 +17,15 @@ const site = useSite({
 });
 
 async function open(address) {
-  const response = await fetch(site.url + new URL(address, site.url).pathname);
+  const { pathname, search } = new URL(address, site.url);
+  const response = await fetch(site.url + pathname + search);
   const text = await response.text();
   return {
     status: response.status,
     text,
     tag: (name) => new RegExp(`property="${name}" content="([^"]*)"`).exec(text)?.[1],
     product: () => JSON.parse(/ld\+json">(.*?)<\/script>/s.exec(text)[1]),
+    served: () => JSON.parse(/id="served-replies">(.*?)<\/script>/s.exec(text)[1]),
     locations: () => [...text.matchAll(/<loc>(.*?)<\/loc>/g)].map(([, url]) => url),
   };
 }
@@ -52,6 +54,18 @@ test('markup and replacement patterns in a description stay text', async () => {
 
   expect(page.text).not.toContain('<script>alert');
   expect(page.product().description).toContain(description);
+  expect(page.served().ad).toEqual(await ok(site.visitor.get(`/ads/${ad.id}`)));
+});
+
+test('the home page brings the newest ads, unless its address filters them', async () => {
+  const game = await addGame(site, { title: '<i>Tilt</i> $&' });
+  await publishAd(await signUp(site), { gameId: game.id });
+  await expect.poll(async () => (await open('/')).text).toContain('&lt;i&gt;Tilt&lt;/i&gt; $&amp;');
+
+  const page = await open('/?utm_source=friend');
+  expect(page.text).not.toContain('<i>');
+  expect(page.served().newest).toEqual(await ok(site.visitor.get('/ads')));
+  expect((await open('/?sort=cheapest')).served().newest).toBeUndefined();
 });
 
 test('a game’s page gives the range of asking prices', async () => {

@@ -1,0 +1,70 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { getAd } from '@swapshelf/contracts/ads';
+import { browseAds } from '@swapshelf/contracts/browse';
+import { API_PREFIX, type Endpoint, type Received } from '@swapshelf/contracts/endpoint';
+import { id } from '@swapshelf/contracts/fields';
+import { getConfig } from '@swapshelf/contracts/site-config';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Platform } from '../../platform/platform.ts';
+import { webAppPath } from '../../platform/resources.ts';
+import { preferredLocale } from '../../platform/translate.ts';
+import { withFirstPaint } from './first-paint.ts';
+import { withPreview } from './page-head.ts';
+import type { Previews } from './previews.service.ts';
+
+type WithId = { Params: { id: string } };
+
+const localeOf = ({ headers }: FastifyRequest) => preferredLocale(headers['accept-language']);
+
+function startPage(reply: FastifyReply) {
+  reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache');
+  return readFile(join(webAppPath, 'index.html'), 'utf8');
+}
+
+/** Going through the API keeps its limits, and lets out no field that it would hold back. */
+async function askAsVisitor<E extends Endpoint>(request: FastifyRequest, endpoint: E, id = '') {
+  const response = await request.server.inject({
+    url: API_PREFIX + endpoint.path.replace(':id', id),
+    remoteAddress: request.ip,
+    headers: { host: request.host },
+  });
+  const body = response.statusCode === 200 ? response.json<Received<E, 'response'>>() : undefined;
+  return { body, isGone: response.statusCode === 404 };
+}
+
+/**
+ * The app's page at the addresses that people come in by. When the API cannot answer, the page goes
+ * out without the reply, and the app asks again. A 404 makes crawlers drop an address, while people
+ * get the app, which offers other ads.
+ */
+export function pageRoutes({ server }: Platform, previews: Previews) {
+  const options = { config: { rateLimit: false as const } };
+
+  server.get('/', options, async (request, reply) => {
+    const isFiltered = Object.keys(request.query as object).some((name) => name in browseAds.query.shape);
+    const [page, config, newest] = await Promise.all([
+      startPage(reply),
+      askAsVisitor(request, getConfig),
+      isFiltered ? undefined : askAsVisitor(request, browseAds),
+    ]);
+    return withFirstPaint(page, { config: config.body, newest: newest?.body }, localeOf(request));
+  });
+
+  server.get<WithId>('/ads/:id', options, async (request, reply) => {
+    const page = await startPage(reply);
+    const adId = id.safeParse(request.params.id).data;
+    const answer = adId === undefined ? undefined : await askAsVisitor(request, getAd, adId);
+    if (!answer || answer.isGone) return reply.code(404).send(page);
+    const ad = answer.body;
+    if (!ad) return page;
+    const locale = localeOf(request);
+    return withFirstPaint(withPreview(page, previews.ofAd(ad, locale)), { ad }, locale);
+  });
+
+  server.get<WithId>('/games/:id', async (request, reply) => {
+    const page = await startPage(reply);
+    const preview = await previews.ofGame(request.params.id, localeOf(request));
+    return preview ? withPreview(page, preview) : reply.code(404).send(page);
+  });
+}
