@@ -1,5 +1,6 @@
 import { SERVED_REPLIES_ID, type ServedReplies } from '@swapshelf/contracts/served-replies';
 import type { QueryKey } from '@tanstack/react-query';
+import { adDetailKey } from '../src/api/ad-detail';
 import { browseKey } from '../src/api/browse';
 import { queryClient } from '../src/api/query-client';
 import { siteConfigQuery } from '../src/api/site-config';
@@ -14,5 +15,5 @@ export function adoptServedReplies() {
   const { config, newest, ad } = JSON.parse(json) as ServedReplies;
   seed(siteConfigQuery.queryKey, config);
   if (newest) seed(browseKey({}, null), { pages: [newest], pageParams: [undefined] });
-  if (ad) seed(['ads', 'detail', ad.id, { memberId: null }], ad);
+  if (ad) seed(adDetailKey(ad.id, { memberId: null }), ad);
 }

@@ -1,6 +1,6 @@
 import type { AdCard as Ad } from '@swapshelf/contracts/ads';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../i18n/format';
@@ -23,6 +23,7 @@ export const AdCard = memo(function AdCard({ ad, width }: { ad: ShelvedAd; width
   const labels = useAdLabels();
   const age = useFormat().age(ad.createdAt);
   const art = ad.coverUrl ?? ad.thumbnailUrl;
+  const [failedArt, setFailedArt] = useState<string | null>(null);
   const delivery = labels.delivery(ad);
   return (
     <Touchable
@@ -32,8 +33,14 @@ export const AdCard = memo(function AdCard({ ad, width }: { ad: ShelvedAd; width
       style={{ width }}
     >
       <View>
-        <Cover title={ad.title} platformId={ad.platformId} url={art} width={width} />
-        <View style={[styles.sticker, art ? styles.low : styles.high]}>
+        <Cover
+          title={ad.title}
+          platformId={ad.platformId}
+          url={art}
+          width={width}
+          onError={() => setFailedArt(art)}
+        />
+        <View style={[styles.sticker, art && art !== failedArt ? styles.low : styles.high]}>
           <PriceSticker ad={ad} />
         </View>
       </View>

@@ -12,19 +12,27 @@ interface Props {
   platformId?: PlatformId | null;
   url?: string | null;
   width: number;
+  /** The picture failed to load, and a drawn case stands in for it. */
+  onError?: () => void;
 }
 
 /** A game's case. It is decoration to a screen reader, so the title must stand beside it. */
-export function Cover({ title, platformId, url, width }: Props) {
-  const [failedUrl, setFailedUrl] = useState<string>();
+export function Cover({ title, platformId, url, width, onError }: Props) {
+  const [failedUrl, setFailedUrl] = useState<Props['url']>();
   const backgroundColor = useColors().sunken;
+
+  function fail() {
+    setFailedUrl(url);
+    onError?.();
+  }
+
   return (
     <View
       aria-hidden
       style={[styles.cover, { width, height: width / COVER_RATIO, backgroundColor }]}
     >
       {url && url !== failedUrl ? (
-        <Picture url={url} style={StyleSheet.absoluteFill} onError={() => setFailedUrl(url)} />
+        <Picture url={url} style={StyleSheet.absoluteFill} onError={fail} />
       ) : (
         <DrawnCover title={title} platformId={platformId} width={width} />
       )}
