@@ -166,7 +166,7 @@ test('a wide window answers beside the list, where the box grows and a pest is b
   site,
 }) => {
   const seller = await signedIn(page, site);
-  const ad = await publishOpenAd(seller);
+  const ad = await publishOpenAd(seller, { priceCents: 3000 });
   const pest = await signUp(site, { displayName: 'Pest' });
   await askAbout(pest, ad, 'Half price?');
   await proposePrice(pest, ad);
@@ -176,6 +176,7 @@ test('a wide window answers beside the list, where the box grows and a pest is b
   await page.goto('/offers');
   await page.getByRole('article', { name: /Pest/ }).getByRole('link').click();
   await expect(pane.getByText('Half price?')).toBeVisible();
+  await expect(pane.getByText('The ad asks 30 €')).toBeVisible();
   await page.reload();
 
   const box = field(pane, 'Message');

@@ -42,6 +42,7 @@ export const anOffer = (changes: Partial<Offer> = {}): Offer => ({
   handover: 'in_person',
   deliveryCostCents: 0,
   totalCents: 2000,
+  askingPriceCents: null,
   message: '',
   createdAt: inDays(-4),
   expiresAt: inDays(3),

@@ -1059,6 +1059,7 @@ export const texts: Texts = {
       youReceive: 'Du bekommst {{amount}}',
       even: 'Ohne Zuzahlung',
       total: 'Mit Versand: {{balance}}',
+      asking: 'Preis in der Anzeige: {{price}}',
       youGive: 'Du gibst',
       youGet: 'Du bekommst',
       in_person: 'Abholung',
@@ -1624,6 +1625,7 @@ export const texts: Texts = {
       ad_gone: 'Eins der Spiele ist nicht mehr verfügbar.',
       ad_changed: 'Eine der Anzeigen wurde geändert.',
       unavailable: 'Ein Mitglied kann nicht mehr mitmachen.',
+      unconfirmed: 'Die meisten haben die Übergabe nicht rechtzeitig bestätigt.',
     },
     proposal: {
       title: 'Tausch',

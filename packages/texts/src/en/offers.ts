@@ -72,6 +72,7 @@ export const offers = {
     youReceive: 'You receive {{amount}}',
     even: 'No money changes hands',
     total: 'With delivery: {{balance}}',
+    asking: 'The ad asks {{price}}',
     youGive: 'You give',
     youGet: 'You get',
     in_person: 'In person',

@@ -81,6 +81,7 @@ export const swaps = {
     ad_gone: 'One of the games is no longer available.',
     ad_changed: 'One of the ads was changed.',
     unavailable: 'A member can no longer take part.',
+    unconfirmed: 'Most members did not confirm the handover in time.',
   },
   proposal: {
     title: 'Swap',

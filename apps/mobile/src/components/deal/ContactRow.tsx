@@ -8,9 +8,6 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 
-/** The buttons move below rather than leave the address less than this. */
-const ADDRESS_ROOM = 120;
-
 export function ContactRow({ name, address }: { name: string; address: string }) {
   const { t } = useTranslation();
 
@@ -23,25 +20,27 @@ export function ContactRow({ name, address }: { name: string; address: string })
     Linking.openURL(`mailto:${encodeURIComponent(address).replace('%40', '@')}`).catch(copy);
 
   return (
-    <Row wrap gap="none">
-      <Stack gap="none" grow style={{ minWidth: ADDRESS_ROOM }}>
-        <Text variant="small" color="muted">
-          {t('offers.deal.contact', { name })}
-        </Text>
-        <Text variant="strong" selectable>
-          {address}
-        </Text>
-      </Stack>
-      <IconButton
-        icon={CopyIcon}
-        label={t('offers.deal.copyAddress', { name })}
-        onPress={() => void copy()}
-      />
-      <IconButton
-        icon={Mail}
-        label={t('offers.deal.write', { name })}
-        onPress={() => void write()}
-      />
-    </Row>
+    <Stack gap="none">
+      <Row gap="none">
+        <Stack grow>
+          <Text variant="small" color="muted">
+            {t('offers.deal.contact', { name })}
+          </Text>
+        </Stack>
+        <IconButton
+          icon={CopyIcon}
+          label={t('offers.deal.copyAddress', { name })}
+          onPress={() => void copy()}
+        />
+        <IconButton
+          icon={Mail}
+          label={t('offers.deal.write', { name })}
+          onPress={() => void write()}
+        />
+      </Row>
+      <Text variant="strong" selectable>
+        {address}
+      </Text>
+    </Stack>
   );
 }

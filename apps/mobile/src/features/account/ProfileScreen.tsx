@@ -1,4 +1,3 @@
-import { usePreventRemove, useNavigation } from '@react-navigation/native';
 import { profileChanges, type Me } from '@swapshelf/contracts/accounts';
 import type { PlaceInput } from '@swapshelf/contracts/places';
 import { useEffect, useState } from 'react';
@@ -7,8 +6,8 @@ import { useMe, useUpdateMe } from '../../api/me';
 import { PlaceField } from '../../components/PlaceField';
 import { errorMessage, fieldMessages } from '../../i18n/errors';
 import { goBack } from '../../navigation/go';
+import { useDiscardGuard } from '../../navigation/use-discard-guard';
 import { Button } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
 import { Notice } from '../../ui/Notice';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
@@ -29,7 +28,6 @@ export function ProfileScreen() {
 
 function ProfileForm({ me }: { me: Me }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const update = useUpdateMe({ silent: true });
   const [displayName, setDisplayName] = useState(me.displayName);
   const [savedPlace] = useState(
@@ -39,12 +37,9 @@ function ProfileForm({ me }: { me: Me }) {
   const [errors, setErrors] = useState<Record<string, string>>({});
   const isChanged = displayName !== me.displayName || place !== savedPlace;
 
-  usePreventRemove(isChanged && !update.isSuccess, ({ data }) => {
-    void confirm({
-      title: t('accounts.profile.discardQuestion'),
-      confirmLabel: t('accounts.profile.discard'),
-      danger: true,
-    }).then((isSure) => isSure && navigation.dispatch(data.action));
+  useDiscardGuard(isChanged && !update.isSuccess, {
+    title: t('accounts.profile.discardQuestion'),
+    confirmLabel: t('accounts.profile.discard'),
   });
 
   // After the render that lifts the guard above.

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, type Game } from '@swapshelf/contracts/games';
 import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -6,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useSaveGame } from '../../api/curation';
 import { errorMessage } from '../../i18n/errors';
 import { goBack } from '../../navigation/go';
+import { useDiscardGuard } from '../../navigation/use-discard-guard';
 import { Button } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
 import { FieldError } from '../../ui/FieldError';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
@@ -32,7 +31,6 @@ const lists = [
 
 export function GameForm({ start, game, requestId }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [initial] = useState(start);
   const [draft, setDraft] = useState(start);
   const [wasTried, setTried] = useState(false);
@@ -49,13 +47,10 @@ export function GameForm({ start, game, requestId }: Props) {
     onChangeText: (text: string) => update(() => ({ [field]: text })),
   });
 
-  usePreventRemove(Object.keys(changes).length > 0 && !farewell, ({ data }) => {
-    void confirm({
-      title: t('curation.editor.discardTitle'),
-      message: t('curation.editor.discardMessage'),
-      confirmLabel: t('curation.editor.discard'),
-      danger: true,
-    }).then((discard) => discard && navigation.dispatch(data.action));
+  useDiscardGuard(Object.keys(changes).length > 0 && !farewell, {
+    title: t('curation.editor.discardTitle'),
+    message: t('curation.editor.discardMessage'),
+    confirmLabel: t('curation.editor.discard'),
   });
   // An effect, so that the guard above is lifted before the screen leaves.
   useEffect(() => {

@@ -24,7 +24,7 @@ import { RadioGroup } from '../../ui/RadioGroup';
 import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useIsWide } from '../../ui/theme';
+import { useIsCramped, useIsWide } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 
 export function GameScreen({ params }: ScreenProps<'Game'>) {
@@ -98,6 +98,7 @@ function GamePage({ game, linkedPlatform }: { game: Game; linkedPlatform?: strin
 function Summary({ game, platformId }: { game: Game; platformId?: PlatformId }) {
   const { t } = useTranslation();
   const add = useAddToShelf();
+  const isCramped = useIsCramped();
   const year = platformId ? game.releaseYears[platformId] : game.releaseYear;
 
   function own(chosen: PlatformId) {
@@ -107,7 +108,9 @@ function Summary({ game, platformId }: { game: Game; platformId?: PlatformId }) 
 
   return (
     <Row gap="lg" align="flex-start">
-      <Cover title={game.title} url={game.coverUrl} platformId={platformId} width={112} />
+      {!isCramped && (
+        <Cover title={game.title} url={game.coverUrl} platformId={platformId} width={112} />
+      )}
       <Stack gap="sm" grow>
         <Text variant="title">{game.title}</Text>
         <Text color="muted">

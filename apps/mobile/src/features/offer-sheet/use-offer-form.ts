@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { Ad } from '@swapshelf/contracts/ads';
 import type { Offer } from '@swapshelf/contracts/offers';
 import { useEffect, useEffectEvent, useRef, useState, type ComponentRef } from 'react';
@@ -9,7 +8,7 @@ import { useSendOffer } from '../../api/offers';
 import { errorMessage } from '../../i18n/errors';
 import { useFormat } from '../../i18n/format';
 import { go, goBack } from '../../navigation/go';
-import { confirm } from '../../ui/confirm';
+import { useDiscardGuard } from '../../navigation/use-discard-guard';
 import { toast } from '../../ui/toast';
 import { type OfferDraft, readDraft } from './offer-draft';
 
@@ -23,7 +22,6 @@ export interface OfferFormProps {
 export function useOfferForm({ ad, initial, parent }: OfferFormProps) {
   const { t } = useTranslation();
   const { locale } = useFormat();
-  const navigation = useNavigation();
   const [draft, setDraft] = useState(initial);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [wasTried, setTried] = useState(false);
@@ -31,13 +29,10 @@ export function useOfferForm({ ad, initial, parent }: OfferFormProps) {
   const { body, errors } = readDraft(draft, ad, locale, parent?.myRole);
 
   const hasTyping = draft.message !== '' || draft.amount !== '' || draft.topUp !== initial.topUp;
-  usePreventRemove(hasTyping && !sending.isSuccess, ({ data }) => {
-    void confirm({
-      title: t('offers.sheet.discardTitle'),
-      message: t('offers.sheet.discardBody'),
-      confirmLabel: t('offers.sheet.discard'),
-      danger: true,
-    }).then((discard) => discard && navigation.dispatch(data.action));
+  useDiscardGuard(hasTyping && !sending.isSuccess, {
+    title: t('offers.sheet.discardTitle'),
+    message: t('offers.sheet.discardBody'),
+    confirmLabel: t('offers.sheet.discard'),
   });
 
   // An effect, so that the guard above is lifted before the screen leaves.

@@ -13,7 +13,8 @@ import { radius } from '../../ui/theme';
 export function OfferTerms({ offer }: { offer: Offer }) {
   const { t } = useTranslation();
   const words = useTradeWords();
-  const { offeredCopy, amountCents, deliveryCostCents, myRole } = offer;
+  const { offeredCopy, amountCents, deliveryCostCents, askingPriceCents, myRole } = offer;
+  const isHaggling = offer.type === 'price' && offer.status === 'pending';
   const owedCents = myRole === 'buyer' ? offer.totalCents : -offer.totalCents;
 
   return (
@@ -40,6 +41,11 @@ export function OfferTerms({ offer }: { offer: Offer }) {
       <Text variant="sign" style={amountCents !== null && styles.price}>
         {amountCents === null ? words.balance(topUpFor(myRole, offer)) : words.money(amountCents)}
       </Text>
+      {isHaggling && askingPriceCents !== null && (
+        <Text variant="small" color="muted">
+          {t('offers.terms.asking', { price: words.money(askingPriceCents) })}
+        </Text>
+      )}
       <Text variant="small" color="muted">
         {words.handover(offer.handover, deliveryCostCents)}
       </Text>

@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goBack, goInstead, navigationRef } from '../../navigation/go';
-import { confirm } from '../../ui/confirm';
+import { useDiscardGuard } from '../../navigation/use-discard-guard';
 import type { ReviewRow } from './import-decisions';
 import { ImportReview } from './ImportReview';
 import { ImportSource } from './ImportSource';
@@ -15,23 +14,14 @@ function returnToShelf() {
 
 export function ShelfImportScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [text, setText] = useState('');
   const [rows, setRows] = useState<ReviewRow[]>();
   const [isAdded, setAdded] = useState(false);
 
-  async function discard(then: () => void) {
-    const isSure = await confirm({
-      title: t('shelf.import.discard.title'),
-      message: t('shelf.import.discard.message'),
-      confirmLabel: t('shelf.import.discard.confirm'),
-      danger: true,
-    });
-    if (isSure) then();
-  }
-
-  usePreventRemove(!isAdded && (rows !== undefined || text.trim() !== ''), ({ data }) => {
-    void discard(() => navigation.dispatch(data.action));
+  const discard = useDiscardGuard(!isAdded && (rows !== undefined || text.trim() !== ''), {
+    title: t('shelf.import.discard.title'),
+    message: t('shelf.import.discard.message'),
+    confirmLabel: t('shelf.import.discard.confirm'),
   });
   useEffect(() => {
     if (isAdded) returnToShelf();
