@@ -1,10 +1,17 @@
+import { globSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findBrowser } from './scripts/browser.ts';
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './apps/server/test/template-store.ts',
-  workers: process.env.TEST_STACK ? 1 : '50%',
+  // A project has workers of its own, so no file sees another's ads or moved clock.
+  projects: globSync('*.spec.ts', { cwd: 'e2e' }).map((file) => ({
+    name: file.split('.')[0],
+    testMatch: file,
+  })),
+  workers: process.env.TEST_STACK ? 1 : Math.max(2, Math.floor(availableParallelism() / 2)),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -11,6 +11,7 @@ export default defineConfig(({ mode }) => ({
     exclude: ['**/node_modules/**', ...(mode === 'services' ? [] : [needServices])],
     globalSetup: 'apps/server/test/template-store.ts',
     env: { AWS_EC2_METADATA_DISABLED: 'true' },
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 180_000,
   },

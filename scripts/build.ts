@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { build as bundleForWeb } from 'vite';
+import { writeLanguageLists } from './languages.ts';
 import { root } from './run.ts';
 
 process.chdir(root);
@@ -43,5 +44,6 @@ async function buildWebApp() {
   );
 }
 
+await writeLanguageLists();
 await buildServer();
 if (!process.argv.includes('--server-only')) await buildWebApp();

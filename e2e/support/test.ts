@@ -5,7 +5,7 @@ import { startSite } from './site.ts';
 export { expect };
 
 /**
- * `site` is shared by the tests of one worker, so each test makes its own members and ads.
+ * `site` is shared by the tests of one file, so each test makes its own members and ads.
  * `newPage` opens another browser. An uncaught error or a broken security policy fails the test.
  */
 export const test = base.extend({
