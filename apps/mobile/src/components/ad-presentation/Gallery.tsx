@@ -37,17 +37,14 @@ export function Gallery({ pictures }: { pictures: GalleryPicture[] }) {
           onScroll={({ nativeEvent }) => setIndex(Math.round(nativeEvent.contentOffset.x / width))}
           style={StyleSheet.absoluteFill}
         >
-          {pictures.map(({ url, label }, position) => (
-            <Touchable
-              key={position}
-              aria-label={t('adDetail.gallery.enlarge', { name: label })}
-              tabIndex={position === index ? 0 : -1}
-              onPress={() => setEnlarged(true)}
-              style={{ width, height: width / STAGE_RATIO }}
-            >
-              {/* Only the neighbours are fetched ahead of a swipe. */}
-              {Math.abs(position - index) <= 1 && <Slide key={url} url={url} label={label} />}
-            </Touchable>
+          {pictures.map((picture, position) => (
+            <Slide
+              key={`${position} ${picture.url}`}
+              picture={picture}
+              distance={Math.abs(position - index)}
+              width={width}
+              onEnlarge={() => setEnlarged(true)}
+            />
           ))}
         </ScrollView>
       </View>
@@ -64,27 +61,45 @@ export function Gallery({ pictures }: { pictures: GalleryPicture[] }) {
   );
 }
 
-function Slide({ url, label }: Pick<GalleryPicture, 'url' | 'label'>) {
+interface SlideProps {
+  picture: GalleryPicture;
+  /** How many swipes away it is. Only the neighbours are fetched ahead. */
+  distance: number;
+  width: number;
+  onEnlarge: () => void;
+}
+
+function Slide({ picture: { url, label }, distance, width, onEnlarge }: SlideProps) {
   const { t } = useTranslation();
   const [hasFailed, setFailed] = useState(false);
-  if (hasFailed) {
-    return (
-      <Stack grow align="center" justify="center">
-        <Icon icon={ImageOff} size={32} color="onSignMuted" />
-        <Text variant="small" color="onSignMuted" center>
-          {t('adDetail.gallery.failed')}
-        </Text>
-      </Stack>
-    );
-  }
   return (
-    <Picture
-      url={url}
-      label={label}
-      fit="contain"
-      style={StyleSheet.absoluteFill}
-      onError={() => setFailed(true)}
-    />
+    <Touchable
+      aria-label={hasFailed ? undefined : t('adDetail.gallery.enlarge', { name: label })}
+      tabIndex={distance === 0 ? 0 : -1}
+      onPress={hasFailed ? () => setFailed(false) : onEnlarge}
+      style={{ width, height: width / STAGE_RATIO }}
+    >
+      {hasFailed && (
+        <Stack grow gap="sm" align="center" justify="center">
+          <Icon icon={ImageOff} size={32} color="onSignMuted" />
+          <Text variant="small" color="onSignMuted" center>
+            {t('adDetail.gallery.failed')}
+          </Text>
+          <Text variant="strong" color="ticket">
+            {t('ui.retry')}
+          </Text>
+        </Stack>
+      )}
+      {!hasFailed && distance <= 1 && (
+        <Picture
+          url={url}
+          label={label}
+          fit="contain"
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailed(true)}
+        />
+      )}
+    </Touchable>
   );
 }
 
