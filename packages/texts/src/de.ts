@@ -91,7 +91,7 @@ export const texts: Texts = {
       withNew: '{{name}}, {{total, number}} neu',
     },
     age: {
-      now: 'gerade eben',
+      now: 'soeben',
       minute: 'vor {{amount, number}} Min.',
       hour: 'vor {{amount, number}} Std.',
       day_one: 'vor {{count, number}} Tag',
@@ -139,7 +139,7 @@ export const texts: Texts = {
       swap: 'Tausch',
       exchange: 'Tausch',
       distance: '{{km, number}} km',
-      nearby: 'unter 1 km',
+      nearby: '< 1 km',
       delivery: '+ {{amount}} Versand',
       freeDelivery: 'Versand gratis',
     },
