@@ -47,7 +47,8 @@ create table ads (
 );
 
 create index ads_seller on ads (seller_id, status, created_at desc, id desc);
-create index ads_game on ads (game_id, platform_id, status);
+-- With the seller, a shelf finds its owner's ad among a popular game's thousands.
+create index ads_game on ads (game_id, platform_id, seller_id, status);
 create index ads_exchange_game on ads (exchange_game_id) where exchange_game_id is not null;
 create index ads_expiry on ads (expires_at) where status = 'active';
 create unique index ads_idempotency on ads (seller_id, idempotency_key)

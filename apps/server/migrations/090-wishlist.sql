@@ -13,8 +13,10 @@ create table wishlist_items (
 create index wishlist_items_game on wishlist_items (game_id, member_id);
 
 -- A wish's matches, cheapest first. The expression is `lowestPrice` in wish-match.ts.
+-- It carries what a wish filters by and what asking prices read, so neither visits the table.
 create index ads_for_wishes
   on ads (game_id, coalesce(least(price_cents, nullif(min_offer_cents, 0)), 2000000000), id)
+  include (platform_id, seller_id, price_mode, price_cents, min_offer_cents, lat, lng)
   where status = 'active';
 
 -- One row for a member and an ad, however many wishes match and even after they are removed:
