@@ -6,7 +6,11 @@ import { storage } from '../platform/storage';
 import { LanguagePicker } from './LanguagePicker';
 
 test('the first of the phone’s languages that we have is used, until another is chosen', async () => {
-  jest.mocked(getLocales).mockReturnValue([{ languageCode: 'mt' }, { languageCode: 'de' }]);
+  const [phone] = getLocales();
+  jest.mocked(getLocales).mockReturnValue([
+    { ...phone, languageCode: 'mt' },
+    { ...phone, languageCode: 'de' },
+  ]);
   await restoreLanguage();
   await renderScreen(<LanguagePicker />);
   expect(screen.getByRole('radio', { name: 'Wie das Gerät' })).toBeChecked();
