@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
 /** `public` routes work without a token and still learn who a signed-in caller is. */
-export type Access = 'public' | 'member' | 'moderator';
+type Access = 'public' | 'member' | 'moderator';
 
 /** One API route. The server validates with it, the app calls it, and OpenAPI is made from it. */
 export interface Endpoint {
