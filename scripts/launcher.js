@@ -9,6 +9,8 @@ const REQUIRED_MAJOR = 24;
 // V8's defaults trade about 100 MB under load for no speed that we can measure.
 const YOUNG_GENERATION = '--max-semi-space-size';
 const HEAP_FLAGS = [`${YOUNG_GENERATION}=8`, '--heap-growing-percent=15'];
+// Without these, glibc keeps what the database's compiler and the photo decoder have freed.
+const ALLOCATOR = { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '131072' };
 
 function packagedNode() {
   const require = createRequire(import.meta.url);
@@ -19,10 +21,11 @@ function packagedNode() {
 function relaunch(execPath) {
   const [, script, ...args] = process.argv;
   const execArgv = [...HEAP_FLAGS, ...process.execArgv];
+  const env = { ...ALLOCATOR, ...process.env };
   // Where Node can, it replaces this process and does not return.
   if (process.platform !== 'win32')
-    process.execve?.(execPath, [execPath, ...execArgv, script, ...args], process.env);
-  const child = fork(script, args, { execPath, execArgv });
+    process.execve?.(execPath, [execPath, ...execArgv, script, ...args], env);
+  const child = fork(script, args, { execPath, execArgv, env });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
   child.on('exit', (code) => process.exit(code ?? 1));
 }
