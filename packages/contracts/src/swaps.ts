@@ -58,6 +58,7 @@ const dissolveReasons = [
   'ad_gone',
   'ad_changed',
   'unavailable',
+  'unconfirmed',
 ] as const;
 export type DissolveReason = (typeof dissolveReasons)[number];
 

@@ -15,6 +15,7 @@ async function ringOfThreeConfirmedBy(count) {
   return {
     members,
     deal: () => ok(members[0].get(`/deals/${id}`)),
+    proposal: () => ok(members[0].get(`/swaps/proposals/${id}`)),
     lastAd: () => ok(members[2].get(`/ads/${adIds[2]}`)),
   };
 }
@@ -48,6 +49,7 @@ test('a ring that stays open reminds the silent, and a week later follows the ma
   });
   expect((await most.lastAd()).status).toBe('sold');
   expect(await few.deal()).toMatchObject({ status: 'cancelled', reason: 'unconfirmed' });
+  expect(await few.proposal()).toMatchObject({ status: 'dissolved', reason: 'unconfirmed' });
   expect(await few.lastAd()).toMatchObject({ status: 'active', reserved: false });
   expect(await calledOff.deal()).toMatchObject({ status: 'cancelled', reason: null });
 });

@@ -37,6 +37,7 @@ const AGREED_TERMS = [
 const DEAL_ENDINGS: Partial<Record<EndReason, DissolveReason>> = {
   ad_changed: 'ad_changed',
   member_unavailable: 'unavailable',
+  unconfirmed: 'unconfirmed',
 };
 
 function lapseFrom({ before, after, reason }: AdChange): DissolveReason | undefined {
