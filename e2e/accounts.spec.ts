@@ -10,10 +10,7 @@ import { caseAbout, decide } from '../apps/server/test/moderation.ts';
 import { signedIn, signInThroughScreen } from './support/members.ts';
 import { enterPlace } from './support/picker.ts';
 import { startSite } from './support/site.ts';
-import { expect, expectAccessible, test as base } from './support/test.ts';
-
-/** These tests move the clock. A fixture of their own keeps other files off their site. */
-const test = base.extend({ site: [({ site }, provide) => provide(site), { scope: 'worker' }] });
+import { expect, expectAccessible, test } from './support/test.ts';
 
 const button = (page, name) => page.getByRole('button', { name });
 const field = (page, name) => page.getByRole('textbox', { name });

@@ -1,7 +1,7 @@
 import { Icon, type IconShape } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
-import { makeStyles, MIN_TARGET, radius, space } from './theme';
+import { makeStyles, MIN_TARGET, radius, space, useIsCramped } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const inks = {
@@ -34,6 +34,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const ink = inks[variant];
   return (
     <Touchable
@@ -49,7 +50,11 @@ export function Button({
       ]}
       {...props}
     >
-      {loading ? <Spinner color={ink} /> : icon && <Icon icon={icon} size={20} color={ink} />}
+      {loading ? (
+        <Spinner color={ink} />
+      ) : (
+        icon && !isCramped && <Icon icon={icon} size={20} color={ink} />
+      )}
       <Text variant={variant === 'plain' ? 'strong' : 'sign'} color={ink} center>
         {label}
       </Text>

@@ -12,7 +12,6 @@ import { GalleryControls, type GalleryPicture } from './GalleryControls';
 import { PictureViewer } from './PictureViewer';
 
 export function Gallery({ pictures }: { pictures: GalleryPicture[] }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const strip = useRef<ComponentRef<typeof ScrollView>>(null);
   const [width, setWidth] = useState(0);

@@ -8,6 +8,9 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 
+/** The buttons move below rather than leave the label less than this. */
+const LABEL_ROOM = 100;
+
 export function ContactRow({ name, address }: { name: string; address: string }) {
   const { t } = useTranslation();
 
@@ -21,8 +24,8 @@ export function ContactRow({ name, address }: { name: string; address: string })
 
   return (
     <Stack gap="none">
-      <Row gap="none">
-        <Stack grow>
+      <Row wrap gap="none">
+        <Stack grow style={{ minWidth: LABEL_ROOM }}>
           <Text variant="small" color="muted">
             {t('offers.deal.contact', { name })}
           </Text>

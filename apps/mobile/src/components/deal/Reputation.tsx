@@ -13,7 +13,7 @@ interface Props {
 export function Reputation({ member: { averageStars, ratingCount }, variant }: Props) {
   const { t } = useTranslation();
   return (
-    <Row wrap gap="xs">
+    <Row wrap>
       {averageStars !== null && <Stars value={averageStars} />}
       <Text variant={variant}>
         {averageStars === null
