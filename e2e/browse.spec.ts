@@ -2,6 +2,7 @@ import { publishAd } from '../apps/server/test/ads.ts';
 import { addGame } from '../apps/server/test/games.ts';
 import { signUp } from '../apps/server/test/members.ts';
 import { uploadPhoto } from '../apps/server/test/photos.ts';
+import { signedIn } from './support/members.ts';
 import { enterPlace } from './support/picker.ts';
 import { expect, expectAccessible, test } from './support/test.ts';
 
@@ -216,4 +217,20 @@ test('the first screen needs neither the script nor the API', async ({ newPage, 
   await cards(page).first().hover();
   await page.goto(`/ads/${ad.id}`);
   await button(page, /^Buy at/).hover();
+});
+
+test('a member is not left with the list that the page brings for visitors', async ({
+  page,
+  site,
+}) => {
+  const [blocked, game] = await Promise.all([signUp(site), addGame(site)]);
+  await nearAndFar(site);
+  await publishAd(blocked, { gameId: game.id });
+  await untilListed(site, game, 1);
+  await (await signedIn(page, site)).put(`/blocks/${blocked.id}`, {});
+
+  const response = await page.goto('/');
+  expect(await response.text()).toContain(game.title);
+  await cards(page).first().hover();
+  expect(await page.getByText(game.title).count()).toBe(0);
 });
