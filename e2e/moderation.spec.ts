@@ -79,6 +79,7 @@ test('an ad is reported, hidden and restored', async ({ page: visitor, newPage, 
   await ok(moderator.post(`/members/${seller.id}/reports`, { reason: 'scam' }));
   await ok(decide(moderator, await caseAbout(moderator, seller.id), 'suspend'));
   await sellerPage.goto(`${site.url}/account/blocked`);
-  await expect(sellerPage.getByText('This account is suspended')).toBeVisible();
+  await expect(sellerPage.getByRole('dialog')).toContainText('This account is suspended');
+  await button(sellerPage, 'Not now').click();
   await expect(sellerPage.getByRole('heading', { name: 'Sign in or join' })).toBeVisible();
 });
