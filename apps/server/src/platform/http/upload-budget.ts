@@ -19,7 +19,10 @@ export function createUploadBudget() {
     else heldByMember.delete(memberId);
   }
 
-  return async function admit({ headers, routeOptions, viewer }: FastifyRequest, reply: FastifyReply) {
+  return async function admit(
+    { headers, routeOptions, viewer }: FastifyRequest,
+    reply: FastifyReply,
+  ) {
     if (held >= PROCESS_BYTES || (heldByMember.get(viewer?.id) ?? 0) >= MEMBER_BYTES) {
       throw new Problem(503, 'common.errors.busy', { retryAfterSeconds: 2 });
     }
