@@ -42,7 +42,9 @@ export function pageRoutes({ server }: Platform, previews: Previews) {
   const options = { config: { rateLimit: false as const } };
 
   server.get('/', options, async (request, reply) => {
-    const isFiltered = Object.keys(request.query as object).some((name) => name in browseAds.query.shape);
+    const isFiltered = Object.keys(request.query as object).some(
+      (name) => name in browseAds.query.shape,
+    );
     const [page, config, newest] = await Promise.all([
       startPage(reply),
       askAsVisitor(request, getConfig),

@@ -1,6 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { Problem } from '../problem.ts';
 
+/** Clients that retry at once would otherwise keep the server doing nothing but refusing. */
+const REFUSAL_DELAY_MS = 1000;
+
 /** Refuses requests beyond `maxOpen` at once, so that those already in keep their speed. */
 export function shedLoad(server: FastifyInstance, maxOpen: number) {
   let open = 0;
@@ -8,10 +11,28 @@ export function shedLoad(server: FastifyInstance, maxOpen: number) {
   server.addHook('onRequest', (request, reply, done) => {
     if (request.routeOptions.config.longLived) return done();
     if (open >= maxOpen) {
-      return done(new Problem(503, 'common.errors.busy', { retryAfterSeconds: 2 }));
+      const busy = new Problem(503, 'common.errors.busy', { retryAfterSeconds: 2 });
+      return void setTimeout(done, REFUSAL_DELAY_MS, busy);
     }
     open++;
     reply.raw.once('close', finish);
     done();
+  });
+}
+
+/**
+ * The embedded store works on this thread, so a burst of requests would be answered in one long
+ * turn of the event loop: no new connection is accepted meanwhile, and the crowd goes uncounted.
+ * Starting one request a turn keeps the queue here, where `shedLoad` sees it.
+ */
+export function takeTurns(server: FastifyInstance) {
+  const waiting: (() => void)[] = [];
+  function startNext() {
+    const start = waiting.shift();
+    if (waiting.length > 0) setImmediate(startNext);
+    start?.();
+  }
+  server.addHook('onRequest', (_request, _reply, done) => {
+    if (waiting.push(done) === 1) setImmediate(startNext);
   });
 }

@@ -14,7 +14,7 @@ import { notFound } from '../problem.ts';
 import { acceptJson, MAX_JSON_BYTES } from './bodies.ts';
 import { limitClients } from './client-limit.ts';
 import { guardDiskSpace } from './disk-space.ts';
-import { shedLoad } from './load-shedding.ts';
+import { shedLoad, takeTurns } from './load-shedding.ts';
 import { replyWithProblem } from './problem-reply.ts';
 import { sendSecurityHeaders } from './security-headers.ts';
 import { serveWebApp } from './web-app.ts';
@@ -59,7 +59,10 @@ export async function createServer({ config, db, clock, log, socket }: ServerOpt
 
   const allowOrigin = sendSecurityHeaders(server, config.publicUrl);
   shedLoad(server, config.maxOpenRequests);
-  if (!config.databaseUrl) guardDiskSpace(server, config.dataDir);
+  if (!config.databaseUrl) {
+    takeTurns(server);
+    guardDiskSpace(server, config.dataDir);
+  }
   const shared = config.databaseUrl ? db : undefined;
   await limitClients(server, { max: config.requestsPerMinute, clock, shared });
   if (config.corsOrigins) {
