@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import { PAGE_LOOKAHEAD } from '../../platform/cursor.ts';
-import type { Db, Tables } from '../../platform/db/database.ts';
+import { anyOf, type Db, type Tables } from '../../platform/db/database.ts';
 
 const member = (db: Db, id: string) => db.selectFrom('members').selectAll().where('id', '=', id);
 
@@ -16,7 +16,7 @@ export const findSummaries = (db: Db, ids: string[]) =>
   db
     .selectFrom('members')
     .select(['id', 'display_name', 'town', 'status'])
-    .where('id', '=', sql<string>`any(${ids}::uuid[])`)
+    .where('id', '=', anyOf(ids))
     .execute();
 
 export const findByEmail = (db: Db, email: string) =>

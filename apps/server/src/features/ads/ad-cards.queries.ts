@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { AdStatus } from '@swapshelf/contracts/ad-lifecycle';
 import type { AdCard, AdStanding } from '@swapshelf/contracts/ads';
 import type { Keyset } from '../../platform/cursor.ts';
-import type { Db } from '../../platform/db/database.ts';
+import { anyOf, type Db } from '../../platform/db/database.ts';
 import { photoUrls } from '../photos/photo-urls.ts';
 import type { AdRecord } from './ads.tables.ts';
 
@@ -82,9 +82,7 @@ export const toStanding = (ad: Pick<AdRecord, keyof AdStanding>): AdStanding => 
 /** In no particular order, each with what a search needs to measure its distance and cache it. */
 export async function cardsWithPosition(db: Db, ids: readonly string[]) {
   if (ids.length === 0) return [];
-  const rows = await selectCards(db)
-    .where('ads.id', '=', sql<string>`any(${ids}::uuid[])`)
-    .execute();
+  const rows = await selectCards(db).where('ads.id', '=', anyOf(ids)).execute();
   return rows.map((row) => ({
     card: toCard(row),
     position: { lat: row.lat, lng: row.lng },

@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { AdStatus } from '@swapshelf/contracts/ad-lifecycle';
-import type { Db } from '../../platform/db/database.ts';
+import { anyOf, type Db } from '../../platform/db/database.ts';
 import type { AdRecord, AdsTable } from './ads.tables.ts';
 
 const columns = {
@@ -57,11 +57,7 @@ export const findAd = (db: Db, id: string) => selectAds(db).where('id', '=', id)
  * lets others insert rows that refer to the ad, which its holder may be about to wait for.
  */
 export const lockAds = (db: Db, ids: string[]) =>
-  selectAds(db)
-    .where('id', '=', sql<string>`any(${ids}::uuid[])`)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  selectAds(db).where('id', '=', anyOf(ids)).orderBy('id').forNoKeyUpdate().execute();
 
 export async function findIdByKey(db: Db, sellerId: string, idempotencyKey: string) {
   const ad = await db

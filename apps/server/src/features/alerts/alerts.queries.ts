@@ -1,10 +1,8 @@
 import { ALERTS_PER_DAY } from '@swapshelf/contracts/wishlist';
 import { sql, type Updateable } from 'kysely';
-import type { Db, Tables } from '../../platform/db/database.ts';
+import { anyOf, type Db, type Tables } from '../../platform/db/database.ts';
 import { adMatchesWish } from '../wishlist/wish-match.ts';
 import type { Channel } from './alerts.tables.ts';
-
-const anyOf = (values: string[]) => sql<string>`any(${values})`;
 
 export type CarriedAlert = Awaited<ReturnType<typeof alertsCarriedBy>>[number];
 

@@ -1,6 +1,6 @@
 import type { Locale } from '@swapshelf/contracts/fields';
 import { sql, type Insertable } from 'kysely';
-import type { Db, Tables } from '../../platform/db/database.ts';
+import { anyOf, type Db, type Tables } from '../../platform/db/database.ts';
 import { adMatchesWish } from '../wishlist/wish-match.ts';
 
 export interface Wisher {
@@ -55,7 +55,7 @@ export const reviveAlerts = (trx: Db, adId: string, memberIds: string[]) =>
     .updateTable('alerts')
     .set({ status: 'pending', mail_id: sql`gen_random_uuid()`, in_digest: false })
     .where('ad_id', '=', adId)
-    .where('member_id', '=', sql<string>`any(${memberIds})`)
+    .where('member_id', '=', anyOf(memberIds))
     .where('status', '=', 'skipped')
     .where('maybe_sent', '=', false)
     .returning(returned)

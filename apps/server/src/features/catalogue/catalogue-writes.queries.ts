@@ -1,7 +1,7 @@
 import type { PlatformId } from '@swapshelf/contracts/platforms';
 import { sql } from 'kysely';
-import type { Db, Trx } from '../../platform/db/database.ts';
-import { anyOf, jsonb } from '../../platform/db/json-rows.ts';
+import { anyOf, type Db, type Trx } from '../../platform/db/database.ts';
+import { jsonb } from '../../platform/db/json-rows.ts';
 import type { BarcodeEntry } from './catalogue.tables.ts';
 import { platformsOf, type GameRecord } from './game-records.ts';
 import { storedTitleKey } from './import/import-row.ts';

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../../platform/db/database.ts';
-import { anyOf } from '../../platform/db/json-rows.ts';
+import { anyOf, type Db } from '../../platform/db/database.ts';
 import type { Releases } from './game-records.ts';
 
 const releases = sql<Releases>`(

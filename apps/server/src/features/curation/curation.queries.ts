@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { Db } from '../../platform/db/database.ts';
-import { anyOf, jsonb } from '../../platform/db/json-rows.ts';
+import { anyOf, type Db } from '../../platform/db/database.ts';
+import { jsonb } from '../../platform/db/json-rows.ts';
 import type { UploadRow } from './curation.tables.ts';
 
 /** Whether an ad that can still be shown or resumed is for one of these releases, or wants one. */

@@ -1,7 +1,6 @@
 import type { PlatformId } from '@swapshelf/contracts/platforms';
 import { sql } from 'kysely';
-import type { Db, Trx } from '../../platform/db/database.ts';
-import { anyOf } from '../../platform/db/json-rows.ts';
+import { anyOf, type Db, type Trx } from '../../platform/db/database.ts';
 import type { GameRequestRow } from './curation.tables.ts';
 
 export type Answer = { status: 'added'; game_id: string } | { status: 'declined'; reason: string };

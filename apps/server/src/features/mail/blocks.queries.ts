@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
 import type { BlockCause } from '../../adapters/mail/mailer.ts';
-import type { Db } from '../../platform/db/database.ts';
+import { anyOf, type Db } from '../../platform/db/database.ts';
 
 export const findMemberByAddress = (db: Db, address: string) =>
   db
@@ -14,7 +13,7 @@ export async function bouncedAmong(db: Db, addresses: string[]) {
   const rows = await db
     .selectFrom('mail_blocks')
     .select('address')
-    .where('address', '=', sql<string>`any(${addresses})`)
+    .where('address', '=', anyOf(addresses))
     .where('cause', '=', 'bounce')
     .execute();
   return new Set(rows.map(({ address }) => address));

@@ -1,5 +1,5 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
-import type { Db, Tables } from '../../platform/db/database.ts';
+import type { Insertable, Selectable } from 'kysely';
+import { anyOf, type Db, type Tables } from '../../platform/db/database.ts';
 
 export type QueuedMail = Selectable<Tables['mail_outbox']> & { time_zone: string | null };
 
@@ -43,7 +43,7 @@ export async function markAttempted(trx: Db, ids: string[], now: Date, retryAt: 
       maybe_sent: true,
       due_at: retryAt,
     }))
-    .where('id', '=', sql<string>`any(${ids})`)
+    .where('id', '=', anyOf(ids))
     .execute();
 }
 
@@ -70,7 +70,7 @@ export async function postponeDueMails(db: Db, now: Date, until: Date) {
 export async function deleteMails(trx: Db, ids: string[]) {
   const rows = await trx
     .deleteFrom('mail_outbox')
-    .where('id', '=', sql<string>`any(${ids})`)
+    .where('id', '=', anyOf(ids))
     .returning('id')
     .execute();
   return rows.map(({ id }) => id);

@@ -1,7 +1,7 @@
 import type { CaseStatus, Evidence } from '@swapshelf/contracts/moderation';
 import { sql, type Insertable } from 'kysely';
 import { PAGE_LOOKAHEAD, type Keyset } from '../../platform/cursor.ts';
-import type { Db, Tables } from '../../platform/db/database.ts';
+import { anyOf, type Db, type Tables } from '../../platform/db/database.ts';
 import { jsonb } from '../../platform/db/json-rows.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Target } from './moderation.tables.ts';
@@ -97,7 +97,7 @@ export const latestReports = (db: Db, caseIds: string[]) =>
           sql<number>`(count(*) over (partition by case_id))::int`.as('total'),
           sql<number>`(row_number() over (partition by case_id order by id desc))::int`.as('rank'),
         ])
-        .where('case_id', '=', sql<string>`any(${caseIds}::uuid[])`)
+        .where('case_id', '=', anyOf(caseIds))
         .as('ranked'),
     )
     .selectAll()
@@ -128,7 +128,7 @@ export const standingsOf = (db: Db, caseIds: string[]) =>
       'ads.status as ad',
       'messages.hidden as messageHidden',
     ])
-    .where('cases.id', '=', sql<string>`any(${caseIds}::uuid[])`)
+    .where('cases.id', '=', anyOf(caseIds))
     .execute();
 export type Standing = Awaited<ReturnType<typeof standingsOf>>[number];
 
@@ -170,8 +170,6 @@ export async function purgeMember(db: Db, memberId: string, addresses: string[])
   await db
     .updateTable('reports')
     .set({ note: null, visitor_email: null })
-    .where((row) =>
-      row('reporter_id', '=', memberId).or('visitor_email', '=', sql<string>`any(${addresses})`),
-    )
+    .where((row) => row('reporter_id', '=', memberId).or('visitor_email', '=', anyOf(addresses)))
     .execute();
 }

@@ -1,7 +1,5 @@
 import { sql, type Insertable } from 'kysely';
-import type { Db, Tables } from '../../platform/db/database.ts';
-
-const anyOf = (values: string[]) => sql<string>`any(${values})`;
+import { anyOf, type Db, type Tables } from '../../platform/db/database.ts';
 
 /** A device belongs to whoever signed in on it last. Only a member's newest `keep` stay. */
 export async function saveDevice(

@@ -1,9 +1,6 @@
 import { sql } from 'kysely';
 import type { GameDocument, IndexKind, Write } from '../../adapters/search/search-index.ts';
-import type { Db } from '../../platform/db/database.ts';
-
-const anyOf = (ids: readonly string[], type: 'uuid' | 'text') =>
-  sql<string>`any(${ids}::${sql.raw(type)}[])`;
+import { anyOf, type Db } from '../../platform/db/database.ts';
 
 export async function addToBacklog(db: Db, kind: IndexKind, subjectIds: readonly string[]) {
   await sql`
@@ -15,7 +12,7 @@ export async function addToBacklog(db: Db, kind: IndexKind, subjectIds: readonly
 export async function addAdsOfGamesToBacklog(db: Db, gameIds: string[]) {
   await sql`
     insert into search_backlog (kind, subject_id)
-    select 'ads', id::text from ads where status = 'active' and game_id = ${anyOf(gameIds, 'text')}
+    select 'ads', id::text from ads where status = 'active' and game_id = ${anyOf(gameIds)}
   `.execute(db);
 }
 
@@ -23,7 +20,7 @@ export const readBacklog = (db: Db, kind: IndexKind, limit: number) =>
   db.selectFrom('search_backlog').selectAll().where('kind', '=', kind).limit(limit).execute();
 
 export const removeFromBacklog = (db: Db, ids: string[]) =>
-  db.deleteFrom('search_backlog').where('id', '=', anyOf(ids, 'uuid')).execute();
+  db.deleteFrom('search_backlog').where('id', '=', anyOf(ids)).execute();
 
 const indexable = (kind: IndexKind) => (kind === 'ads' ? sql`status = 'active'` : sql`true`);
 
@@ -64,7 +61,7 @@ async function adWrites(db: Db, ids: string[]): Promise<Write<'ads'>[]> {
       'lat',
       'lng',
     ])
-    .where('ads.id', '=', anyOf(ids, 'uuid'))
+    .where('ads.id', '=', anyOf(ids))
     .execute();
   return rows.map(({ version, status, lat, lng, ...ad }) => ({
     id: ad.id,
@@ -78,7 +75,7 @@ async function gameWrites(db: Db, ids: string[]): Promise<Write<'games'>[]> {
     select id, title, aliases, cover_url as "coverUrl", fame, revision,
       (select coalesce(jsonb_object_agg(platform_id, release_year), '{}')
         from game_platforms where game_id = games.id) as releases
-    from games where id = ${anyOf(ids, 'text')}`.execute(db);
+    from games where id = ${anyOf(ids)}`.execute(db);
   return rows.map(({ revision, ...game }) => ({ id: game.id, version: revision, document: game }));
 }
 

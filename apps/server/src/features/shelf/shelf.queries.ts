@@ -1,7 +1,7 @@
 import type { PlatformId } from '@swapshelf/contracts/platforms';
 import type { ShelfInput, ShelfItem } from '@swapshelf/contracts/shelf';
 import { sql } from 'kysely';
-import type { Db } from '../../platform/db/database.ts';
+import { anyOf, type Db } from '../../platform/db/database.ts';
 
 interface Selection {
   id?: string;
@@ -24,7 +24,7 @@ export async function shelfItems(db: Db, memberId: string, selection: Selection 
     .orderBy('sort_title')
     .orderBy('item.id');
   if (id) page = page.where('item.id', '=', id);
-  if (gameIds) page = page.where('game_id', '=', sql<string>`any(${gameIds}::text[])`);
+  if (gameIds) page = page.where('game_id', '=', anyOf(gameIds));
   if (after) {
     page = page.where(sql<boolean>`(${SORT_TITLE}, item.id) > (${after.title}, ${after.id})`);
   }
@@ -73,7 +73,7 @@ export async function lockReleases(db: Db, items: ShelfInput[]) {
     .selectFrom('games')
     .innerJoin('game_platforms', 'game_id', 'id')
     .select(['id', 'platform_id'])
-    .where('id', '=', sql<string>`any(${items.map((item) => item.gameId)}::text[])`)
+    .where('id', '=', anyOf(items.map((item) => item.gameId)))
     .forKeyShare('games')
     .execute();
   return new Set(rows.map((row) => `${row.id} ${row.platform_id}`));

@@ -1,6 +1,6 @@
 import { DEFAULT_SWAP_KM } from '@swapshelf/contracts/swaps';
 import { sql } from 'kysely';
-import type { Db } from '../../platform/db/database.ts';
+import { anyOf, type Db } from '../../platform/db/database.ts';
 import type { Listing, SellerAd, Want } from './want-graph.ts';
 
 const swappableAds = (db: Db) =>
@@ -41,7 +41,7 @@ async function wishlistsOf(db: Db, memberIds: string[]): Promise<Map<string, Wan
   const wishes = await db
     .selectFrom('wishlist_items')
     .select(['member_id as memberId', 'game_id as gameId', 'platform_id as platformId'])
-    .where('member_id', '=', sql<string>`any(${memberIds}::uuid[])`)
+    .where('member_id', '=', anyOf(memberIds))
     .execute();
   return Map.groupBy(wishes, (wish) => wish.memberId);
 }
@@ -63,9 +63,7 @@ async function withWants(db: Db, rows: SwapAdRow[], readerId?: string): Promise<
 }
 
 export async function swapAdsOfSellers(db: Db, sellerIds: string[], readerId?: string) {
-  const rows = await swapAdRows(db)
-    .where('seller_id', '=', sql<string>`any(${sellerIds}::uuid[])`)
-    .execute();
+  const rows = await swapAdRows(db).where('seller_id', '=', anyOf(sellerIds)).execute();
   return withWants(db, rows, readerId);
 }
 
@@ -127,8 +125,8 @@ export const blocksAmong = (db: Db, memberIds: string[]) =>
   db
     .selectFrom('blocks')
     .select(['blocker_id', 'blocked_id'])
-    .where('blocker_id', '=', sql<string>`any(${memberIds}::uuid[])`)
-    .where('blocked_id', '=', sql<string>`any(${memberIds}::uuid[])`)
+    .where('blocker_id', '=', anyOf(memberIds))
+    .where('blocked_id', '=', anyOf(memberIds))
     .execute();
 
 /** What a leg shows of each ad. One that has just gone is left out. */
@@ -138,7 +136,7 @@ export async function legDetails(db: Db, adIds: string[]) {
     .innerJoin('members', 'members.id', 'ads.seller_id')
     .select(['ads.id', 'game_id', 'platform_id', 'condition', 'delivery_cost_cents', 'ads.town'])
     .select(['title', 'cover_url', 'display_name'])
-    .where('ads.id', '=', sql<string>`any(${adIds}::uuid[])`)
+    .where('ads.id', '=', anyOf(adIds))
     .execute();
   return new Map(rows.map((row) => [row.id, row]));
 }

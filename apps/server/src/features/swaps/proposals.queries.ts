@@ -1,7 +1,7 @@
 import type { DissolveReason } from '@swapshelf/contracts/swaps';
 import { sql } from 'kysely';
 import type { Keyset } from '../../platform/cursor.ts';
-import type { Db } from '../../platform/db/database.ts';
+import { anyOf, type Db } from '../../platform/db/database.ts';
 import type { LegRow, ProposalRow } from './swaps.tables.ts';
 
 export interface Proposal extends ProposalRow {
@@ -17,7 +17,7 @@ async function withLegs(db: Db, rows: ProposalRow[]): Promise<Proposal[]> {
   const legs = await db
     .selectFrom('swap_legs')
     .selectAll()
-    .where('proposal_id', '=', sql<string>`any(${rows.map((row) => row.id)}::uuid[])`)
+    .where('proposal_id', '=', anyOf(rows.map((row) => row.id)))
     .orderBy('position')
     .execute();
   const byProposal = Map.groupBy(legs, (leg) => leg.proposal_id);
@@ -141,7 +141,7 @@ export async function namesInLegs(db: Db, proposalIds: string[]) {
     .leftJoin('ads', 'ads.id', 'leg.ad_id')
     .select(['proposal_id', 'position', 'title', 'cover_url'])
     .select(['display_name', 'members.status', 'ads.town'])
-    .where('proposal_id', '=', sql<string>`any(${proposalIds}::uuid[])`)
+    .where('proposal_id', '=', anyOf(proposalIds))
     .execute();
   return new Map(rows.map((row) => [`${row.proposal_id} ${row.position}`, row]));
 }

@@ -26,6 +26,9 @@ export interface Store {
   close(): Promise<void>;
 }
 
+/** Unlike `in`, `column = anyOf(list)` is one parameter however long the list, and may be empty. */
+export const anyOf = (list: readonly string[]) => sql<string>`any(${list})`;
+
 /** Waits for a named lock that every process shares and that ends with the transaction. */
 export async function lockUntilCommit(trx: Trx, name: string) {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
