@@ -76,3 +76,6 @@ export function titleInitials(title: string): string[] {
   });
   return [...new Set(initials)].filter((letters) => /^[a-z]{2,}$/.test(letters));
 }
+
+/** People add and drop these words freely, so a title need not have them. */
+export const isOptionalWord = (word: string) => word === 'the' || word === 'and';

@@ -1,13 +1,18 @@
 // Titles are taken apart by the contracts' normaliser before the cluster sees them, so its
 // analysers only split at spaces and both engines read a title alike.
 import type { PlatformId } from '@swapshelf/contracts/platforms';
-import { otherNumeral, titleInitials, titleKey, titleWords } from '@swapshelf/contracts/titles';
+import {
+  isOptionalWord,
+  otherNumeral,
+  titleInitials,
+  titleKey,
+  titleWords,
+} from '@swapshelf/contracts/titles';
 import type { GameDocument } from './search-index.ts';
 
 const LONGEST_START = 24;
 const MAX_WORDS = 16;
 const CANDIDATES = 60;
-const OPTIONAL_WORDS = new Set(['the', 'and']);
 
 const terms = (analyzer: string) => ({
   type: 'text',
@@ -82,12 +87,12 @@ function readings(word: string, neighbours: string[], typos: boolean) {
 
 function gameRequest(q: string, platform: PlatformId | undefined, typos: boolean) {
   const typed = titleWords(q).slice(0, MAX_WORDS);
-  const hasOthers = typed.some((word) => !OPTIONAL_WORDS.has(word));
+  const hasOthers = typed.some((word) => !isOptionalWord(word));
   // A title may write as one word what was typed as two.
   const joined = (first: number) =>
     first >= 0 && first + 1 < typed.length ? [typed.slice(first, first + 2).join('')] : [];
   const must = typed.flatMap((word, index) => {
-    if (hasOthers && OPTIONAL_WORDS.has(word)) return [];
+    if (hasOthers && isOptionalWord(word)) return [];
     const neighbours = [...joined(index - 1), ...joined(index)];
     return { dis_max: { queries: readings(word, neighbours, typos) } };
   });
@@ -95,9 +100,7 @@ function gameRequest(q: string, platform: PlatformId | undefined, typos: boolean
     must,
     should: [
       scored(5 * must.length, { term: { keys: titleKey(q) } }),
-      ...typed
-        .filter((word) => OPTIONAL_WORDS.has(word))
-        .map((word) => scored(1, { term: { words: word } })),
+      ...typed.filter(isOptionalWord).map((word) => scored(1, { term: { words: word } })),
     ],
     filter: platform ? [{ term: { platforms: platform } }] : [],
   };

@@ -1,7 +1,7 @@
 import type { GameListing } from '@swapshelf/contracts/games';
 import type { PlatformId } from '@swapshelf/contracts/platforms';
 import type { ImportRow } from '@swapshelf/contracts/shelf';
-import { titleKey, titleWords } from '@swapshelf/contracts/titles';
+import { isOptionalWord, titleKey, titleWords } from '@swapshelf/contracts/titles';
 import { distance } from 'fastest-levenshtein';
 import type { TitleMatch } from '../catalogue/title-search/title-search.ts';
 import type { Entry } from './collection-entries.ts';
@@ -18,7 +18,7 @@ const MAX_SHORTENINGS = 4;
 /** A slip in a shorter title is as likely another game, which the catalogue lacks. */
 const MIN_LENGTH_FOR_TYPO = 9;
 
-const keyWords = (title: string) => titleWords(title).filter((w) => w !== 'the' && w !== 'and');
+const keyWords = (title: string) => titleWords(title).filter((word) => !isOptionalWord(word));
 const looseKey = (title: string) => titleKey(keyWords(title).join(' '));
 const numbersIn = (title: string) => titleKey(title).match(/\d+/g)?.join() ?? '';
 const partsOf = (title: string) => title.split(/:|\s[-–—]\s/);

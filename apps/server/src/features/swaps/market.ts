@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import pLimit from 'p-limit';
 import type { Platform } from '../../platform/platform.ts';
+import { inSlices } from '../../platform/slices.ts';
 import { changesSince, forgetChanges, swapAdsOfSellers, swapSellerIds } from './market.queries.ts';
 import { WantGraph } from './want-graph.ts';
 
@@ -18,8 +19,7 @@ export function createMarket({ db, clock }: Pick<Platform, 'db' | 'clock'>) {
   let known: { graph: WantGraph; snapshot: string | null; at: Date } | undefined;
 
   async function readSellers(graph: WantGraph, sellerIds: string[]) {
-    for (let from = 0; from < sellerIds.length; from += SELLERS_PER_QUERY) {
-      const some = sellerIds.slice(from, from + SELLERS_PER_QUERY);
+    for await (const some of inSlices(sellerIds, SELLERS_PER_QUERY)) {
       const ads = Map.groupBy(await swapAdsOfSellers(db, some), (ad) => ad.listing.sellerId);
       for (const sellerId of some) graph.setSeller(sellerId, ads.get(sellerId) ?? []);
     }

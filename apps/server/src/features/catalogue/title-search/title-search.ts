@@ -1,6 +1,6 @@
 import type { GameListing } from '@swapshelf/contracts/games';
 import type { PlatformId } from '@swapshelf/contracts/platforms';
-import { titleWords } from '@swapshelf/contracts/titles';
+import { isOptionalWord, titleWords } from '@swapshelf/contracts/titles';
 import { NameScorer, type TypedWord } from './name-scorer.ts';
 import { readingsAsTyped, readingsWithTypo, spacings, type Reading } from './readings.ts';
 import { platformBit, type Segment } from './segment.ts';
@@ -25,14 +25,12 @@ type Visit = (segment: Segment, game: number, scorer: NameScorer) => void;
 
 const MAX_WORDS = 16;
 const ALL_PLATFORMS = -1;
-/** People add and drop these freely, so a title need not have them. */
-const OPTIONAL_WORDS = new Set(['the', 'and']);
 
 function interpret(segment: Segment, typed: string[], withTypos: boolean): TypedWord[] {
-  const hasOthers = typed.some((word) => !OPTIONAL_WORDS.has(word));
+  const hasOthers = typed.some((word) => !isOptionalWord(word));
   return typed
     .map((word, position) => {
-      const optional = hasOthers && OPTIONAL_WORDS.has(word);
+      const optional = hasOthers && isOptionalWord(word);
       const readings = [
         ...readingsAsTyped(segment.vocabulary, word),
         ...(withTypos ? readingsWithTypo(segment.vocabulary, word) : []),
