@@ -3,9 +3,9 @@ import { createPreviews } from '../features/sharing/previews.service.ts';
 import { crawlerRoutes } from '../features/sharing/crawlers.routes.ts';
 import { pageRoutes } from '../features/sharing/pages.routes.ts';
 import { createSitemaps } from '../features/sharing/sitemaps.service.ts';
-import type { WithAds } from './ads.ts';
+import type { WithSwaps } from './swaps.ts';
 
-export function wireSharing(site: WithAds) {
+export function wireSharing(site: WithSwaps) {
   pageRoutes(site, createPreviews(site));
   crawlerRoutes(site, createSitemaps(site));
   appLinkRoutes(site);

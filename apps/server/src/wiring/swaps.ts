@@ -102,10 +102,13 @@ function wireRings(site: WithCuration) {
   });
 }
 
+export type WithSwaps = Awaited<ReturnType<typeof wireSwaps>>;
+
 export async function wireSwaps(site: WithCuration) {
   wireShelf(site);
   wireBarcodes(site);
   wireRings(site);
-  priceRoutes(site.api, createPricesService(site));
-  return site;
+  const prices = createPricesService(site);
+  priceRoutes(site.api, prices);
+  return { ...site, prices };
 }

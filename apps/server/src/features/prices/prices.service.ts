@@ -16,6 +16,9 @@ export type PricesService = ReturnType<typeof createPricesService>;
 
 export function createPricesService({ db, clock, catalogue }: Needs) {
   return {
+    /** Over all of a game's platforms. */
+    asking: (gameId: string) => askingPrices(db, { gameId }),
+
     async of(gameId: string, platformId?: PlatformId, readerId?: string): Promise<GamePrices> {
       const game = await catalogue.get(db, gameId);
       if (!game) throw new Problem(404, 'catalogue.errors.gameNotFound');

@@ -7,8 +7,8 @@ import type { Platform } from '../../platform/platform.ts';
 import { translator } from '../../platform/translate.ts';
 import type { CatalogueService } from '../catalogue/catalogue.service.ts';
 import { adRow } from '../mail/ad-row.ts';
+import type { PricesService } from '../prices/prices.service.ts';
 import type { Preview } from './page-head.ts';
-import { askingPrices } from './sharing.queries.ts';
 
 const SUMMARY_LENGTH = 300;
 
@@ -22,8 +22,9 @@ export type Previews = ReturnType<typeof createPreviews>;
 export function createPreviews({
   db,
   config,
+  prices,
   catalogue,
-}: Platform & { catalogue: CatalogueService }) {
+}: Platform & { catalogue: CatalogueService; prices: PricesService }) {
   const absolute = (path: string) => new URL(path, config.publicUrl).href;
   const picture = (url: string | null | undefined) => absolute(url ?? '/icon-512.png');
 
@@ -53,29 +54,31 @@ export function createPreviews({
     async ofGame(wantedId: string, locale: Locale): Promise<Preview | undefined> {
       const game = gameId.safeParse(wantedId).success && (await catalogue.get(db, wantedId));
       if (!game) return undefined;
-      const { count, lowest, highest } = await askingPrices(db, game.id);
+      const asking = await prices.asking(game.id);
       const t = translator(locale);
-      const title =
-        lowest === null
-          ? game.title
-          : t('mail.sharing.gameFrom', { title: game.title, price: formatCents(lowest, locale) });
+      const title = asking
+        ? t('mail.sharing.gameFrom', {
+            title: game.title,
+            price: formatCents(asking.lowCents, locale),
+          })
+        : game.title;
       const description = summary(
         game.description || t('mail.sharing.game', { title: game.title }),
       );
       const image = picture(game.coverUrl);
-      const offers =
-        lowest === null
-          ? undefined
-          : {
-              '@type': 'AggregateOffer',
-              offerCount: count,
-              lowPrice: euros(lowest),
-              highPrice: euros(highest),
-              priceCurrency: 'EUR',
-            };
+      const lowPrice = euros(asking?.lowCents ?? null);
+      const offers = asking
+        ? {
+            '@type': 'AggregateOffer',
+            offerCount: asking.count,
+            lowPrice,
+            highPrice: euros(asking.highCents),
+            priceCurrency: 'EUR',
+          }
+        : undefined;
       const product = { name: game.title, description, image, offers };
       const url = absolute(`/games/${game.id}`);
-      return { title, description, url, image, priceEuros: euros(lowest), product };
+      return { title, description, url, image, priceEuros: lowPrice, product };
     },
   };
 }

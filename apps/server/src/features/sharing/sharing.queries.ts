@@ -40,13 +40,3 @@ export const gamesWithAds = (db: Db) =>
     .orderBy('fame', 'desc')
     .limit(SITEMAP_LIMIT)
     .execute();
-
-export const askingPrices = (db: Db, gameId: string) =>
-  activeAds(db)
-    .where('game_id', '=', gameId)
-    .select(({ fn }) => [
-      fn.countAll<number>().as('count'),
-      fn.min<number | null>('price_cents').as('lowest'),
-      fn.max<number | null>('price_cents').as('highest'),
-    ])
-    .executeTakeFirstOrThrow();
