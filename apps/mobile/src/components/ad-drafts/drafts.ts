@@ -8,6 +8,9 @@ import type { Draft } from './draft';
 /** Null until they have been read from the device. */
 export const useDrafts = create<{ drafts: Record<string, Draft> | null }>(() => ({ drafts: null }));
 
+/** The games on their way to the screen that lists several at once. */
+export const useSeveral = create<{ drafts: Draft[] }>(() => ({ drafts: [] }));
+
 // Writing goes on in memory, so the ad can still be published.
 const warnNotSaved = () => toast(i18n.t('wizard.notSaved'), { tone: 'danger' });
 
@@ -58,5 +61,6 @@ export function removeDraft(id: string) {
 
 export function clearDrafts() {
   useDrafts.setState({ drafts: {} });
+  useSeveral.setState({ drafts: [] });
   return draftStore.clear();
 }

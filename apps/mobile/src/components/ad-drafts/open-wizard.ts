@@ -1,11 +1,10 @@
 import { adChanges } from '@swapshelf/contracts/ad-input';
 import type { Ad } from '@swapshelf/contracts/ads';
-import { create } from 'zustand';
 import { usualHandover } from '../../api/my-ads';
 import { useLanguage } from '../../i18n/language';
 import { go } from '../../navigation/go';
 import { newDraft, readDraft, type AdSeed, type Draft } from './draft';
-import { loadDrafts, saveDraft, useDrafts } from './drafts';
+import { loadDrafts, saveDraft, useDrafts, useSeveral } from './drafts';
 import { firstOpenStep, type Step } from './steps';
 
 const draftFrom = (seed: AdSeed) => newDraft(seed, useLanguage.getState().language);
@@ -40,9 +39,6 @@ export async function startEditing(ad: Ad) {
   const unsaved = drafts.find((draft) => draft.editId === ad.id && draft.kept);
   begin(unsaved ?? { ...draftFrom(seedOf(ad)), editId: ad.id });
 }
-
-/** The games on their way to the screen that lists several at once. */
-export const useSeveral = create<{ drafts: Draft[] }>(() => ({ drafts: [] }));
 
 export async function listSeveral(seeds: AdSeed[]) {
   const handover = await usualHandover();

@@ -1,13 +1,14 @@
-import { adInput } from '@swapshelf/contracts/ad-input';
-import { MAX_ADS_AT_ONCE } from '@swapshelf/contracts/ads';
 import { useMutation } from '@tanstack/react-query';
 import Library from 'lucide-react-native/icons/library';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { publishAds } from '../../api/my-ads';
 import { readDraft, type Draft } from '../../components/ad-drafts/draft';
-import { saveDraft, withChange, type DraftChange } from '../../components/ad-drafts/drafts';
-import { useSeveral } from '../../components/ad-drafts/open-wizard';
+import {
+  saveDraft,
+  useSeveral,
+  withChange,
+  type DraftChange,
+} from '../../components/ad-drafts/drafts';
 import { errorMessage } from '../../i18n/errors';
 import { i18n } from '../../i18n/i18n';
 import { go } from '../../navigation/go';
@@ -20,6 +21,7 @@ import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 import { ToggleRow } from '../../ui/ToggleRow';
 import { draftForm } from './draft-form';
+import { publishSeveral } from './publish-several';
 import { QuickAd } from './QuickAd';
 import { ShowWishlist } from './steps/ExchangeStep';
 import { HandoverStep } from './steps/HandoverStep';
@@ -53,12 +55,7 @@ export function ListSeveralScreen() {
     meta: { silent: true },
     async mutationFn() {
       await usualPlace.adopt(drafts[0]?.place);
-      for (let from = 0; from < read.length; from += MAX_ADS_AT_ONCE) {
-        const part = read.slice(from, from + MAX_ADS_AT_ONCE);
-        await publishAds(
-          part.map(({ ad, draft }) => ({ ...adInput.parse(ad), idempotencyKey: draft.id })),
-        );
-      }
+      await publishSeveral(useSeveral.getState().drafts);
     },
     onSuccess() {
       toast(t('wizard.several.published', { count: drafts.length }));

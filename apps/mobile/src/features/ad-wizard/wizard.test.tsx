@@ -13,8 +13,13 @@ import { anAd } from '../../../test/browse-ads';
 import { sqlite } from '../../../test/sqlite';
 import { queryClient } from '../../api/query-client';
 import { newDraft, type AdSeed, type Draft } from '../../components/ad-drafts/draft';
-import { clearDrafts, findDraft, saveDraft, useDrafts } from '../../components/ad-drafts/drafts';
-import { useSeveral } from '../../components/ad-drafts/open-wizard';
+import {
+  clearDrafts,
+  findDraft,
+  saveDraft,
+  useDrafts,
+  useSeveral,
+} from '../../components/ad-drafts/drafts';
 import { ListSeveralScreen, SellScreen, WizardScreen } from './screens';
 
 jest.mock('expo-sqlite', () => jest.requireActual('../../../test/sqlite'));
@@ -244,15 +249,19 @@ test('a first ad gives the profile its place', async () => {
   expect(updates).toMatchObject([{ body: { country: 'DE', postcode: '01067' } }]);
 });
 
-test('several games are published together once each has a price', async () => {
-  const batches = answer(ads.publishAds, { items: [] });
+async function listTwo(priceCents: number | null) {
   const seeds = ['One', 'Two'].map((title) => ({
     ...complete,
-    priceCents: null,
+    priceCents,
     game: { ...game, title },
   }));
   useSeveral.setState({ drafts: seeds.map((seed) => newDraft(seed, 'en')) });
   await renderScreen(<ListSeveralScreen />, { as: 'member' });
+}
+
+test('several games are published together once each has a price', async () => {
+  const batches = answer(ads.publishAds, { items: [] });
+  await listTwo(null);
   await fireEvent.changeText(screen.getByLabelText('Price of One'), '5,50');
   await press('Publish 2 ads');
   expect(screen.getByText('Price required')).toBeOnTheScreen();
@@ -267,4 +276,24 @@ test('several games are published together once each has a price', async () => {
       { priceCents: 700, exchangeMode: 'any' },
     ],
   });
+});
+
+test('a price changed after a lost reply reaches its ad, and the other ad is left alone', async () => {
+  answer(ads.publishAds, () => Promise.reject(new TypeError('Network request failed')));
+  await listTwo(500);
+  await press('Publish 2 ads');
+  await screen.findByText(/cannot be reached/);
+
+  answer(ads.publishAds, { items: [{ id: 'one' }, { id: 'two' }] });
+  const edits = answer(ads.editAd, anAd());
+  await fireEvent.changeText(screen.getByLabelText('Price of Two'), '50');
+  await press('Publish 2 ads');
+  await waitFor(() => expect(currentRoute().name).toBe('MyAds'));
+  expect(edits).toMatchObject([{ params: { id: 'two' }, body: { priceCents: 5000 } }]);
+});
+
+test('clearing the drafts, as signing out does, also forgets games that were being listed', async () => {
+  await listTwo(500);
+  await act(clearDrafts);
+  expect(screen.queryByLabelText('Price of One')).toBeNull();
 });
