@@ -2,7 +2,7 @@ import { offerAnswers } from '@swapshelf/contracts/offers';
 import { errorMessage } from '../i18n/errors';
 import { i18n } from '../i18n/i18n';
 import { toast, useToast } from '../ui/toast';
-import { isTemporary } from './api-error';
+import { hasStatus, isTemporary } from './api-error';
 import { call } from './client';
 import { refetchAfterTrade } from './refetch';
 import { heldDeclines as held } from './unsent';
@@ -21,7 +21,7 @@ export async function sendHeldDeclines() {
     try {
       await call(offerAnswers.decline, { params: { id } });
     } catch (error) {
-      if (isTemporary(error)) continue;
+      if (isTemporary(error) || hasStatus(error, 401)) continue;
       toast(errorMessage(error), { tone: 'danger' });
     } finally {
       busy.delete(id);

@@ -15,6 +15,7 @@ import { answer, problem } from '../../../test/api';
 import { keyValues } from '../../../test/device';
 import { currentRoute, renderScreen } from '../../../test/render';
 import { aDeal, aMessage, anOffer, aThread, ben, idOf, pageOf } from '../../../test/trade';
+import { sendHeldDeclines } from '../../api/held-declines';
 import { flushOutbox } from '../../api/outbox';
 import { dismissToast } from '../../ui/toast';
 import { DealScreen } from './DealScreen';
@@ -48,6 +49,17 @@ test('a decline is sent only once it can no longer be undone', async () => {
   await act(dismissToast);
   await waitFor(() => expect(stored('held-declines')).toEqual([]));
   expect(declines).toHaveLength(1);
+});
+
+test('a decline outlasts an expired session', async () => {
+  keyValues.set('held-declines', JSON.stringify([idOf(20)]));
+  answer(offerAnswers.decline, problem(401, 'Sign in'));
+  await sendHeldDeclines();
+  expect(stored('held-declines')).toEqual([idOf(20)]);
+
+  const declines = answer(offerAnswers.decline, anOffer({ status: 'declined' }));
+  await sendHeldDeclines();
+  expect([declines.length, stored('held-declines')]).toEqual([1, []]);
 });
 
 test('the list of messages names a deleted member and counts what is unread', async () => {
