@@ -8,13 +8,11 @@ import { Cover } from './Cover';
 
 interface Props {
   ad: AdCard;
-  /** Takes the chevron's place. Not for controls: the whole row is a link. */
-  trailing?: ReactNode;
   children?: ReactNode;
 }
 
 /** An ad in one line of a list, leading to its page. */
-export function AdRow({ ad, trailing, children }: Props) {
+export function AdRow({ ad, children }: Props) {
   const labels = useAdLabels();
   return (
     <ListRow
@@ -28,7 +26,6 @@ export function AdRow({ ad, trailing, children }: Props) {
           width={56}
         />
       }
-      trailing={trailing}
       href={`/ads/${ad.id}`}
       onPress={() => go('Ad', { id: ad.id })}
     >

@@ -16,10 +16,8 @@ function createFormat(locale: Locale) {
 
   return {
     locale,
-    number: (value: number) => value.toLocaleString(tag),
     money: (cents: number) => formatCents(cents, locale),
     date,
-    time: dateAs({ hour: '2-digit', minute: '2-digit' }),
     dateTime: dateAs({ day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' }),
     /** Hermes has no Intl.RelativeTimeFormat, so the phrases are in our texts. */
     age(iso: string) {

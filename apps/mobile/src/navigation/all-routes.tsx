@@ -1,7 +1,7 @@
 import { AccountsListeners, accountsRoutes } from './routes/accounts';
 import { AlertsListeners, alertsRoutes } from './routes/alerts';
 import { browseRoutes } from './routes/browse';
-import { CatalogueListeners, catalogueRoutes } from './routes/catalogue';
+import { catalogueRoutes } from './routes/catalogue';
 import { DealsListeners, dealsRoutes } from './routes/deals';
 import { SellingListeners, sellingRoutes } from './routes/selling';
 import { SwapsListeners, swapsRoutes } from './routes/swaps';
@@ -21,7 +21,6 @@ export function Listeners() {
   return (
     <>
       <AccountsListeners />
-      <CatalogueListeners />
       <SellingListeners />
       <DealsListeners />
       <AlertsListeners />

@@ -24,7 +24,6 @@ interface Props<Query extends PagedQuery<unknown>> {
   keyOf: (item: ItemOf<Query>) => string;
   empty: ReactNode;
   header?: ReactNode;
-  skeleton?: ReactNode;
 }
 
 export const itemsOf = <Query extends PagedQuery<unknown>>(query: Query): ItemOf<Query>[] =>
@@ -45,7 +44,6 @@ export function PagedList<Query extends PagedQuery<unknown>>({
   keyOf,
   empty,
   header,
-  skeleton,
 }: Props<Query>) {
   return (
     <FlashList
@@ -63,11 +61,7 @@ export function PagedList<Query extends PagedQuery<unknown>>({
           {header}
         </Stack>
       }
-      ListEmptyComponent={
-        <QueryState query={query} skeleton={skeleton}>
-          {() => empty}
-        </QueryState>
-      }
+      ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
       ListFooterComponent={<PagingFooter query={query} />}
       onEndReached={() => loadMore(query)}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}

@@ -15,20 +15,11 @@ export interface SheetFrameProps {
   onClose: () => void;
   children?: ReactNode;
   footer?: ReactNode;
-  /** False when the content scrolls by itself. The sheet is then as tall as it can be. */
-  scroll?: boolean;
   /** Drawn above the sheet, inside its modal. */
   overlay?: ReactNode;
 }
 
-export function SheetFrame({
-  title,
-  onClose,
-  children,
-  footer,
-  scroll = true,
-  overlay,
-}: SheetFrameProps) {
+export function SheetFrame({ title, onClose, children, footer, overlay }: SheetFrameProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -55,14 +46,7 @@ export function SheetFrame({
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View
-          style={[
-            styles.sheet,
-            isWide && styles.window,
-            !scroll && styles.fill,
-            { paddingBottom: bottom },
-          ]}
-        >
+        <View style={[styles.sheet, isWide && styles.window, { paddingBottom: bottom }]}>
           <IconButtonInk value="accent">
             <Row style={styles.header}>
               <Stack grow>
@@ -70,16 +54,9 @@ export function SheetFrame({
               </Stack>
               <IconButton icon={X} label={t('ui.close')} onPress={onClose} />
             </Row>
-            {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
             {!!footer && <View style={styles.footer}>{footer}</View>}
           </IconButtonInk>
         </View>
@@ -109,7 +86,6 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   window: { borderRadius: radius.lg, marginBottom: space.xl },
-  fill: { flex: 1 },
   header: { paddingLeft: space.lg, padding: space.xs },
   content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },
   footer: {

@@ -2,6 +2,7 @@ import type { GameListing } from '@swapshelf/contracts/games';
 import { platforms, type PlatformId } from '@swapshelf/contracts/platforms';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../components/ad-labels';
 import { Cover } from '../../components/Cover';
 import { useGamePicker } from '../../components/use-game-picker';
 import { Button } from '../../ui/Button';
@@ -95,14 +96,14 @@ function Candidate({ game, row, isSettled, onPress }: CandidateProps) {
   const shown: PlatformId[] = named ? [named] : game.platforms;
   const facts = [
     shown.map((platform) => platforms[platform].shortName).join(', '),
-    (named && game.releaseYears[named]) ?? game.releaseYear,
+    ((named && game.releaseYears[named]) ?? game.releaseYear)?.toString(),
     isSettled && row.condition && t(`ads.condition.${row.condition}`),
     isSettled && row.edition,
   ];
   return (
     <ListRow
       title={game.title}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(...facts)}
       leading={<Cover title={game.title} url={game.coverUrl} platformId={named} width={36} />}
       onPress={onPress}
     />

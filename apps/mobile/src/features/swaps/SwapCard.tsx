@@ -1,8 +1,8 @@
-import { platforms } from '@swapshelf/contracts/platforms';
 import { sidesOf, wayOf, type SwapLeg } from '@swapshelf/contracts/swaps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useAdLabels } from '../../components/ad-labels';
 import { useFormat } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import { Badge } from '../../ui/Badge';
@@ -55,10 +55,11 @@ function Side(props: { leg: SwapLeg; whom: string; link?: boolean; isReceived?: 
   const { leg, whom, link, isReceived } = props;
   const { t } = useTranslation();
   const { money } = useFormat();
+  const { copy } = useAdLabels();
   const styles = useStyles();
   const { adId, valueCents, deliveryCostCents, topUpCents } = leg;
   const facts = [
-    `${platforms[leg.platformId].shortName} · ${t(`ads.condition.${leg.condition}`)}`,
+    copy(leg),
     valueCents && t('swaps.listedAt', { amount: money(valueCents) }),
     t(`swaps.handover.${wayOf(leg)}`, { km: leg.distanceKm }),
     isReceived && deliveryCostCents && t('swaps.delivery', { amount: money(deliveryCostCents) }),

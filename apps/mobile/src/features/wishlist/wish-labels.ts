@@ -1,21 +1,20 @@
-import { formatCents } from '@swapshelf/contracts/money';
 import { platforms } from '@swapshelf/contracts/platforms';
 import { MAX_COUNTED_MATCHES, type Wish } from '@swapshelf/contracts/wishlist';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../components/ad-labels';
 import { useFormat } from '../../i18n/format';
 
 export function useWishLabels(wish: Wish) {
   const { t } = useTranslation();
-  const { locale } = useFormat();
+  const { money } = useFormat();
   const { platformId, maxPriceCents, maxKm, matchCount: count, lowestPriceCents } = wish;
   const terms = [
     platformId ? platforms[platformId].shortName : t('wishlist.terms.anyPlatform'),
-    maxPriceCents !== null &&
-      t('wishlist.terms.upTo', { amount: formatCents(maxPriceCents, locale) }),
+    maxPriceCents !== null && t('wishlist.terms.upTo', { amount: money(maxPriceCents) }),
     maxKm !== null && t('wishlist.terms.within', { km: maxKm }),
   ];
   return {
-    terms: terms.filter(Boolean).join(' · '),
+    terms: dotted(...terms),
     matches:
       count >= MAX_COUNTED_MATCHES
         ? t('wishlist.matches.many', { limit: MAX_COUNTED_MATCHES })
@@ -23,6 +22,6 @@ export function useWishLabels(wish: Wish) {
     lowestPrice:
       lowestPriceCents === null
         ? undefined
-        : t('wishlist.matches.from', { amount: formatCents(lowestPriceCents, locale) }),
+        : t('wishlist.matches.from', { amount: money(lowestPriceCents) }),
   };
 }

@@ -26,8 +26,3 @@ export const catalogueRoutes: Routes = {
     load: async () => (await import('../../features/curation/GameEditorScreen')).GameEditorScreen,
   },
 };
-
-/** Mounted once, for as long as the app runs. */
-export function CatalogueListeners() {
-  return null;
-}
