@@ -2,6 +2,7 @@ import { openSite } from '../app.ts';
 import { readConfig, type Flags } from '../config.ts';
 import { FolderInUseError } from '../platform/db/folder-lock.ts';
 import { createLog } from '../platform/log.ts';
+import { yieldToServers } from './background-priority.ts';
 import { handToServer } from './control-socket.ts';
 import type { Invocation, SiteCommand } from './site-command.ts';
 import { createTerminalOutput } from './terminal-output.ts';
@@ -10,6 +11,7 @@ export async function runSiteCommand(command: SiteCommand, args: string[], flags
   const { env } = process;
   const config = readConfig({ dataDir: flags.dataDir }, env);
   const invocation: Invocation = { args, options: { ...flags }, cwd: process.cwd(), env };
+  yieldToServers();
   using output = createTerminalOutput();
   try {
     const log = createLog('warn', process.stderr);
