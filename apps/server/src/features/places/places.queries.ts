@@ -1,6 +1,6 @@
 import type { PostcodeCoverage } from '@swapshelf/contracts/places';
 import { sql } from 'kysely';
-import type { Db, Trx } from '../../platform/db/database.ts';
+import { anyOf, type Db, type Trx } from '../../platform/db/database.ts';
 import { jsonb } from '../../platform/db/json-rows.ts';
 import type { PostcodeRow, TownRow } from './places.tables.ts';
 
@@ -72,11 +72,12 @@ export async function addTowns(trx: Trx, rows: TownRow[]) {
   `.execute(trx);
 }
 
+/** Not a join: on statistics from before an import, that is planned as every row against every code. */
 export const removeImportedTowns = (trx: Trx, country: string, postcodes: string[]) =>
   trx
     .deleteFrom('towns')
     .where('country', '=', country)
-    .where('postcode', 'in', sql<string>`(select jsonb_array_elements_text(${jsonb(postcodes)}))`)
+    .where('postcode', '=', anyOf(postcodes))
     .execute();
 
 export const setCoverage = (trx: Trx, country: string, postcodes: PostcodeCoverage) =>
