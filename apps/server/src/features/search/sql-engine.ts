@@ -12,6 +12,8 @@ import * as queries from './search.queries.ts';
 
 /** Text that matches more games than this is common enough for a walk to fill the page. */
 const MAX_GAME_LANES = 300;
+/** Text that matches fewer games than this seldom fills a walk, so none is tried. */
+const MIN_GAMES_FOR_WALK = 100;
 
 export type SqlEngine = ReturnType<typeof createSqlEngine>;
 
@@ -44,6 +46,7 @@ export function createSqlEngine(db: Db, prepared: Db) {
     if (games && sort === 'newest' && games.values.length <= MAX_GAME_LANES) {
       return run(queries.mergeLanes(sort, { ...search, gameIds: undefined }, games));
     }
+    if (games && games.values.length < MIN_GAMES_FOR_WALK) return gather(search);
     if (!games && sort !== 'nearest') {
       const cells = cellLanes(search);
       if (cells) return run(queries.mergeLanes(sort, search, cells));
