@@ -1,7 +1,8 @@
 import type { AdStatus } from '@swapshelf/contracts/ad-lifecycle';
 import type { Ad, MyAdTab } from '@swapshelf/contracts/ads';
 import { distanceKm, roundPosition, type Position } from '@swapshelf/contracts/distance';
-import type { Db } from '../../platform/db/database.ts';
+import type { Db, Driver } from '../../platform/db/database.ts';
+import { preparedReads } from '../../platform/db/prepared-reads.ts';
 import { decodeKeyset, PAGE_LOOKAHEAD, toPage } from '../../platform/cursor.ts';
 import type { Viewer } from '../../platform/http/api.ts';
 import type { AccountsService } from '../accounts/accounts.service.ts';
@@ -15,6 +16,7 @@ import type { AdRecord } from './ads.tables.ts';
 
 export interface AdReadingNeeds {
   db: Db;
+  driver: Driver;
   accounts: AccountsService;
   catalogue: CatalogueService;
 }
@@ -27,7 +29,13 @@ const statusesOfTab: Record<MyAdTab, AdStatus[]> = {
 };
 
 /** What each reader may see of ads. */
-export function createAdReading(ledger: AdLedger, { db, accounts, catalogue }: AdReadingNeeds) {
+export function createAdReading(
+  ledger: AdLedger,
+  { db, driver, accounts, catalogue }: AdReadingNeeds,
+) {
+  // An ad's page is the commonest read after Browse.
+  const prepared = preparedReads(driver);
+
   async function mayOpen(ad: AdRecord, viewer: Viewer | undefined) {
     if (ad.status === 'deleted') return false;
     if (!viewer) return ad.status === 'active';
@@ -46,14 +54,14 @@ export function createAdReading(ledger: AdLedger, { db, accounts, catalogue }: A
 
   return {
     async view(adId: string, viewer: Viewer | undefined, from?: Position): Promise<Ad> {
-      const ad = await findAd(db, adId);
+      const ad = await findAd(prepared, adId);
       if (!ad || !(await mayOpen(ad, viewer))) throw adNotFound();
       const [[card], game, exchangeGame, sellers, photos] = await Promise.all([
-        cardsByIds(db, [adId]),
-        catalogue.get(db, ad.gameId),
-        ad.exchangeGameId === null ? null : catalogue.get(db, ad.exchangeGameId),
-        accounts.summaries(db, [ad.sellerId]),
-        photosOfAd(db, adId),
+        cardsByIds(prepared, [adId]),
+        catalogue.get(prepared, ad.gameId),
+        ad.exchangeGameId === null ? null : catalogue.get(prepared, ad.exchangeGameId),
+        accounts.summaries(prepared, [ad.sellerId]),
+        photosOfAd(prepared, adId),
       ]);
       const displayName = sellers.get(ad.sellerId)?.displayName;
       if (!card || !game || !displayName) throw adNotFound();
