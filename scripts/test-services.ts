@@ -4,7 +4,8 @@ import { startOpenSearch } from './services/opensearch.ts';
 import { startPostgres } from './services/postgres.ts';
 import { startS3 } from './services/s3.ts';
 
-const postgres = await startPostgres();
+// The crash tests start a PostgreSQL of their own, which does sync.
+const postgres = await startPostgres({ settings: { fsync: 'off' } });
 const openSearch = await startOpenSearch();
 const s3 = await startS3();
 
