@@ -1,15 +1,31 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createProxyServer } from 'http-proxy-3';
+import pWaitFor from 'p-wait-for';
+import pg from 'pg';
 import { createBucket } from '../../../scripts/services/s3.ts';
 import { createClient } from './client.ts';
 import { startProcess } from './site-process.ts';
 
+const SEARCHES = /^\/(api\/v1\/(ads|games))?(\?|$)/;
+
+/** The index lags by a second or two, which a person would not notice and a test would. */
+async function indexCaughtUp(store, { OPENSEARCH_URL, OPENSEARCH_INDEX_PREFIX: prefix }) {
+  const database = new pg.Client(store.env.DATABASE_URL);
+  await database.connect();
+  const refresh = `${OPENSEARCH_URL}/${prefix}-ads,${prefix}-games/_refresh`;
+  const isCaughtUp = async () =>
+    (await database.query('select from search_backlog limit 1')).rowCount === 0 &&
+    (await fetch(refresh, { method: 'POST' })).ok;
+  await pWaitFor(isCaughtUp, { timeout: 60_000 }).finally(() => database.end());
+}
+
 /** Sends each request to the next server in turn, as a load balancer would. */
-async function startBalancer(servers) {
+async function startBalancer(servers, beforeSearch) {
   const proxy = createProxyServer();
   let turn = 0;
-  const balancer = createServer((request, response) => {
+  const balancer = createServer(async (request, response) => {
+    if (request.method === 'GET' && SEARCHES.test(request.url)) await beforeSearch();
     const target = servers[turn++ % servers.length].url;
     proxy.web(request, response, { target }, () => response.destroy());
   });
@@ -20,7 +36,9 @@ async function startBalancer(servers) {
 /** Two servers behind one address, and a worker, on PostgreSQL, OpenSearch and S3. */
 export async function startStack(store, { env: extraEnv = {}, flags = {} } = {}) {
   const servers = [];
-  const balancer = await startBalancer(servers);
+  const balancer = await startBalancer(servers, () =>
+    indexCaughtUp(store, env).catch(() => undefined),
+  );
   const { port } = balancer.address();
   const env = {
     OPENSEARCH_URL: process.env.TEST_OPENSEARCH_URL,
@@ -35,6 +53,7 @@ export async function startStack(store, { env: extraEnv = {}, flags = {} } = {})
   const [firstWorker, ...started] = await Promise.all([work(), serve(), serve()]);
   let worker = firstWorker;
   servers.push(...started);
+  await indexCaughtUp(store, env);
   const everyone = () => [worker, ...servers];
   const url = `http://localhost:${port}`;
 
